@@ -1,0 +1,39 @@
+import * as z from 'zod';
+import {
+  createParagraphSchema,
+  dateSchema,
+  idSchema,
+  pageQuerySchema,
+  timeSchema,
+} from '../commonSchemas.js';
+import { hasValidBreak } from './workSchedule.js';
+
+export const PUNCH_KINDS = ['in', 'out'];
+
+export const shiftFieldsSchema = z.object({
+  workStart: timeSchema,
+  workEnd: timeSchema,
+  breakStart: timeSchema.nullable(),
+  breakEnd: timeSchema.nullable(),
+  weekdays: z
+    .array(z.int().min(1).max(7))
+    .min(1)
+    .max(7)
+    .overwrite((weekdays) => [...new Set(weekdays)].sort()),
+});
+
+export const shiftSchema = shiftFieldsSchema
+  .refine((shift) => shift.workStart !== shift.workEnd, { path: ['workEnd'], error: 'validation.emptyShift' })
+  .refine(hasValidBreak, { path: ['breakEnd'], error: 'validation.breakOutsideShift' });
+
+export const calendarDayParamsSchema = z.object({ enterpriseId: idSchema, date: dateSchema });
+export const calendarDaySchema = z.object({ working: z.boolean() });
+
+export const punchCreateSchema = z.object({
+  kind: z.enum(PUNCH_KINDS).optional(),
+  lat: z.number().min(-90).max(90),
+  lng: z.number().min(-180).max(180),
+  note: createParagraphSchema(0, 500).nullish(),
+});
+
+export const punchQuerySchema = pageQuerySchema.extend({ userId: idSchema.optional() });

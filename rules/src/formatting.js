@@ -1,0 +1,63 @@
+import { getUtcOffsetMinutes } from './time.js';
+
+const TIME_OPTIONS = { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' };
+const DATE_TIME_STYLES = {
+  time: TIME_OPTIONS,
+  weekday: { weekday: 'short' },
+  month: { year: 'numeric', month: 'long' },
+  shortDate: { month: 'short', day: 'numeric' },
+  date: { weekday: 'short', month: 'short', day: 'numeric' },
+  dateWithYear: { year: 'numeric', month: 'short', day: 'numeric' },
+  fullDate: { weekday: 'short', year: 'numeric', month: 'short', day: 'numeric' },
+  longDate: { weekday: 'long', month: 'long', day: 'numeric' },
+  dateTime: { month: 'short', day: 'numeric', ...TIME_OPTIONS },
+  dateTimeWithYear: { year: 'numeric', month: 'short', day: 'numeric', ...TIME_OPTIONS },
+  longDateTime: { weekday: 'long', month: 'long', day: 'numeric', ...TIME_OPTIONS },
+};
+
+// Constructing an Intl formatter costs far more than using one.
+const formatterCache = new Map();
+
+function getFormatter(cacheKey, createFormatter) {
+  if (!formatterCache.has(cacheKey)) formatterCache.set(cacheKey, createFormatter());
+  return formatterCache.get(cacheKey);
+}
+
+/** English text uses day-month order, which is the en-GB convention. */
+function toIntlLocale(locale) {
+  return locale === 'en' ? 'en-GB' : locale;
+}
+
+/** `style` is a key of DATE_TIME_STYLES. An undefined `timeZone` selects the runtime's own. */
+export function formatInstant(instant, { locale, style, timeZone }) {
+  return getFormatter(
+    `${locale}|${style}|${timeZone}`,
+    () => new Intl.DateTimeFormat(toIntlLocale(locale), { ...DATE_TIME_STYLES[style], timeZone }),
+  ).format(new Date(instant));
+}
+
+/** Formats a 'YYYY-MM-DD' date, which has the same value in every time zone. */
+export function formatDate(date, { locale, style }) {
+  return formatInstant(date, { locale, style, timeZone: 'UTC' });
+}
+
+export function formatNumber(value, locale) {
+  return getFormatter(`${locale}|number`, () => new Intl.NumberFormat(toIntlLocale(locale))).format(value);
+}
+
+export function formatMoney(cents, currency, locale) {
+  const options = { style: 'currency', currency, minimumFractionDigits: 2, maximumFractionDigits: 2 };
+  return getFormatter(
+    `${locale}|${currency}`,
+    () => new Intl.NumberFormat(toIntlLocale(locale), options),
+  ).format(cents / 100);
+}
+
+/** Returns a label such as 'UTC+8' or 'UTC-3:30'. */
+export function formatUtcOffset(instant, timeZone) {
+  const offsetMinutes = getUtcOffsetMinutes(instant, timeZone);
+  if (offsetMinutes === 0) return 'UTC';
+  const hours = Math.trunc(Math.abs(offsetMinutes) / 60);
+  const minutes = Math.abs(offsetMinutes) % 60;
+  return `UTC${offsetMinutes < 0 ? '-' : '+'}${hours}${minutes ? `:${minutes}` : ''}`;
+}
