@@ -1,0 +1,26 @@
+import { registerAttendanceArea } from './attendance/attendanceArea.js';
+import { registerAuthArea } from './auth/authArea.js';
+import { registerCatalogArea } from './catalogs/catalogArea.js';
+import { registerEnterpriseArea } from './enterprises/enterpriseArea.js';
+import { registerFileArea } from './files/fileArea.js';
+import { registerMemberArea } from './members/memberArea.js';
+import { registerNotificationArea } from './notifications/notificationArea.js';
+import { registerRequestArea } from './requests/requestArea.js';
+import { registerTaskArea } from './tasks/taskArea.js';
+import { registerUserArea } from './users/userArea.js';
+import { registerWorkbenchArea } from './workbench/workbenchArea.js';
+
+// Services resolve each other at call time. Only files and catalogs come first: others register with them.
+export const AREAS = [
+  registerFileArea,
+  registerCatalogArea,
+  registerNotificationArea,
+  registerAuthArea,
+  registerUserArea,
+  registerEnterpriseArea,
+  registerMemberArea,
+  registerAttendanceArea,
+  registerRequestArea,
+  registerTaskArea,
+  registerWorkbenchArea,
+];

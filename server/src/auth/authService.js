@@ -1,0 +1,84 @@
+import { MINUTE_MS, SECOND_MS } from '@daybench/rules/time';
+import { FieldError } from '../platform/errors.js';
+import { createRateLimiter } from '../platform/rateLimiter.js';
+import { hashPassword, verifyPassword } from './passwordHash.js';
+import { createPasswordStore } from './passwordStore.js';
+
+const CODE_PURPOSE = 'signIn';
+
+export function createAuthService({ database, clock, services, write }) {
+  const store = createPasswordStore(database);
+  const accountLimiter = createRateLimiter(clock, { capacity: 10, refillIntervalMs: 5 * MINUTE_MS });
+  // Generous, because a whole office shares one address.
+  const addressLimiter = createRateLimiter(clock, { capacity: 600, refillIntervalMs: SECOND_MS });
+
+  function startSession(userId) {
+    return { token: services.sessions.createSession(userId), user: services.users.getProfile(userId) };
+  }
+
+  function sendSignInCode(credentials) {
+    return services.codes.sendCode({ ...credentials, purpose: CODE_PURPOSE });
+  }
+
+  function signInWithCode({ identifier, code, locale, clientAddress }) {
+    addressLimiter.consumeToken(clientAddress);
+    return services.codes.redeemCode({ identifier, code, purpose: CODE_PURPOSE }, () =>
+      startSession(services.users.findOrCreateUser(identifier, locale).id),
+    );
+  }
+
+  /** Only failures count towards the limit of `accountKey`. */
+  async function checkPassword(accountKey, password, passwordHash) {
+    accountLimiter.consumeToken(accountKey);
+    const isCorrect = await verifyPassword(password, passwordHash);
+    if (isCorrect) accountLimiter.refundToken(accountKey);
+    return isCorrect;
+  }
+
+  async function signInWithPassword({ identifier, password, clientAddress }) {
+    addressLimiter.consumeToken(clientAddress);
+    const user = services.users.findUserByIdentifier(identifier);
+    const passwordHash = user ? store.findPasswordHash(user.id) : null;
+    const isCorrect = await checkPassword(identifier.value, password, passwordHash);
+    return write(() => {
+      // The password may have been reset while its hash was being computed.
+      if (!isCorrect || store.findPasswordHash(user.id) !== passwordHash) {
+        throw new FieldError('password', 'wrongCredentials');
+      }
+      return startSession(user.id);
+    });
+  }
+
+  async function resetPassword({ identifier, code, password, locale, clientAddress }) {
+    addressLimiter.consumeToken(clientAddress);
+    const passwordHash = await hashPassword(password);
+    return services.codes.redeemCode({ identifier, code, purpose: CODE_PURPOSE }, () => {
+      const user = services.users.findOrCreateUser(identifier, locale);
+      store.savePasswordHash(user.id, passwordHash);
+      services.sessions.endSessions(user.id);
+      return startSession(user.id);
+    });
+  }
+
+  async function changePassword(session, { currentPassword = '', password }) {
+    const userId = session.user.id;
+    const currentHash = store.findPasswordHash(userId);
+    if (currentHash && !(await checkPassword(userId, currentPassword, currentHash))) {
+      throw new FieldError('currentPassword', 'wrongPassword');
+    }
+    const passwordHash = await hashPassword(password);
+    return write(() => {
+      if (store.findPasswordHash(userId) !== currentHash)
+        throw new FieldError('currentPassword', 'wrongPassword');
+      store.savePasswordHash(userId, passwordHash);
+      if (currentHash) services.sessions.endSessions(userId, { exceptSessionId: session.id });
+      return services.users.getProfile(userId);
+    });
+  }
+
+  function hasPassword(userId) {
+    return store.findPasswordHash(userId) !== null;
+  }
+
+  return { sendSignInCode, signInWithCode, signInWithPassword, resetPassword, changePassword, hasPassword };
+}

@@ -1,0 +1,59 @@
+import { hash, randomBytes } from 'node:crypto';
+import { CLOSE_UNAUTHENTICATED } from '@daybench/rules/socketProtocol';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@daybench/rules/time';
+import { ApiError, NotFoundError } from '../platform/errors.js';
+import { createId } from '../platform/ids.js';
+import { createRateLimiter } from '../platform/rateLimiter.js';
+import { createSessionStore } from './sessionStore.js';
+
+const IDLE_TIMEOUT_MS = 30 * DAY_MS;
+// Recording every use would turn each read into a write.
+const LAST_USED_RESOLUTION_MS = 5 * MINUTE_MS;
+
+const hashToken = (token) => hash('sha256', token, 'base64url');
+
+export function createSessionService({ database, afterCommit, clock, jobs, logger, realtime, write }) {
+  const store = createSessionStore(database);
+  const callLimiter = createRateLimiter(clock, { capacity: 5000, refillIntervalMs: 2 });
+
+  jobs.defineRecurringJob('sessions.purge', HOUR_MS, () => {
+    for (const { id, userId } of store.listIdleSessions(clock.now() - IDLE_TIMEOUT_MS))
+      endSession(userId, id);
+  });
+
+  /** Returns the token, of which only the hash is stored. */
+  function createSession(userId) {
+    const token = randomBytes(32).toString('base64url');
+    store.insertSession({ id: createId(), userId, tokenHash: hashToken(token), now: clock.now() });
+    return token;
+  }
+
+  /** Admits one HTTP call or socket frame. Returns `{ id, user: { id, name, locale } }`, or throws 401 or 429. */
+  function authenticateCall(token) {
+    const now = clock.now();
+    const session = store.findSession(hashToken(token));
+    if (!session || now - session.lastUsedAt >= IDLE_TIMEOUT_MS) throw new ApiError(401, 'unauthenticated');
+    callLimiter.consumeToken(session.userId);
+    if (now - session.lastUsedAt >= LAST_USED_RESOLUTION_MS) {
+      write(() => store.updateLastUsedAt(session.id, now)).catch((error) => logger.error(error));
+    }
+    return { id: session.id, user: { id: session.userId, name: session.name, locale: session.locale } };
+  }
+
+  function endSession(userId, sessionId) {
+    if (!store.deleteSession(userId, sessionId)) throw new NotFoundError();
+    afterCommit(() => {
+      for (const connection of realtime.getConnections(userId)) {
+        if (connection.sessionId === sessionId) connection.close(CLOSE_UNAUTHENTICATED);
+      }
+    });
+  }
+
+  function endSessions(userId, { exceptSessionId } = {}) {
+    for (const sessionId of store.listSessionIds(userId)) {
+      if (sessionId !== exceptSessionId) endSession(userId, sessionId);
+    }
+  }
+
+  return { createSession, authenticateCall, endSession, endSessions };
+}

@@ -1,0 +1,5 @@
+import { createCatalogService } from './catalogService.js';
+
+export function registerCatalogArea(context) {
+  context.services.catalogs = createCatalogService(context);
+}

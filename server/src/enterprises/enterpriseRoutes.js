@@ -1,0 +1,30 @@
+import { pageQuerySchema } from '@daybench/rules/commonSchemas';
+import {
+  enterpriseCreateSchema,
+  enterpriseJoinSchema,
+  enterpriseUpdateSchema,
+} from '@daybench/rules/enterprises/enterpriseSchemas';
+
+export function registerEnterpriseRoutes(api, { enterprises }) {
+  api.get('/enterprises', { query: pageQuerySchema }, ({ user, query }) =>
+    enterprises.listEnterprises(user, query),
+  );
+  api.post('/enterprises', { body: enterpriseCreateSchema, status: 201 }, ({ user, body }) =>
+    enterprises.createEnterprise(user, body),
+  );
+  api.post('/enterprises/join', { body: enterpriseJoinSchema }, ({ user, body, request }) =>
+    enterprises.joinEnterprise(user, body.inviteCode, request.ip),
+  );
+  api.get('/enterprises/:enterpriseId', {}, ({ user, params }) =>
+    enterprises.viewEnterprise(user, params.enterpriseId),
+  );
+  api.patch('/enterprises/:enterpriseId', { body: enterpriseUpdateSchema }, ({ user, params, body }) =>
+    enterprises.updateEnterprise(user, params.enterpriseId, body),
+  );
+  api.post('/enterprises/:enterpriseId/invite-code', { hasSecret: true }, ({ user, params }) =>
+    enterprises.replaceInviteCode(user, params.enterpriseId),
+  );
+  api.delete('/enterprises/:enterpriseId/invite-code', {}, ({ user, params }) =>
+    enterprises.disableInviteCode(user, params.enterpriseId),
+  );
+}

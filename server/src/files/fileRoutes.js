@@ -1,0 +1,28 @@
+import { promisify } from 'node:util';
+import { INLINE_IMAGE_TYPES, MAX_FILE_BYTES } from '@daybench/rules/files/fileLimits';
+import { readMultipartFile } from '../http/multipartFile.js';
+
+const INLINE_TYPES = [...INLINE_IMAGE_TYPES, 'application/pdf'];
+
+async function sendFile(response, file, directory) {
+  response.attachment(file.name).type(file.type);
+  if (INLINE_TYPES.includes(file.type)) {
+    response.set('Content-Disposition', response.get('Content-Disposition').replace(/^attachment/, 'inline'));
+  }
+  // Cached copies are revalidated, so that every download checks access. The content of an id never changes.
+  response.set({ 'Cache-Control': 'private, no-cache', ETag: `"${file.id}"` });
+  try {
+    await promisify(response.sendFile).call(response, file.id, { root: directory });
+  } catch (error) {
+    if (!response.destroyed) throw error;
+  }
+}
+
+export function registerFileRoutes(api, { files, uploads }) {
+  api.post('/files', { isAsync: true, status: 201 }, ({ user, request, response, commit }) =>
+    uploads.storeUpload(user, () => readMultipartFile(request, response, MAX_FILE_BYTES), commit),
+  );
+  api.get('/files/:fileId', {}, ({ user, params, response }) =>
+    sendFile(response, files.viewFile(user, params.fileId), uploads.directory),
+  );
+}

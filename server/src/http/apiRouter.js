@@ -1,0 +1,87 @@
+import { json, Router } from 'express';
+import { createIdempotencyService } from '../idempotency/idempotencyService.js';
+import { parseInput } from '../platform/errors.js';
+import { getRequestLocale } from './requestLocale.js';
+
+const MAX_JSON_BODY_SIZE = '256kb';
+
+function getBearerToken(request) {
+  return request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1] ?? '';
+}
+
+/**
+ * Routes are declared as `api.post(path, options, handler)`. The handler receives
+ * `{ user, session, params, query, body, locale, request, response, commit }` and returns the JSON answer.
+ * Every handler except a GET's runs synchronously inside `write`, and a POST's honours Idempotency-Key.
+ *
+ * Options:
+ * - `params`, `query`, `body`: zod schemas.
+ * - `status`: the success status, 200 by default.
+ * - `isPublic`: needs no session.
+ * - `isAsync`: the handler runs outside `write`, and calls `commit(operation)` for its changes.
+ * - `hasSecret`: the body or the answer holds a secret, so no idempotency record is stored.
+ * - `maxBodySize`: replaces MAX_JSON_BODY_SIZE.
+ */
+export function createApiRouter(context) {
+  const { clock, jobs, services, write } = context;
+  const idempotency = createIdempotencyService(context);
+  const router = Router();
+  const routes = [];
+
+  router.use((request, response, next) => {
+    response.setHeader('Cache-Control', 'no-store');
+    response.setHeader('X-Server-Time', String(clock.now()));
+    next();
+  });
+
+  function createCall(options, request, response) {
+    const session = options.isPublic ? null : services.sessions.authenticateCall(getBearerToken(request));
+    const key = request.headers['idempotency-key'];
+    const isIdempotent = request.method === 'POST' && key && session && !options.hasSecret;
+
+    /** `payload` identifies the call under its Idempotency-Key. A multipart route passes its own. */
+    function commit(operation, payload = request.body ?? {}) {
+      if (!isIdempotent) return write(operation);
+      const scope = { userId: session.user.id, route: request.originalUrl, key };
+      return write(() => idempotency.runOnce(scope, payload, operation));
+    }
+
+    return {
+      session,
+      user: session?.user,
+      params: options.params ? parseInput(options.params, request.params) : request.params,
+      query: options.query && parseInput(options.query, request.query),
+      body: options.body && parseInput(options.body, request.body ?? {}),
+      get locale() {
+        return getRequestLocale(request);
+      },
+      request,
+      response,
+      commit,
+    };
+  }
+
+  function addRoute(method, path, options, handler) {
+    routes.push({ method: method.toUpperCase(), path, options });
+    const bodyParsers = method === 'get' ? [] : [json({ limit: options.maxBodySize ?? MAX_JSON_BODY_SIZE })];
+    const runsInsideWrite = method !== 'get' && !options.isAsync;
+
+    router[method](path, ...bodyParsers, async (request, response) => {
+      // No call may observe state that an overdue job is about to change.
+      if (jobs.hasDueJobs()) await jobs.runDueJobs();
+      const call = createCall(options, request, response);
+      const result = await (runsInsideWrite ? call.commit(() => handler(call)) : handler(call));
+      if (!response.headersSent) response.status(options.status ?? 200).json(result ?? {});
+    });
+  }
+
+  return {
+    router,
+    routes,
+    get: (...route) => addRoute('get', ...route),
+    post: (...route) => addRoute('post', ...route),
+    put: (...route) => addRoute('put', ...route),
+    patch: (...route) => addRoute('patch', ...route),
+    delete: (...route) => addRoute('delete', ...route),
+  };
+}

@@ -1,0 +1,9 @@
+import { registerMemberRoutes } from './memberRoutes.js';
+import { createMemberService } from './memberService.js';
+import { createMembershipService } from './membershipService.js';
+
+export function registerMemberArea(context) {
+  context.services.members = createMemberService(context);
+  context.services.memberships = createMembershipService(context);
+  registerMemberRoutes(context.api, context.services);
+}

@@ -1,0 +1,45 @@
+export function createNotificationStore(database) {
+  const insertNotification = database.prepare(`
+    INSERT INTO notifications (id, user_id, enterprise_id, type, message_values, path, created_at)
+    VALUES (:id, :userId, :enterpriseId, :type, :values, :path, :createdAt)`);
+  const selectPage = database.prepare(`
+    SELECT id, enterprise_id AS enterpriseId, type, message_values AS "values", path,
+      created_at AS createdAt, read_at AS readAt
+    FROM notifications WHERE user_id = :userId AND id < :beforeId ORDER BY id DESC LIMIT :limit + 1`);
+  const countUnread = database
+    .prepare(
+      'SELECT count(*) FROM notifications INDEXED BY notifications_unread WHERE user_id = ? AND read_at IS NULL',
+    )
+    .pluck();
+  const markRead = database.prepare(`
+    UPDATE notifications SET read_at = coalesce(read_at, ?) WHERE user_id = ? AND id = ?`);
+  const markAllRead = database.prepare(
+    'UPDATE notifications SET read_at = ? WHERE user_id = ? AND read_at IS NULL',
+  );
+  const deleteForMember = database.prepare(
+    'DELETE FROM notifications WHERE enterprise_id = ? AND user_id = ?',
+  );
+  const selectMuted = database
+    .prepare('SELECT category FROM muted_mail_categories WHERE user_id = ?')
+    .pluck();
+  const insertMuted = database.prepare(
+    'INSERT OR IGNORE INTO muted_mail_categories (user_id, category) VALUES (?, ?)',
+  );
+  const deleteMuted = database.prepare(
+    'DELETE FROM muted_mail_categories WHERE user_id = ? AND category = ?',
+  );
+
+  return {
+    insertNotification: (userId, notification) =>
+      insertNotification.run({ ...notification, userId, values: JSON.stringify(notification.values) }),
+    listNotifications: (filter) =>
+      selectPage.all(filter).map((row) => ({ ...row, values: JSON.parse(row.values) })),
+    countUnread: (userId) => countUnread.get(userId),
+    markRead: (userId, id, readAt) => markRead.run(readAt, userId, id).changes > 0,
+    markAllRead: (userId, readAt) => markAllRead.run(readAt, userId),
+    deleteForMember: (enterpriseId, userId) => deleteForMember.run(enterpriseId, userId),
+    listMutedCategories: (userId) => selectMuted.all(userId),
+    muteCategory: (userId, category) => insertMuted.run(userId, category),
+    unmuteCategory: (userId, category) => deleteMuted.run(userId, category),
+  };
+}
