@@ -1,0 +1,43 @@
+import { createReminderTimers } from './reminderTimers';
+
+// The Notification API is missing over plain HTTP, and in Safari on iOS outside an installed app.
+const isPermissionGranted = () => globalThis.Notification?.permission === 'granted';
+
+/** Implements the app's PushService interface with the browser's notifications. */
+export function createDevicePush() {
+  const listeners = new Set();
+
+  function emitAction(action, reminder) {
+    for (const listener of listeners) listener({ action, reminder });
+  }
+
+  function showReminder(reminder) {
+    if (!isPermissionGranted()) return emitAction('blocked', reminder);
+    try {
+      const notification = new Notification(reminder.title, { body: reminder.body, tag: reminder.id });
+      notification.onclick = () => {
+        window.focus();
+        notification.close();
+        emitAction('opened', reminder);
+      };
+    } catch {
+      // Mobile browsers refuse the Notification constructor.
+      emitAction('blocked', reminder);
+    }
+  }
+
+  function onNotification(listener) {
+    listeners.add(listener);
+    return () => {
+      listeners.delete(listener);
+    };
+  }
+
+  return {
+    ...createReminderTimers(showReminder),
+    firesWhenClosed: false,
+    register: async () => (await globalThis.Notification?.requestPermission()) === 'granted',
+    isRegistered: async () => isPermissionGranted(),
+    onNotification,
+  };
+}

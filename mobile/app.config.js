@@ -1,0 +1,49 @@
+const path = require('node:path');
+const { version } = require('./package.json');
+
+const BRAND_COLOR = '#0f6cbd';
+
+/** Asset paths are relative to `projectRoot`, so that another Expo project can extend this config. */
+module.exports = ({ projectRoot }) => {
+  const resolveAsset = (name) => `./${path.relative(projectRoot, path.join(__dirname, 'assets', name))}`;
+
+  return {
+    name: 'Daybench',
+    slug: 'daybench',
+    scheme: 'daybench',
+    version,
+    icon: resolveAsset('icon.png'),
+    userInterfaceStyle: 'automatic',
+    ios: { bundleIdentifier: 'app.daybench', supportsTablet: true },
+    android: {
+      package: 'app.daybench',
+      allowBackup: false,
+      adaptiveIcon: { foregroundImage: resolveAsset('adaptive-icon.png'), backgroundColor: BRAND_COLOR },
+    },
+    web: { output: 'single', favicon: resolveAsset('logo.png'), themeColor: BRAND_COLOR },
+    // The server address that a phone build starts with. People can change it on Sign-in.
+    extra: { serverUrl: process.env.PUBLIC_URL },
+    plugins: [
+      ['expo-router', { sitemap: false }],
+      [
+        'expo-splash-screen',
+        {
+          image: resolveAsset('logo.png'),
+          imageWidth: 120,
+          backgroundColor: '#f3f2f1',
+          dark: { backgroundColor: '#0f1115' },
+        },
+      ],
+      ['expo-secure-store', { faceIDPermission: false }],
+      ['expo-localization', { supportedLocales: ['fr', 'zh-Hans', 'zh-Hant', 'en'] }],
+      ['expo-notifications', { icon: resolveAsset('notification-icon.png'), color: BRAND_COLOR }],
+      [
+        'expo-location',
+        { locationWhenInUsePermission: 'Daybench records where you are when you punch in or out.' },
+      ],
+      'expo-image-picker',
+      'expo-font',
+      '@react-native-community/datetimepicker',
+    ],
+  };
+};

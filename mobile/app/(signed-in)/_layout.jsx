@@ -1,0 +1,25 @@
+import { Redirect, Stack, useUnstableGlobalHref } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { NameForm } from '../../src/components/auth/NameForm';
+import { deferHref } from '../../src/navigation/navigationActions';
+import { useNotificationAlerts } from '../../src/notifications/useNotificationAlerts';
+import { useSessionStore } from '../../src/session/sessionStore';
+
+function SignedInStack() {
+  useNotificationAlerts();
+  return <Stack screenOptions={{ headerShown: false }} />;
+}
+
+export default function SignedInLayout() {
+  const user = useSessionStore((state) => state.user);
+  const href = useUnstableGlobalHref();
+  // Only a link opened while signed out is resumed. The screen of whoever signs out is not.
+  const [isOpenedSignedOut] = useState(!user);
+
+  useEffect(() => {
+    if (isOpenedSignedOut && !user && href !== '/' && href !== '/sign-in') deferHref(href);
+  }, [isOpenedSignedOut, user, href]);
+
+  if (!user) return <Redirect href="/sign-in" />;
+  return user.name ? <SignedInStack /> : <NameForm />;
+}

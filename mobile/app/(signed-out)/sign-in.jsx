@@ -1,0 +1,48 @@
+import { Redirect } from 'expo-router';
+import { useState } from 'react';
+import { Platform } from 'react-native';
+import { useServerHealth } from '../../src/auth/useServerHealth';
+import { BrandedPage } from '../../src/components/auth/BrandedPage';
+import { CodeEntryForm } from '../../src/components/auth/CodeEntryForm';
+import { CodeRequestForm } from '../../src/components/auth/CodeRequestForm';
+import { LanguageLinks } from '../../src/components/auth/LanguageLinks';
+import { PasswordSignInForm } from '../../src/components/auth/PasswordSignInForm';
+import { ServerAddressForm } from '../../src/components/auth/ServerAddressForm';
+import { ActionButton } from '../../src/components/ui/ActionButton';
+import { useSessionStore } from '../../src/session/sessionStore';
+
+const STEP_FORMS = {
+  requestCode: CodeRequestForm,
+  enterCode: CodeEntryForm,
+  password: PasswordSignInForm,
+  server: ServerAddressForm,
+};
+
+export default function SignInScreen() {
+  const token = useSessionStore((state) => state.token);
+  const serverUrl = useSessionStore((state) => state.serverUrl);
+  const health = useServerHealth(serverUrl);
+  const [flow, setFlow] = useState({
+    step: serverUrl ? 'requestCode' : 'server',
+    identifier: '',
+    isReset: false,
+  });
+  if (token) return <Redirect href="/enterprises" />;
+
+  const updateFlow = (changes) => setFlow((current) => ({ ...current, ...changes }));
+  const StepForm = STEP_FORMS[flow.step];
+  return (
+    <BrandedPage>
+      <StepForm flow={flow} updateFlow={updateFlow} isSmsEnabled={health.data?.smsEnabled ?? true} />
+      {Platform.OS !== 'web' && flow.step !== 'server' && (
+        <ActionButton
+          variant="text"
+          icon="server-outline"
+          label={serverUrl}
+          onPress={() => updateFlow({ step: 'server' })}
+        />
+      )}
+      <LanguageLinks />
+    </BrandedPage>
+  );
+}

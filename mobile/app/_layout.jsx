@@ -1,0 +1,51 @@
+import { Stack } from 'expo-router';
+import { hideAsync as hideSplashScreen } from 'expo-splash-screen';
+import { useEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { Portal } from 'react-native-paper';
+import { ConfirmationHost } from '../src/components/ui/ConfirmationHost';
+import { CrashScreen } from '../src/components/ui/CrashScreen';
+import { ToastHost } from '../src/components/ui/ToastHost';
+import { watchDeviceState } from '../src/device/deviceStore';
+import { useLanguageSync } from '../src/i18n/useLanguageSync';
+import { useServices } from '../src/services/servicesContext';
+import { restoreSession } from '../src/session/sessionLifecycle';
+import { useSessionStore } from '../src/session/sessionStore';
+import { useServerConnection } from '../src/session/useServerConnection';
+import { AppThemeProvider } from '../src/theme/AppThemeProvider';
+
+export function ErrorBoundary({ retry }) {
+  return (
+    <AppThemeProvider>
+      <CrashScreen onRetry={retry} />
+    </AppThemeProvider>
+  );
+}
+
+export default function RootLayout() {
+  const { defaultServerUrl } = useServices();
+  const isRestored = useSessionStore((state) => state.isRestored);
+  useLanguageSync();
+  useServerConnection();
+
+  useEffect(() => watchDeviceState(), []);
+  useEffect(() => {
+    restoreSession(defaultServerUrl).finally(hideSplashScreen);
+  }, [defaultServerUrl]);
+
+  if (!isRestored) return null;
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <AppThemeProvider>
+          <Portal.Host>
+            <Stack screenOptions={{ headerShown: false, animation: 'fade' }} />
+            <ConfirmationHost />
+          </Portal.Host>
+          <ToastHost />
+        </AppThemeProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,14 @@
+import './src/i18n/intlPolyfills';
+import { deviceLocation } from '@daybench/adapters/location/deviceLocation';
+import { createDevicePush } from '@daybench/adapters/push/devicePush';
+import { createSocketRealtime } from '@daybench/adapters/realtime/socketRealtime';
+import { registerApp } from './src/registerApp';
+
+registerApp({
+  routes: require.context('./app', true, /\.jsx$/),
+  services: {
+    location: deviceLocation,
+    push: createDevicePush(),
+    realtime: createSocketRealtime(),
+  },
+});

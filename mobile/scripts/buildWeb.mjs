@@ -1,0 +1,24 @@
+import { readdir, readFile, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
+import { APP_DIRECTORY, runExpo } from './expoCli.mjs';
+
+const OUTPUT_DIRECTORY = path.join(APP_DIRECTORY, 'dist');
+const COMPRESSIBLE_FILE_PATTERN = /\.(js|css|html|ttf|wasm)$/;
+const BROTLI_OPTIONS = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
+
+/** Browsers accept Brotli only over HTTPS, so gzip is written too. */
+async function writeCompressedCopies(filePath) {
+  const content = await readFile(filePath);
+  await writeFile(`${filePath}.br`, await promisify(brotliCompress)(content, BROTLI_OPTIONS));
+  await writeFile(`${filePath}.gz`, await promisify(gzip)(content));
+}
+
+await runExpo(['export', '--platform', 'web', '--output-dir', OUTPUT_DIRECTORY]);
+const fileNames = await readdir(OUTPUT_DIRECTORY, { recursive: true });
+await Promise.all(
+  fileNames
+    .filter((fileName) => COMPRESSIBLE_FILE_PATTERN.test(fileName))
+    .map((fileName) => writeCompressedCopies(path.join(OUTPUT_DIRECTORY, fileName))),
+);

@@ -1,0 +1,10 @@
+import { MAX_PAGE_SIZE } from '@daybench/rules/commonSchemas';
+import { http } from './httpClient';
+
+export const listEnterprises = () => http.get('/enterprises', { limit: MAX_PAGE_SIZE });
+export const createEnterprise = (input) => http.post('/enterprises', input);
+export const joinEnterprise = (input) => http.post('/enterprises/join', input);
+export const updateEnterprise = (enterpriseId, changes) =>
+  http.patch(`/enterprises/${enterpriseId}`, changes);
+export const replaceInviteCode = (enterpriseId) => http.post(`/enterprises/${enterpriseId}/invite-code`);
+export const disableInviteCode = (enterpriseId) => http.delete(`/enterprises/${enterpriseId}/invite-code`);

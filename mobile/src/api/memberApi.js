@@ -1,0 +1,3 @@
+import { http } from './httpClient';
+
+export const listMembers = (enterpriseId, query) => http.get(`/enterprises/${enterpriseId}/members`, query);

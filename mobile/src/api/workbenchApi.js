@@ -1,0 +1,3 @@
+import { http } from './httpClient';
+
+export const getWorkbench = (enterpriseId) => http.get(`/enterprises/${enterpriseId}/workbench`);

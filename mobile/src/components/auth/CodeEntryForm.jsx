@@ -1,0 +1,59 @@
+import { codeSignInSchema, MIN_PASSWORD_LENGTH, passwordResetSchema } from '@daybench/rules/auth/authSchemas';
+import { useTranslation } from 'react-i18next';
+import { requestCode, resetPassword, signInWithCode } from '../../api/signInApi';
+import { useServerForm } from '../../data/useServerForm';
+import { useBackButton } from '../../navigation/useBackButton';
+import { startSession } from '../../session/sessionLifecycle';
+import { ActionButton } from '../ui/ActionButton';
+import { AppText } from '../ui/AppText';
+import { FormField } from '../ui/FormField';
+import { Panel } from '../ui/Panel';
+import { PasswordField } from '../ui/PasswordField';
+import { SubmitError } from '../ui/SubmitError';
+import { ResendCodeButton } from './ResendCodeButton';
+
+export function CodeEntryForm({ flow, updateFlow }) {
+  const { t } = useTranslation();
+  const { identifier, isReset } = flow;
+  const form = useServerForm({
+    schema: isReset ? passwordResetSchema : codeSignInSchema,
+    defaultValues: { identifier, code: '', password: '' },
+    action: isReset ? resetPassword : signInWithCode,
+    onSuccess: startSession,
+  });
+  const changeIdentifier = () => updateFlow({ step: 'requestCode' });
+  useBackButton(changeIdentifier);
+
+  return (
+    <Panel title={t(isReset ? 'auth.resetTitle' : 'auth.codeTitle')}>
+      <AppText tone="neutral">{t('auth.codeSent', { identifier })}</AppText>
+      <FormField
+        form={form}
+        name="code"
+        label={t('auth.code')}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        autoFocus
+        onSubmitEditing={() => form.submit()}
+      />
+      {isReset && (
+        <FormField
+          form={form}
+          name="password"
+          component={PasswordField}
+          isNew
+          label={t('auth.newPassword')}
+          hint={t('auth.passwordHint', { limit: MIN_PASSWORD_LENGTH })}
+        />
+      )}
+      <SubmitError submission={form} />
+      <ActionButton
+        label={t(isReset ? 'auth.saveAndSignIn' : 'auth.signIn')}
+        isBusy={form.isSubmitting}
+        onPress={form.submit}
+      />
+      <ResendCodeButton sendCode={() => requestCode({ identifier })} />
+      <ActionButton variant="text" label={t('auth.changeIdentifier')} onPress={changeIdentifier} />
+    </Panel>
+  );
+}

@@ -1,0 +1,32 @@
+import { useEffect } from 'react';
+import { useController } from 'react-hook-form';
+import { TextField } from './TextField';
+
+/**
+ * Binds `component`, which takes `value`, `onChange` and `error`, to the field `name` of a useServerForm.
+ * `onChange` is called after the form has stored the new value.
+ */
+export function FormField({ form, name, component: Component = TextField, onChange, ...props }) {
+  const { field, fieldState } = useController({ control: form.control, name });
+  const { mountedFieldNames } = form;
+
+  useEffect(() => {
+    mountedFieldNames.add(name);
+    return () => {
+      mountedFieldNames.delete(name);
+    };
+  }, [mountedFieldNames, name]);
+
+  function handleChange(value) {
+    field.onChange(value);
+    if (fieldState.error) {
+      form.clearErrors(name);
+      form.clearError();
+    }
+    onChange?.(value);
+  }
+
+  return (
+    <Component value={field.value} onChange={handleChange} error={fieldState.error?.message} {...props} />
+  );
+}

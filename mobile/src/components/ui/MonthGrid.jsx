@@ -1,0 +1,81 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { listMonthWeeks } from '../../calendar/monthLayout';
+import { useFormatter } from '../../i18n/useFormatter';
+import { RADIUS, SPACING } from '../../theme/tokens';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+/**
+ * The days of `month` ('YYYY-MM'). `describeDay(date)` may return `{ tone, marker, label }`: the cell's tint,
+ * a node under its number, and the words that screen readers get for both.
+ */
+export function MonthGrid({ month, today, selectedDate, describeDay, onSelect }) {
+  const { colors, tones } = useTheme();
+  const { locale, formatDate } = useFormatter();
+  const weeks = listMonthWeeks(month, locale);
+
+  function renderDay(date) {
+    if (!date.startsWith(month)) return <View key={date} style={styles.day} />;
+    const { tone, marker, label } = describeDay(date) ?? {};
+    return (
+      <Touchable
+        key={date}
+        aria-label={[formatDate(date, 'longDate'), label].filter(Boolean).join(', ')}
+        aria-pressed={date === selectedDate}
+        onPress={() => onSelect(date)}
+        style={[
+          styles.day,
+          tone && { backgroundColor: tones[tone].tint },
+          date === selectedDate && { borderColor: colors.primary },
+        ]}
+      >
+        <View style={[styles.number, date === today && { backgroundColor: colors.primary }]}>
+          <AppText maxFontSizeMultiplier={1.3} style={date === today && { color: colors.onPrimary }}>
+            {Number(date.slice(8))}
+          </AppText>
+        </View>
+        {marker}
+      </Touchable>
+    );
+  }
+
+  return (
+    <View style={styles.grid}>
+      <View aria-hidden style={styles.week}>
+        {weeks[0].map((date) => (
+          <AppText key={date} variant="bodySmall" tone="neutral" numberOfLines={1} style={styles.weekday}>
+            {formatDate(date, 'weekday')}
+          </AppText>
+        ))}
+      </View>
+      {weeks.map((dates) => (
+        <View key={dates[0]} style={styles.week}>
+          {dates.map(renderDay)}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { gap: 2, marginHorizontal: -12 },
+  week: { flexDirection: 'row', gap: 2 },
+  weekday: { flex: 1, textAlign: 'center', paddingBottom: SPACING.xs },
+  day: {
+    flex: 1,
+    minHeight: 52,
+    alignItems: 'center',
+    paddingTop: 3,
+    borderRadius: RADIUS.control,
+    borderWidth: 2,
+    borderColor: 'transparent',
+  },
+  number: {
+    minWidth: 26,
+    minHeight: 26,
+    borderRadius: RADIUS.card,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

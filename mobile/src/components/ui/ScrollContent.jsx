@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { RefreshControl, StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useTheme } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePullToRefresh } from '../../data/usePullToRefresh';
+import { SPACING } from '../../theme/tokens';
+
+/** A scrolling screen body. `footer` stays in view above the keyboard, and the focused field above the footer. */
+export function ScrollContent({ children, footer, onRefresh }) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const refreshProps = usePullToRefresh(onRefresh);
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  return (
+    <View style={styles.container}>
+      <KeyboardAwareScrollView
+        bottomOffset={(footer ? footerHeight : 0) + SPACING.lg}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
+        style={styles.container}
+      >
+        <View style={styles.content}>{children}</View>
+      </KeyboardAwareScrollView>
+      {footer && (
+        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+          <View
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            style={[styles.footer, { backgroundColor: colors.page, borderColor: colors.border }]}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  content: { padding: SPACING.md, gap: SPACING.md },
+  footer: {
+    paddingHorizontal: SPACING.md,
+    paddingVertical: 12,
+    gap: SPACING.sm,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
+});

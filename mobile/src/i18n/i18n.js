@@ -1,0 +1,21 @@
+import { DEFAULT_LOCALE } from '@daybench/rules/locales';
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { getDeviceLocale } from './deviceLocale';
+import { listLocaleFiles } from './localeFiles';
+
+/** Each language is named in itself, so that its readers can find it from any other. */
+export const LANGUAGE_NAMES = { fr: 'Français', 'zh-Hans': '简体中文', 'zh-Hant': '繁體中文', en: 'English' };
+
+export const i18n = createInstance();
+
+i18n.use(initReactI18next).init({
+  lng: getDeviceLocale(),
+  fallbackLng: DEFAULT_LOCALE,
+  resources: {},
+  // React escapes what it renders.
+  interpolation: { escapeValue: false },
+});
+
+for (const { locale, strings } of listLocaleFiles())
+  i18n.addResourceBundle(locale, 'translation', strings, true);

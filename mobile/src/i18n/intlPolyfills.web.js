@@ -1,0 +1,1 @@
+// Browsers implement every Intl API that the app uses.

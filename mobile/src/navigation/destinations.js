@@ -1,0 +1,5 @@
+/** The tabs, in order. `name` is the route's file under (tabs). */
+export const DESTINATIONS = [
+  { name: 'index', href: '/', icon: 'view-dashboard-outline', labelKey: 'tabs.workbench' },
+  { name: 'me', href: '/me', icon: 'account-circle-outline', labelKey: 'tabs.me' },
+];

@@ -1,0 +1,24 @@
+import { createContext, useContext } from 'react';
+import { LOCATION_SERVICE_METHODS } from './LocationService';
+import { PUSH_SERVICE_METHODS } from './PushService';
+import { REALTIME_METHODS } from './Realtime';
+
+const REQUIRED_METHODS = {
+  location: LOCATION_SERVICE_METHODS,
+  push: PUSH_SERVICE_METHODS,
+  realtime: REALTIME_METHODS,
+};
+
+/** Holds the services from the entry point, and optionally its `defaultServerUrl`. */
+export const ServicesContext = createContext(null);
+
+export function useServices() {
+  return useContext(ServicesContext);
+}
+
+export function assertServices(services) {
+  for (const [name, methods] of Object.entries(REQUIRED_METHODS)) {
+    const missingMethod = methods.find((method) => typeof services[name]?.[method] !== 'function');
+    if (missingMethod) throw new TypeError(`services.${name}.${missingMethod} must be a function`);
+  }
+}

@@ -1,0 +1,100 @@
+import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+import { MEDIA_COLORS, PALETTES, RADIUS } from './tokens';
+
+const TINT_OPACITY = 0.12;
+
+// [font size, line height, weight] of each Paper text variant that the app uses.
+const TYPE_SCALE = {
+  displaySmall: [36, 44, 'semiBold'],
+  headlineSmall: [24, 32, 'semiBold'],
+  titleLarge: [19, 26, 'semiBold'],
+  titleMedium: [16, 22, 'semiBold'],
+  titleSmall: [14, 20, 'semiBold'],
+  bodyLarge: [16, 22, 'regular'],
+  bodyMedium: [14, 20, 'regular'],
+  bodySmall: [12, 16, 'regular'],
+  labelLarge: [14, 20, 'semiBold'],
+  labelMedium: [12, 16, 'semiBold'],
+  labelSmall: [11, 14, 'semiBold'],
+};
+
+/** Blends two '#rrggbb' colours. The result is opaque, so text on it has the same contrast anywhere. */
+function tintColor(color, background) {
+  const channels = [1, 3, 5].map((offset) => {
+    const [front, back] = [color, background].map((hex) => parseInt(hex.slice(offset, offset + 2), 16));
+    return Math.round(front * TINT_OPACITY + back * (1 - TINT_OPACITY));
+  });
+  return `rgb(${channels.join(', ')})`;
+}
+
+function buildTones({ secondaryText, primary, secondary, success, warning, error, card }) {
+  const colors = { neutral: secondaryText, primary, secondary, success, warning, error };
+  return Object.fromEntries(
+    Object.entries(colors).map(([tone, color]) => [tone, { color, tint: tintColor(color, card) }]),
+  );
+}
+
+function buildFonts(fontFamilies) {
+  // Each weight is its own font family, so `fontWeight` must not embolden it again.
+  const toFont = (weight) => ({ fontFamily: fontFamilies[weight], fontWeight: '400', letterSpacing: 0 });
+  const variants = Object.entries(TYPE_SCALE).map(([variant, [fontSize, lineHeight, weight]]) => [
+    variant,
+    { ...toFont(weight), fontSize, lineHeight },
+  ]);
+  return { ...configureFonts({ config: toFont('regular') }), ...Object.fromEntries(variants) };
+}
+
+function mapPaperColors(palette, tones) {
+  const { card } = palette;
+  return {
+    primaryContainer: tones.primary.tint,
+    onPrimaryContainer: palette.primary,
+    onSecondary: palette.onPrimary,
+    secondaryContainer: tones.primary.tint,
+    onSecondaryContainer: palette.primary,
+    tertiary: palette.secondary,
+    onTertiary: palette.onPrimary,
+    tertiaryContainer: tones.secondary.tint,
+    onTertiaryContainer: palette.text,
+    onError: palette.onPrimary,
+    errorContainer: tones.error.tint,
+    onErrorContainer: palette.error,
+    background: palette.page,
+    onBackground: palette.text,
+    surface: card,
+    onSurface: palette.text,
+    surfaceVariant: palette.mutedPanel,
+    onSurfaceVariant: palette.secondaryText,
+    surfaceDisabled: palette.border,
+    onSurfaceDisabled: palette.fieldBorder,
+    outline: palette.fieldBorder,
+    outlineVariant: palette.border,
+    inverseSurface: palette.text,
+    inverseOnSurface: card,
+    inversePrimary: tones.primary.tint,
+    backdrop: MEDIA_COLORS.scrim,
+    scrim: MEDIA_COLORS.background,
+    shadow: MEDIA_COLORS.background,
+    elevation: {
+      level0: 'transparent',
+      level1: card,
+      level2: card,
+      level3: card,
+      level4: card,
+      level5: card,
+    },
+  };
+}
+
+/** A Paper theme whose `colors` also hold our palette, with `tones[name]` as `{ color, tint }`. */
+export function buildTheme(colorScheme, fontFamilies) {
+  const palette = PALETTES[colorScheme];
+  const tones = buildTones(palette);
+  return {
+    ...(colorScheme === 'dark' ? MD3DarkTheme : MD3LightTheme),
+    roundness: RADIUS.control,
+    colors: { ...palette, ...mapPaperColors(palette, tones) },
+    fonts: buildFonts(fontFamilies),
+    tones,
+  };
+}

@@ -1,0 +1,53 @@
+// Replacements for the native modules that jest-expo does not provide.
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 800 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 800 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
+}));
+
+jest.mock('expo-secure-store', () => {
+  const values = new Map();
+  return {
+    getItemAsync: async (key) => values.get(key) ?? null,
+    setItemAsync: async (key, value) => values.set(key, value),
+    deleteItemAsync: async (key) => values.delete(key),
+  };
+});
+
+jest.mock('expo-network', () => ({
+  getNetworkStateAsync: async () => ({ isConnected: true }),
+  addNetworkStateListener: () => ({ remove: () => {} }),
+}));
+
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageTag: 'en-GB', regionCode: 'GB', currencyCode: 'GBP' }],
+  getCalendars: () => [{ timeZone: 'Europe/Paris' }],
+}));
+
+jest.mock('expo-crypto', () => ({ getRandomBytes: require('node:crypto').randomBytes }));
+
+jest.mock('expo-intent-launcher', () => ({
+  ActivityAction: { APPLICATION_DETAILS_SETTINGS: 'android.settings.APPLICATION_DETAILS_SETTINGS' },
+  startActivityAsync: jest.fn(),
+}));
+
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+
+// `require.context` exists only in Metro.
+jest.mock('../src/i18n/localeFiles', () => {
+  const { readdirSync } = require('node:fs');
+  const path = require('node:path');
+  const listFiles = (directory) =>
+    readdirSync(path.join(__dirname, directory), { recursive: true })
+      .filter((name) => name.endsWith('.json'))
+      .map((name) => ({ locale: path.dirname(name), strings: require(`${directory}/${name}`) }));
+  return { listLocaleFiles: () => ['../src/i18n/locales', '../../rules/locales'].flatMap(listFiles) };
+});

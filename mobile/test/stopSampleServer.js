@@ -1,0 +1,6 @@
+const { once } = require('node:events');
+
+module.exports = async function stopSampleServer() {
+  globalThis.sampleServerProcess.disconnect();
+  await once(globalThis.sampleServerProcess, 'exit');
+};
