@@ -1,0 +1,3 @@
+const createAppConfig = require('../../mobile/app.config');
+
+module.exports = (context) => ({ ...createAppConfig(context), slug: 'daybench-dev' });

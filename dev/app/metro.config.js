@@ -1,0 +1,7 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const appConfig = require('../../mobile/metro.config');
+
+const config = getDefaultConfig(__dirname);
+config.resolver.assetExts = appConfig.resolver.assetExts;
+
+module.exports = config;
