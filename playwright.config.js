@@ -4,6 +4,10 @@ import { LAUNCH_OPTIONS } from './e2e/support/browser.js';
 export default defineConfig({
   testDir: 'e2e',
   testMatch: '*.spec.js',
+  projects: [
+    { name: 'app', testIgnore: 'integrations/**' },
+    { name: 'integrations', testDir: 'e2e/integrations' },
+  ],
   fullyParallel: true,
   workers: 2,
   retries: 0,

@@ -17,6 +17,9 @@ const environmentSchema = z.object({
     .includes('{to}', 'must contain {to}')
     .includes('{text}', 'must contain {text}')
     .optional(),
+  JANUS_URL: z.url({ protocol: /^(http|ws)s?$/, error: 'must be an http(s):// or ws(s):// URL' }).optional(),
+  TURN_URL: z.string().regex(/^turns?:/, 'must start with turn: or turns:').optional(),
+  TURN_SECRET: z.string().optional(),
   TRUST_PROXY: z.string().optional(),
   STORAGE_QUOTA_MB: z.coerce.number('must be a number').positive().default(10_240),
   LOG_LEVEL: z.enum(['info', 'warn', 'error', 'silent']).default('info'),
@@ -32,6 +35,7 @@ export function parseSettings(environment) {
     );
     throw new Error(`${problems.join('; ')}. See .env.example.`);
   }
+  if (data.TURN_URL && !data.TURN_SECRET) throw new Error('TURN_SECRET is not set, but TURN_URL is.');
   return {
     host: data.HOST,
     port: data.PORT,
@@ -41,6 +45,9 @@ export function parseSettings(environment) {
     smtpUrl: data.SMTP_URL,
     mailFrom: data.MAIL_FROM,
     smsUrl: data.SMS_URL,
+    janusUrl: data.JANUS_URL,
+    turnUrl: data.TURN_URL,
+    turnSecret: data.TURN_SECRET,
     trustProxy: data.TRUST_PROXY ?? false,
     storageQuotaBytes: data.STORAGE_QUOTA_MB * 1024 * 1024,
     logLevel: data.LOG_LEVEL,
