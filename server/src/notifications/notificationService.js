@@ -107,6 +107,7 @@ export function createNotificationService({ database, clock, hooks, realtime, se
     mailUsers,
     listNotifications,
     getUnreadCount,
+    hasUnread: store.hasUnread,
     markRead,
     markAllRead,
     getMailPreferences,

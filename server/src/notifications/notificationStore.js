@@ -11,6 +11,8 @@ export function createNotificationStore(database) {
       'SELECT count(*) FROM notifications INDEXED BY notifications_unread WHERE user_id = ? AND read_at IS NULL',
     )
     .pluck();
+  const selectUnreadByPath = database.prepare(`
+    SELECT 1 FROM notifications INDEXED BY notifications_unread WHERE user_id = ? AND read_at IS NULL AND path = ?`);
   const markRead = database.prepare(`
     UPDATE notifications SET read_at = coalesce(read_at, ?) WHERE user_id = ? AND id = ?`);
   const markAllRead = database.prepare(
@@ -35,6 +37,7 @@ export function createNotificationStore(database) {
     listNotifications: (filter) =>
       selectPage.all(filter).map((row) => ({ ...row, values: JSON.parse(row.values) })),
     countUnread: (userId) => countUnread.get(userId),
+    hasUnread: (userId, path) => Boolean(selectUnreadByPath.get(userId, path)),
     markRead: (userId, id, readAt) => markRead.run(readAt, userId, id).changes > 0,
     markAllRead: (userId, readAt) => markAllRead.run(readAt, userId),
     deleteForMember: (enterpriseId, userId) => deleteForMember.run(enterpriseId, userId),
