@@ -1,5 +1,7 @@
 import * as z from 'zod';
 import {
+  createIdListSchema,
+  createLineSchema,
   createParagraphSchema,
   dateSchema,
   idSchema,
@@ -9,6 +11,8 @@ import {
 import { hasValidBreak } from './workSchedule.js';
 
 export const PUNCH_KINDS = ['in', 'out'];
+export const MAX_SHIFT_COUNT = 50;
+export const MAX_ASSIGNED_MEMBERS = 5000;
 
 export const shiftFieldsSchema = z.object({
   workStart: timeSchema,
@@ -26,6 +30,17 @@ export const shiftSchema = shiftFieldsSchema
   .refine((shift) => shift.workStart !== shift.workEnd, { path: ['workEnd'], error: 'validation.emptyShift' })
   .refine(hasValidBreak, { path: ['breakEnd'], error: 'validation.breakOutsideShift' });
 
+const memberIdsSchema = createIdListSchema(0, MAX_ASSIGNED_MEMBERS);
+
+export const namedShiftSchema = shiftSchema.safeExtend({
+  name: createLineSchema(1, 50),
+  breakStart: timeSchema.nullable().default(null),
+  breakEnd: timeSchema.nullable().default(null),
+  memberIds: memberIdsSchema,
+});
+
+export const exemptMembersSchema = z.object({ memberIds: memberIdsSchema });
+
 export const calendarDayParamsSchema = z.object({ enterpriseId: idSchema, date: dateSchema });
 export const calendarDaySchema = z.object({ working: z.boolean() });
 
@@ -34,6 +49,7 @@ export const punchCreateSchema = z.object({
   lat: z.number().min(-90).max(90),
   lng: z.number().min(-180).max(180),
   note: createParagraphSchema(0, 500).nullish(),
+  clientId: idSchema.optional(),
 });
 
 export const punchQuerySchema = pageQuerySchema.extend({ userId: idSchema.optional() });

@@ -1,11 +1,6 @@
-import {
-  calendarDayParamsSchema,
-  calendarDaySchema,
-  punchCreateSchema,
-  punchQuerySchema,
-} from '@daybench/rules/attendance/attendanceSchemas';
+import { punchCreateSchema, punchQuerySchema } from '@daybench/rules/attendance/attendanceSchemas';
 
-export function registerAttendanceRoutes(api, { punches, workSchedules }) {
+export function registerAttendanceRoutes(api, { punches }) {
   api.get('/enterprises/:enterpriseId/punches', { query: punchQuerySchema }, ({ user, params, query }) =>
     punches.listPunches(user, params.enterpriseId, query),
   );
@@ -16,14 +11,5 @@ export function registerAttendanceRoutes(api, { punches, workSchedules }) {
   );
   api.get('/enterprises/:enterpriseId/attendance/today', {}, ({ user, params }) =>
     punches.getToday(user, params.enterpriseId),
-  );
-  api.get('/enterprises/:enterpriseId/work-schedule', {}, ({ user, params }) =>
-    workSchedules.viewOwnSchedule(user, params.enterpriseId),
-  );
-  api.put(
-    '/enterprises/:enterpriseId/calendar/:date',
-    { params: calendarDayParamsSchema, body: calendarDaySchema },
-    ({ user, params, body }) =>
-      workSchedules.setCalendarDay(user, params.enterpriseId, params.date, body.working),
   );
 }

@@ -1,95 +1,121 @@
 import { checkGeofence } from '@daybench/rules/attendance/geofence';
-import { getDefaultPunchKind, summarizeWorkDay } from '@daybench/rules/attendance/workDaySummary';
+import {
+  getDefaultPunchKind,
+  planWorkDay,
+  summarizeWorkDay,
+} from '@daybench/rules/attendance/workDaySummary';
 import { getWorkDay } from '@daybench/rules/attendance/workSchedule';
 import { toIso } from '@daybench/rules/time';
 import { FieldError, NotFoundError } from '../platform/errors.js';
 import { createId } from '../platform/ids.js';
 import { pageNewestFirst } from '../platform/paging.js';
+import { viewExpectedHours, viewPunch } from './attendanceViews.js';
 import { createPunchStore } from './punchStore.js';
 
-/** Lateness is derived on every read, because leave approved later changes it. */
-function addVerdict(punch, summary) {
-  return {
-    ...punch,
-    isRestDay: summary.isRestDay,
-    lateMin: punch.id === summary.firstIn?.id ? summary.lateMin : 0,
-    earlyMin: punch.id === summary.lastOut?.id ? summary.earlyMin : 0,
-  };
-}
+const NO_POSITION = { lat: null, lng: null, distanceM: null, inFence: false, isField: false };
 
 export function createPunchService({ database, clock, realtime, services }) {
   const store = createPunchStore(database);
 
-  /** Summarises the work day `workDay`, or the current one when it is omitted. */
-  function summarizeDay(enterpriseId, userId, workDay) {
-    const schedule = services.workSchedules.getSchedule(enterpriseId, userId);
-    const date = workDay ?? getWorkDay(schedule, clock.now());
-    const punches = store.listDayPunches(enterpriseId, userId, date);
-    const leaveRanges = services.leave.listApprovedLeave({
-      enterpriseId,
-      userId,
-      firstDate: date,
-      lastDate: date,
-    });
-    return { workDay: date, ...summarizeWorkDay({ schedule, date, punches, leaveRanges }) };
+  function findWorkDay(enterpriseId, userId, instant) {
+    return getWorkDay(services.workSchedules.getSchedule(enterpriseId, userId), instant);
   }
 
-  /** Admins see the coordinates of other people's field punches only. */
-  function viewPunch(user, punch) {
-    const judgedPunch = addVerdict(punch, summarizeDay(punch.enterpriseId, punch.userId, punch.workDay));
-    if (punch.userId === user.id || punch.isField) return judgedPunch;
-    return { ...judgedPunch, lat: null, lng: null, distanceM: null };
+  function loadDay({ enterpriseId, userId, workDay }) {
+    const filter = { enterpriseId, userId, firstDate: workDay, lastDate: workDay };
+    const plan = planWorkDay(services.workSchedules.getSchedule(enterpriseId, userId), workDay);
+    const punches = store.listMemberPunches(filter);
+    return {
+      plan,
+      punches,
+      summary: summarizeWorkDay(plan, punches, services.leave.listApprovedLeave(filter)),
+    };
   }
 
-  function createPunch(user, enterpriseId, { kind, lat, lng, note }) {
+  /** The caller's work day that contains `instant`. */
+  function getToday(user, enterpriseId, instant = clock.now()) {
     services.members.requireMember(user, enterpriseId);
+    const workDay = findWorkDay(enterpriseId, user.id, instant);
+    const day = loadDay({ enterpriseId, userId: user.id, workDay });
+    const { plan, summary, punches } = day;
+    const viewOptionalPunch = (punch) => (punch ? viewPunch(user, punch, day) : null);
+    return {
+      workDay,
+      isRestDay: plan.isRestDay,
+      isExempt: plan.isExempt,
+      shiftEnd: toIso(plan.bounds.end),
+      workDayEnd: toIso(plan.workDayEnd),
+      expected: viewExpectedHours(summary),
+      firstIn: viewOptionalPunch(summary.firstIn),
+      lastOut: viewOptionalPunch(summary.lastOut),
+      latestPunch: viewOptionalPunch(punches.at(-1)),
+      lateMin: summary.lateMin,
+      earlyMin: summary.earlyMin,
+      workedMin: summary.workedMin,
+    };
+  }
+
+  function savePunch(fields, clientId) {
+    const punch = { id: createId(), ...fields };
+    store.insertPunch(punch, clientId);
+    const viewerIds = [punch.userId, ...services.members.listAdminIds(punch.enterpriseId)];
+    realtime.publishEvent(
+      viewerIds.filter((userId) => services.members.findMember(punch.enterpriseId, userId)),
+      'punch.new',
+      { id: punch.id, enterpriseId: punch.enterpriseId },
+    );
+    return punch;
+  }
+
+  function recordPunch(user, enterpriseId, { kind, lat, lng, note, clientId }) {
     const fenceCheck = checkGeofence(services.enterprises.getEnterprise(enterpriseId).geofence, { lat, lng });
     if (fenceCheck.isField && !note) throw new FieldError('note', 'fieldNoteRequired');
-    const today = summarizeDay(enterpriseId, user.id);
-    const punch = {
-      id: createId(),
+    const now = clock.now();
+    const today = getToday(user, enterpriseId, now);
+    const fields = {
       enterpriseId,
       userId: user.id,
-      at: toIso(clock.now()),
+      at: toIso(now),
       workDay: today.workDay,
-      kind: kind ?? getDefaultPunchKind(today, clock.now()),
+      kind: kind ?? getDefaultPunchKind(today, now),
       lat,
       lng,
       note: note || null,
+      requestId: null,
       ...fenceCheck,
     };
-    store.insertPunch(punch);
-    const viewerIds = [user.id, ...services.members.listAdminIds(enterpriseId)];
-    realtime.publishEvent(viewerIds, 'punch.new', { id: punch.id, enterpriseId });
-    return viewPunch(user, punch);
+    return savePunch(fields, clientId);
   }
 
-  /** Lists the caller's punches. An admin gets everyone's, or those of `query.userId`. */
+  /** A retry sends a fresh position, and so a new Idempotency-Key. `input.clientId` identifies it instead. */
+  function createPunch(user, enterpriseId, input) {
+    services.members.requireMember(user, enterpriseId);
+    const storedPunch = input.clientId && store.findByClientId(enterpriseId, user.id, input.clientId);
+    const punch = storedPunch ?? recordPunch(user, enterpriseId, input);
+    return viewPunch(user, punch, loadDay(punch));
+  }
+
+  /** Adds the punch of the approved correction `requestId`. Checks no access. */
+  function addCorrectionPunch({ enterpriseId, userId, at, kind, requestId }) {
+    const workDay = findWorkDay(enterpriseId, userId, at);
+    return savePunch({ enterpriseId, userId, at, workDay, kind, note: null, requestId, ...NO_POSITION });
+  }
+
+  /** Returns whose records to read: `userId`, or else the caller, or undefined for everyone if that is an admin. */
+  function resolveVisibleUserId(user, enterpriseId, userId) {
+    if (services.members.requireMember(user, enterpriseId).role === 'admin') return userId;
+    if (userId && userId !== user.id) throw new NotFoundError();
+    return user.id;
+  }
+
   function listPunches(user, enterpriseId, query) {
-    const isAdmin = services.members.requireMember(user, enterpriseId).role === 'admin';
-    if (!isAdmin && query.userId && query.userId !== user.id) throw new NotFoundError();
-    const userId = isAdmin ? query.userId : user.id;
+    const userId = resolveVisibleUserId(user, enterpriseId, query.userId);
     return pageNewestFirst(
       query,
       (page) => store.listPunches({ enterpriseId, userId, ...page }),
-      (punch) => viewPunch(user, punch),
+      (punch) => viewPunch(user, punch, loadDay(punch)),
     );
   }
 
-  function getToday(user, enterpriseId) {
-    services.members.requireMember(user, enterpriseId);
-    const summary = summarizeDay(enterpriseId, user.id);
-    return {
-      ...summary,
-      expected: summary.expected && {
-        start: toIso(summary.expected.start),
-        end: toIso(summary.expected.end),
-      },
-      shiftEnd: toIso(summary.shiftEnd),
-      firstIn: summary.firstIn && addVerdict(summary.firstIn, summary),
-      lastOut: summary.lastOut && addVerdict(summary.lastOut, summary),
-    };
-  }
-
-  return { createPunch, listPunches, getToday };
+  return { createPunch, addCorrectionPunch, listPunches, getToday, resolveVisibleUserId };
 }

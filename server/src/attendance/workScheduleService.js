@@ -1,42 +1,72 @@
 import { shiftSchema } from '@daybench/rules/attendance/attendanceSchemas';
+import {
+  buildMemberPeriods,
+  DEFAULT_ASSIGNMENT,
+  STANDARD_SHIFT_ID,
+} from '@daybench/rules/attendance/memberPeriods';
 import { DEFAULT_SHIFT } from '@daybench/rules/attendance/workSchedule';
+import { groupBy } from '@daybench/rules/groupBy';
 import { getZonedDate } from '@daybench/rules/time';
 import { parseInput } from '../platform/errors.js';
 import { createWorkScheduleStore } from './workScheduleStore.js';
 
+/** Hours and assignments are versioned by date, so that a change never rewrites earlier days. */
 export function createWorkScheduleService({ database, clock, services }) {
   const store = createWorkScheduleStore(database);
 
-  /** Hours are versioned by date, so that a change never rewrites earlier days. */
-  function saveHoursFromToday(enterpriseId, shift) {
-    const { timeZone } = services.enterprises.getEnterprise(enterpriseId);
-    store.savePeriod({ ...shift, enterpriseId, effectiveDate: getZonedDate(clock.now(), timeZone) });
+  function getCurrentDate(enterpriseId) {
+    return getZonedDate(clock.now(), services.enterprises.getEnterprise(enterpriseId).timeZone);
   }
 
-  function getCurrentHours(enterpriseId) {
-    const { effectiveDate, ...shift } = store.listPeriods(enterpriseId).at(-1);
-    return shift;
+  function saveHoursFromToday(enterpriseId, shiftId, hours) {
+    store.saveHours({ ...hours, enterpriseId, shiftId, effectiveDate: getCurrentDate(enterpriseId) });
+  }
+
+  /** `changes` holds `shiftId` or `isExempt`. */
+  function saveAssignmentsFromToday(enterpriseId, userIds, changes) {
+    const effectiveDate = getCurrentDate(enterpriseId);
+    for (const userId of userIds) {
+      const assignment = store.listAssignments({ enterpriseId, userId }).at(-1) ?? DEFAULT_ASSIGNMENT;
+      store.saveAssignment({ ...assignment, ...changes, enterpriseId, userId, effectiveDate });
+    }
+  }
+
+  function getCurrentHours(enterpriseId, shiftId = STANDARD_SHIFT_ID) {
+    const { effectiveDate, ...hours } = store.listHours(enterpriseId, shiftId).at(-1);
+    return hours;
   }
 
   /** Applies the shift fields among `changes`, and ignores the others. */
   function updateHours(user, enterpriseId, changes) {
     services.members.requireAdmin(user, enterpriseId);
     if (!Object.keys(DEFAULT_SHIFT).some((field) => field in changes)) return;
-    saveHoursFromToday(
-      enterpriseId,
-      parseInput(shiftSchema, { ...getCurrentHours(enterpriseId), ...changes }),
-    );
+    const hours = parseInput(shiftSchema, { ...getCurrentHours(enterpriseId), ...changes });
+    saveHoursFromToday(enterpriseId, STANDARD_SHIFT_ID, hours);
   }
 
-  /** Returns the work schedule of the member `userId`; see rules/attendance/workSchedule.js. */
-  function getSchedule(enterpriseId, userId) {
+  /**
+   * Returns a function from a user id to that member's work schedule; see rules/attendance/workSchedule.js.
+   * Members who were never assigned share one schedule object. `onlyUserId` restricts loading to one member.
+   */
+  function loadSchedules(enterpriseId, onlyUserId) {
     const { timeZone } = services.enterprises.getEnterprise(enterpriseId);
-    return {
-      userId,
+    const calendar = store.getCalendar(enterpriseId);
+    const assignments = store.listAssignments({ enterpriseId, userId: onlyUserId });
+    const assignmentsByUserId = groupBy(assignments, ({ userId }) => userId);
+    const shiftIds = new Set([STANDARD_SHIFT_ID, ...assignments.map(({ shiftId }) => shiftId)]);
+    const hoursByShiftId = new Map([...shiftIds].map((id) => [id, store.listHours(enterpriseId, id)]));
+    const buildSchedule = (history) => ({
       timeZone,
-      periods: store.listPeriods(enterpriseId),
-      calendar: store.getCalendar(enterpriseId),
-    };
+      calendar,
+      periods: buildMemberPeriods(hoursByShiftId, history),
+    });
+    const standardSchedule = buildSchedule([]);
+    return (userId) =>
+      assignmentsByUserId.has(userId) ? buildSchedule(assignmentsByUserId.get(userId)) : standardSchedule;
+  }
+
+  function getSchedule(enterpriseId, userId) {
+    return { userId, ...loadSchedules(enterpriseId, userId)(userId) };
   }
 
   function viewOwnSchedule(user, enterpriseId) {
@@ -44,17 +74,23 @@ export function createWorkScheduleService({ database, clock, services }) {
     return getSchedule(enterpriseId, user.id);
   }
 
+  /** A null `working` removes the mark, so that each shift's weekdays apply to `date` again. */
   function setCalendarDay(user, enterpriseId, date, working) {
     services.members.requireAdmin(user, enterpriseId);
-    store.saveCalendarDay(enterpriseId, date, working);
+    if (working === null) store.deleteCalendarDay(enterpriseId, date);
+    else store.saveCalendarDay(enterpriseId, date, working);
     services.enterprises.publishEnterpriseUpdate(enterpriseId);
     return { date, working };
   }
 
   return {
-    createDefaultHours: (enterpriseId) => saveHoursFromToday(enterpriseId, DEFAULT_SHIFT),
+    createDefaultHours: (enterpriseId) => saveHoursFromToday(enterpriseId, STANDARD_SHIFT_ID, DEFAULT_SHIFT),
+    saveHoursFromToday,
+    saveAssignmentsFromToday,
+    getCurrentDate,
     getCurrentHours,
     updateHours,
+    loadSchedules,
     getSchedule,
     viewOwnSchedule,
     setCalendarDay,

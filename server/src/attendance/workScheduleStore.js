@@ -1,23 +1,43 @@
+const SELECT_ASSIGNMENTS = `
+  SELECT user_id AS userId, effective_date AS effectiveDate, shift_id AS shiftId, is_exempt AS isExempt
+  FROM shift_assignments WHERE enterprise_id = :enterpriseId`;
+
 export function createWorkScheduleStore(database) {
-  const upsertPeriod = database.prepare(`
+  const upsertHours = database.prepare(`
     INSERT OR REPLACE INTO work_hours
-      (enterprise_id, effective_date, work_start, work_end, break_start, break_end, weekdays)
-    VALUES (:enterpriseId, :effectiveDate, :workStart, :workEnd, :breakStart, :breakEnd, :weekdays)`);
-  const selectPeriods = database.prepare(`
+      (enterprise_id, shift_id, effective_date, work_start, work_end, break_start, break_end, weekdays)
+    VALUES (:enterpriseId, :shiftId, :effectiveDate, :workStart, :workEnd, :breakStart, :breakEnd, :weekdays)`);
+  const selectHours = database.prepare(`
     SELECT effective_date AS effectiveDate, work_start AS workStart, work_end AS workEnd,
       break_start AS breakStart, break_end AS breakEnd, weekdays
-    FROM work_hours WHERE enterprise_id = ? ORDER BY effective_date`);
+    FROM work_hours WHERE enterprise_id = ? AND shift_id = ? ORDER BY effective_date`);
+  const upsertAssignment = database.prepare(`
+    INSERT OR REPLACE INTO shift_assignments (enterprise_id, user_id, effective_date, shift_id, is_exempt)
+    VALUES (:enterpriseId, :userId, :effectiveDate, :shiftId, :isExempt)`);
+  const selectAllAssignments = database.prepare(`${SELECT_ASSIGNMENTS} ORDER BY user_id, effective_date`);
+  const selectUserAssignments = database.prepare(`
+    ${SELECT_ASSIGNMENTS} AND user_id = :userId ORDER BY effective_date`);
   const upsertCalendarDay = database.prepare(`
     INSERT OR REPLACE INTO calendar_days (enterprise_id, date, is_working) VALUES (?, ?, ?)`);
+  const deleteCalendarDay = database.prepare(
+    'DELETE FROM calendar_days WHERE enterprise_id = ? AND date = ?',
+  );
   const selectCalendarDays = database.prepare(`
     SELECT date, is_working AS isWorking FROM calendar_days WHERE enterprise_id = ?`);
 
   return {
-    savePeriod: (period) => upsertPeriod.run({ ...period, weekdays: JSON.stringify(period.weekdays) }),
-    listPeriods: (enterpriseId) =>
-      selectPeriods.all(enterpriseId).map((row) => ({ ...row, weekdays: JSON.parse(row.weekdays) })),
+    saveHours: (hours) => upsertHours.run({ ...hours, weekdays: JSON.stringify(hours.weekdays) }),
+    listHours: (enterpriseId, shiftId) =>
+      selectHours.all(enterpriseId, shiftId).map((row) => ({ ...row, weekdays: JSON.parse(row.weekdays) })),
+    saveAssignment: (assignment) =>
+      upsertAssignment.run({ ...assignment, isExempt: Number(assignment.isExempt) }),
+    listAssignments: (filter) =>
+      (filter.userId ? selectUserAssignments : selectAllAssignments)
+        .all(filter)
+        .map((row) => ({ ...row, isExempt: Boolean(row.isExempt) })),
     saveCalendarDay: (enterpriseId, date, isWorking) =>
       upsertCalendarDay.run(enterpriseId, date, Number(isWorking)),
+    deleteCalendarDay: (enterpriseId, date) => deleteCalendarDay.run(enterpriseId, date),
     getCalendar: (enterpriseId) =>
       Object.fromEntries(
         selectCalendarDays.all(enterpriseId).map((row) => [row.date, Boolean(row.isWorking)]),
