@@ -41,6 +41,12 @@ jest.mock('expo-intent-launcher', () => ({
 
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
 // `require.context` exists only in Metro.
 jest.mock('../src/i18n/localeFiles', () => {
   const { readdirSync } = require('node:fs');
