@@ -7,8 +7,10 @@ CREATE TABLE users (
   phone TEXT UNIQUE,
   avatar_url TEXT,
   locale TEXT NOT NULL,
+  name_search_text TEXT NOT NULL DEFAULT '', -- for viewers who may not see the e-mail address and phone number
   search_text TEXT NOT NULL,
-  created_at TEXT NOT NULL
+  created_at TEXT NOT NULL,
+  account_deleted_at TEXT
 ) STRICT, WITHOUT ROWID;
 
 CREATE TABLE passwords (
@@ -30,7 +32,8 @@ CREATE TABLE sessions (
   id TEXT PRIMARY KEY,
   user_id TEXT NOT NULL REFERENCES users,
   token_hash TEXT NOT NULL UNIQUE,
+  device_name TEXT NOT NULL,
   created_at INTEGER NOT NULL,
   last_used_at INTEGER NOT NULL
 ) STRICT;
-CREATE INDEX sessions_by_user ON sessions (user_id);
+CREATE INDEX sessions_by_user ON sessions (user_id, id);

@@ -14,11 +14,10 @@ const codeSchema = z
 const newPasswordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);
 const existingPasswordSchema = z.string().min(1).max(MAX_PASSWORD_LENGTH);
 
-export const codeRequestSchema = z.object({
-  identifier: createLineSchema(1, 254),
-  // ISO 3166 region in which a phone number without a country code is interpreted.
-  country: z.string().length(2).toUpperCase().optional(),
-});
+/** The ISO 3166 region in which a phone number without a country code is interpreted. */
+export const countrySchema = z.string().length(2).toUpperCase().optional();
+
+export const codeRequestSchema = z.object({ identifier: createLineSchema(1, 254), country: countrySchema });
 
 export const codeSignInSchema = codeRequestSchema.extend({ code: codeSchema });
 export const passwordSignInSchema = codeRequestSchema.extend({ password: existingPasswordSchema });

@@ -1,7 +1,11 @@
 import * as z from 'zod';
-import { createLineSchema } from '../commonSchemas.js';
+import { createLineSchema, idSchema } from '../commonSchemas.js';
 import { LOCALES } from '../locales.js';
 
+export const personNameSchema = createLineSchema(1, 80);
+
 export const profileUpdateSchema = z
-  .object({ name: createLineSchema(1, 80), locale: z.enum(LOCALES) })
+  .object({ name: personNameSchema, locale: z.enum(LOCALES), avatarFileId: idSchema.nullable() })
   .partial();
+
+export const identifierKindSchema = z.object({ kind: z.enum(['email', 'phone']) });

@@ -5,13 +5,8 @@ import {
   passwordResetSchema,
   passwordSignInSchema,
 } from '@daybench/rules/auth/authSchemas';
-import { getRequestRegion } from '../http/requestLocale.js';
-import { parseIdentifier } from '../platform/identifiers.js';
-
-function toCredentials({ body, locale, request }) {
-  const identifier = parseIdentifier(body.identifier, body.country ?? getRequestRegion(request));
-  return { ...body, identifier, locale, clientAddress: request.ip };
-}
+import { pageQuerySchema } from '@daybench/rules/commonSchemas';
+import { toCredentials } from './credentials.js';
 
 export function registerAuthRoutes(api, { auth, codes, sessions }) {
   const publicOptions = { isPublic: true, isAsync: true };
@@ -34,6 +29,15 @@ export function registerAuthRoutes(api, { auth, codes, sessions }) {
     auth.resetPassword(toCredentials(call)),
   );
   api.post('/auth/sign-out', {}, ({ user, session }) => sessions.endSession(user.id, session.id));
+  api.get('/me/sessions', { query: pageQuerySchema }, ({ session, query }) =>
+    sessions.listSessions(session, query),
+  );
+  api.delete('/me/sessions', {}, ({ user, session }) =>
+    sessions.endSessions(user.id, { exceptSessionId: session.id }),
+  );
+  api.delete('/me/sessions/:sessionId', {}, ({ user, params }) =>
+    sessions.endSession(user.id, params.sessionId),
+  );
   api.put('/me/password', { isAsync: true, body: passwordChangeSchema }, ({ session, body }) =>
     auth.changePassword(session, body),
   );

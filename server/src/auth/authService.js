@@ -6,24 +6,29 @@ import { createPasswordStore } from './passwordStore.js';
 
 const CODE_PURPOSE = 'signIn';
 
-export function createAuthService({ database, clock, services, write }) {
+export function createAuthService({ database, clock, hooks, services, write }) {
   const store = createPasswordStore(database);
   const accountLimiter = createRateLimiter(clock, { capacity: 10, refillIntervalMs: 5 * MINUTE_MS });
   // Generous, because a whole office shares one address.
   const addressLimiter = createRateLimiter(clock, { capacity: 600, refillIntervalMs: SECOND_MS });
 
-  function startSession(userId) {
-    return { token: services.sessions.createSession(userId), user: services.users.getProfile(userId) };
+  hooks.on('user.deleted', ({ userId }) => store.deletePasswordHash(userId));
+
+  function startSession(userId, deviceName) {
+    return {
+      token: services.sessions.createSession(userId, deviceName),
+      user: services.users.getProfile(userId),
+    };
   }
 
   function sendSignInCode(credentials) {
     return services.codes.sendCode({ ...credentials, purpose: CODE_PURPOSE });
   }
 
-  function signInWithCode({ identifier, code, locale, clientAddress }) {
+  function signInWithCode({ identifier, code, locale, clientAddress, deviceName }) {
     addressLimiter.consumeToken(clientAddress);
     return services.codes.redeemCode({ identifier, code, purpose: CODE_PURPOSE }, () =>
-      startSession(services.users.findOrCreateUser(identifier, locale).id),
+      startSession(services.users.findOrCreateUser(identifier, locale).id, deviceName),
     );
   }
 
@@ -35,7 +40,7 @@ export function createAuthService({ database, clock, services, write }) {
     return isCorrect;
   }
 
-  async function signInWithPassword({ identifier, password, clientAddress }) {
+  async function signInWithPassword({ identifier, password, clientAddress, deviceName }) {
     addressLimiter.consumeToken(clientAddress);
     const user = services.users.findUserByIdentifier(identifier);
     const passwordHash = user ? store.findPasswordHash(user.id) : null;
@@ -45,18 +50,18 @@ export function createAuthService({ database, clock, services, write }) {
       if (!isCorrect || store.findPasswordHash(user.id) !== passwordHash) {
         throw new FieldError('password', 'wrongCredentials');
       }
-      return startSession(user.id);
+      return startSession(user.id, deviceName);
     });
   }
 
-  async function resetPassword({ identifier, code, password, locale, clientAddress }) {
+  async function resetPassword({ identifier, code, password, locale, clientAddress, deviceName }) {
     addressLimiter.consumeToken(clientAddress);
     const passwordHash = await hashPassword(password);
     return services.codes.redeemCode({ identifier, code, purpose: CODE_PURPOSE }, () => {
       const user = services.users.findOrCreateUser(identifier, locale);
       store.savePasswordHash(user.id, passwordHash);
       services.sessions.endSessions(user.id);
-      return startSession(user.id);
+      return startSession(user.id, deviceName);
     });
   }
 

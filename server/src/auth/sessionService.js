@@ -1,8 +1,9 @@
 import { hash, randomBytes } from 'node:crypto';
 import { CLOSE_UNAUTHENTICATED } from '@daybench/rules/socketProtocol';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@daybench/rules/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS, toIso } from '@daybench/rules/time';
 import { ApiError, NotFoundError } from '../platform/errors.js';
 import { createId } from '../platform/ids.js';
+import { pageNewestFirst } from '../platform/paging.js';
 import { createRateLimiter } from '../platform/rateLimiter.js';
 import { createSessionStore } from './sessionStore.js';
 
@@ -22,9 +23,15 @@ export function createSessionService({ database, afterCommit, clock, jobs, logge
   });
 
   /** Returns the token, of which only the hash is stored. */
-  function createSession(userId) {
+  function createSession(userId, deviceName = '') {
     const token = randomBytes(32).toString('base64url');
-    store.insertSession({ id: createId(), userId, tokenHash: hashToken(token), now: clock.now() });
+    store.insertSession({
+      id: createId(),
+      userId,
+      tokenHash: hashToken(token),
+      deviceName,
+      now: clock.now(),
+    });
     return token;
   }
 
@@ -38,6 +45,20 @@ export function createSessionService({ database, afterCommit, clock, jobs, logge
       write(() => store.updateLastUsedAt(session.id, now)).catch((error) => logger.error(error));
     }
     return { id: session.id, user: { id: session.userId, name: session.name, locale: session.locale } };
+  }
+
+  function listSessions(currentSession, query) {
+    const filter = { userId: currentSession.user.id, usedAfter: clock.now() - IDLE_TIMEOUT_MS };
+    return pageNewestFirst(
+      query,
+      (page) => store.listSessions({ ...filter, ...page }),
+      (session) => ({
+        ...session,
+        createdAt: toIso(session.createdAt),
+        lastUsedAt: toIso(session.lastUsedAt),
+        isCurrent: session.id === currentSession.id,
+      }),
+    );
   }
 
   function endSession(userId, sessionId) {
@@ -55,5 +76,5 @@ export function createSessionService({ database, afterCommit, clock, jobs, logge
     }
   }
 
-  return { createSession, authenticateCall, endSession, endSessions };
+  return { createSession, authenticateCall, listSessions, endSession, endSessions };
 }

@@ -21,6 +21,9 @@ export function registerEnterpriseRoutes(api, { enterprises }) {
   api.patch('/enterprises/:enterpriseId', { body: enterpriseUpdateSchema }, ({ user, params, body }) =>
     enterprises.updateEnterprise(user, params.enterpriseId, body),
   );
+  api.delete('/enterprises/:enterpriseId', {}, ({ user, params }) =>
+    enterprises.closeEnterprise(user, params.enterpriseId),
+  );
   api.post('/enterprises/:enterpriseId/invite-code', { hasSecret: true }, ({ user, params }) =>
     enterprises.replaceInviteCode(user, params.enterpriseId),
   );

@@ -10,7 +10,7 @@ import { createEnterpriseStore } from './enterpriseStore.js';
 // 0, O, 1 and I are left out, because they are easily confused.
 const INVITE_CODE_ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
 
-export function createEnterpriseService({ database, clock, realtime, services }) {
+export function createEnterpriseService({ database, clock, hooks, realtime, services }) {
   const store = createEnterpriseStore(database);
   const userGuessLimiter = createRateLimiter(clock, { capacity: 10, refillIntervalMs: 5 * MINUTE_MS });
   const addressGuessLimiter = createRateLimiter(clock, { capacity: 200, refillIntervalMs: MINUTE_MS });
@@ -23,7 +23,7 @@ export function createEnterpriseService({ database, clock, realtime, services })
 
   /** The enterprise as `user` may see it. */
   function viewEnterprise(user, enterpriseId) {
-    const { role, title } = services.members.requireMember(user, enterpriseId);
+    const { role, title, departmentId } = services.members.requireMember(user, enterpriseId);
     const { inviteCode, ...enterprise } = store.getEnterprise(enterpriseId);
     return {
       ...enterprise,
@@ -32,6 +32,7 @@ export function createEnterpriseService({ database, clock, realtime, services })
       memberCount: services.members.countMembers(enterpriseId),
       role,
       title,
+      departmentId,
     };
   }
 
@@ -82,6 +83,17 @@ export function createEnterpriseService({ database, clock, realtime, services })
     return saveChanges(user, enterpriseId, changes);
   }
 
+  /** The records stay, with nobody left who can see them. A listener refuses while money is held or owed. */
+  function closeEnterprise(user, enterpriseId) {
+    services.members.requireAdmin(user, enterpriseId);
+    if (services.members.countMembers(enterpriseId) > 1) throw new ConflictError('enterpriseHasMembers');
+    hooks.emit('enterprise.closing', { enterpriseId });
+    services.memberships.deactivateMember(enterpriseId, user.id);
+    const closedAt = toIso(clock.now());
+    store.markClosed(enterpriseId, closedAt);
+    return { id: enterpriseId, closedAt };
+  }
+
   function markAsProvider(enterpriseId) {
     const provider = store.findProvider();
     if (provider && provider.id !== enterpriseId)
@@ -91,15 +103,17 @@ export function createEnterpriseService({ database, clock, realtime, services })
   }
 
   return {
-    // These three check no access, and are for other services.
+    // These four check no access, and are for other services and the operator's commands.
     getEnterprise: store.getEnterprise,
     findByInviteCode: store.findByInviteCode,
     findProvider: store.findProvider,
+    listOpenEnterprises: store.listOpenEnterprises,
     viewEnterprise,
     listEnterprises,
     createEnterprise,
     joinEnterprise,
     updateEnterprise,
+    closeEnterprise,
     replaceInviteCode: (user, enterpriseId) =>
       saveChanges(user, enterpriseId, { inviteCode: generateInviteCode() }),
     disableInviteCode: (user, enterpriseId) => saveChanges(user, enterpriseId, { inviteCode: null }),

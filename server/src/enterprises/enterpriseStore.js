@@ -22,6 +22,10 @@ export function createEnterpriseStore(database) {
     UPDATE enterprises SET name = :name, industry = :industry, invite_code = :inviteCode, geofence = :geofence
     WHERE id = :id`);
   const markAsProvider = database.prepare('UPDATE enterprises SET is_provider = 1 WHERE id = ?');
+  const markClosed = database.prepare(
+    'UPDATE enterprises SET closed_at = ?, invite_code = NULL, is_provider = 0 WHERE id = ?',
+  );
+  const selectOpen = database.prepare(`${SELECT_ENTERPRISES} WHERE closed_at IS NULL ORDER BY id`);
 
   return {
     insertEnterprise: (enterprise) => insertEnterprise.run(enterprise),
@@ -31,6 +35,8 @@ export function createEnterpriseStore(database) {
     listForUser: (filter) => selectForUser.all(filter),
     updateEnterprise: ({ geofence, ...enterprise }) =>
       updateEnterprise.run({ ...enterprise, geofence: geofence && JSON.stringify(geofence) }),
+    markClosed: (id, closedAt) => markClosed.run(closedAt, id),
+    listOpenEnterprises: () => selectOpen.all().map(toEnterprise),
     markAsProvider: (id) => markAsProvider.run(id),
   };
 }

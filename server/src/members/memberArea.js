@@ -1,3 +1,4 @@
+import { createHandoverService } from './handoverService.js';
 import { registerMemberRoutes } from './memberRoutes.js';
 import { createMemberService } from './memberService.js';
 import { createMembershipService } from './membershipService.js';
@@ -5,5 +6,6 @@ import { createMembershipService } from './membershipService.js';
 export function registerMemberArea(context) {
   context.services.members = createMemberService(context);
   context.services.memberships = createMembershipService(context);
+  context.services.handover = createHandoverService(context);
   registerMemberRoutes(context.api, context.services);
 }

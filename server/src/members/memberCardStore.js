@@ -1,0 +1,52 @@
+import { buildTermsCondition } from './nameSearch.js';
+
+const FROM_MEMBERS = `
+  FROM memberships JOIN users ON users.id = user_id LEFT JOIN departments ON departments.id = department_id
+  WHERE memberships.enterprise_id = :enterpriseId`;
+// A former member's e-mail address and phone number are no longer the enterprise's to see.
+const CARD_COLUMNS = `
+  user_id AS userId, memberships.enterprise_id AS enterpriseId, users.name, users.avatar_url AS avatarUrl,
+  iif(status = 'active', users.email, NULL) AS email, iif(status = 'active', users.phone, NULL) AS phone,
+  role, title, department_id AS departmentId, departments.name AS departmentName, status, left_at AS leftAt`;
+
+export function createMemberCardStore(database) {
+  const preparePage = ({ condition, sortKey = 'sort_key' }) =>
+    database.prepare(`
+      SELECT ${CARD_COLUMNS}, ${sortKey} AS sortKey ${FROM_MEMBERS} AND ${condition}
+        AND (${sortKey}, user_id) > (:afterSortKey, :afterId)
+        AND ${buildTermsCondition(`${sortKey} || ' ' || title_search_text`)}
+      ORDER BY ${sortKey}, user_id LIMIT :limit + 1`);
+  const selectPage = preparePage({ condition: "status = 'active'" });
+  const selectDepartmentPage = preparePage({
+    condition: "status = 'active' AND department_id IS :departmentId",
+  });
+  const selectFormerPage = preparePage({ condition: "status = 'left'", sortKey: 'users.name_search_text' });
+  const selectCard = database.prepare(`SELECT ${CARD_COLUMNS} ${FROM_MEMBERS} AND user_id = :userId`);
+  const selectHistory = database.prepare(`
+    SELECT user_id AS userId, users.name, users.avatar_url AS avatarUrl, title,
+      departments.name AS departmentName, status, joined_at AS joinedAt, left_at AS leftAt
+    ${FROM_MEMBERS} ORDER BY sort_key, user_id`);
+  const selectEarlierPeriods = database.prepare(`
+    SELECT user_id AS userId, joined_at AS joinedAt, left_at AS leftAt FROM membership_periods
+    WHERE enterprise_id = ? ORDER BY joined_at DESC`);
+
+  function listMemberHistory(enterpriseId) {
+    const membersById = new Map();
+    for (const { joinedAt, leftAt, ...member } of selectHistory.all({ enterpriseId })) {
+      member.periods = [{ joinedAt, leftAt }];
+      membersById.set(member.userId, member);
+    }
+    for (const { userId, ...period } of selectEarlierPeriods.all(enterpriseId)) {
+      membersById.get(userId).periods.unshift(period);
+    }
+    return [...membersById.values()];
+  }
+
+  return {
+    findCard: (enterpriseId, userId) => selectCard.get({ enterpriseId, userId }),
+    listMembers: (filter) => selectPage.all(filter),
+    listDepartmentMembers: (filter) => selectDepartmentPage.all(filter),
+    listFormerMembers: (filter) => selectFormerPage.all(filter),
+    listMemberHistory,
+  };
+}

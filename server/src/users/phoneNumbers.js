@@ -1,0 +1,24 @@
+import { getCountries, parsePhoneNumberFromString } from 'libphonenumber-js';
+
+const countriesByTimeZone = new Map();
+
+function listTimeZones(country) {
+  const locale = new Intl.Locale('und', { region: country });
+  // Node 20 has the getter, which later versions replace with the method.
+  return locale.getTimeZones?.() ?? locale.timeZones;
+}
+
+/** Returns the ISO 3166 region that `timeZone` lies in, or undefined for a zone such as UTC. */
+export function findTimeZoneCountry(timeZone) {
+  if (countriesByTimeZone.size === 0) {
+    for (const country of getCountries()) {
+      for (const countryTimeZone of listTimeZones(country)) countriesByTimeZone.set(countryTimeZone, country);
+    }
+  }
+  return countriesByTimeZone.get(new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone);
+}
+
+/** Lists the international and national forms of an optional E.164 number: people search by either. */
+export function listPhoneForms(phone) {
+  return phone ? [phone, parsePhoneNumberFromString(phone).formatNational()] : [];
+}
