@@ -1,0 +1,45 @@
+import { scopedSearchQuerySchema } from '@daybench/rules/chats/chatSchemas';
+import {
+  changesQuerySchema,
+  historyQuerySchema,
+  messageCreateSchema,
+  messageEditSchema,
+  reactionSchema,
+  readFrameSchema,
+  sendFrameSchema,
+} from '@daybench/rules/chats/messageSchemas';
+
+export function registerMessageRoutes(api, { messages, messageEdits, messageHistory, messageSearch }) {
+  api.get('/chats/:chatId/messages', { query: historyQuerySchema }, ({ user, params, query }) =>
+    query.q
+      ? messageSearch.searchChat(user, params.chatId, query)
+      : messageHistory.listMessages(user, params.chatId, query),
+  );
+  api.post('/chats/:chatId/messages', { body: messageCreateSchema, status: 201 }, ({ user, params, body }) =>
+    messages.sendMessage(user, params.chatId, body),
+  );
+  api.get('/chats/:chatId/changes', { query: changesQuerySchema }, ({ user, params, query }) =>
+    messageHistory.listChanges(user, params.chatId, query),
+  );
+  api.get('/messages', { query: scopedSearchQuerySchema }, ({ user, query }) =>
+    messageSearch.searchAllChats(user, query),
+  );
+  api.patch('/messages/:messageId', { body: messageEditSchema }, ({ user, params, body }) =>
+    messageEdits.editMessage(user, params.messageId, body),
+  );
+  api.delete('/messages/:messageId', {}, ({ user, params }) =>
+    messageEdits.deleteMessage(user, params.messageId),
+  );
+  api.put('/messages/:messageId/reaction', { body: reactionSchema }, ({ user, params, body }) =>
+    messageEdits.setReaction(user, params.messageId, body),
+  );
+}
+
+export function registerMessageFrames({ realtime, services, write }) {
+  realtime.defineFrame('message.send', sendFrameSchema, ({ user, data }) =>
+    write(() => services.messages.sendMessage(user, data.chatId, data)),
+  );
+  realtime.defineFrame('message.read', readFrameSchema, ({ user, data }) =>
+    write(() => services.messages.markRead(user, data)),
+  );
+}

@@ -1,0 +1,68 @@
+import { toIndexedText } from '../platform/fullTextSearch.js';
+import { IS_IN_SCOPE } from './chatMemberStore.js';
+import { MESSAGE_COLUMNS, toMessage } from './messageStore.js';
+
+// An index entry's rowid is its message id followed by the low bits of its chat id. A search thereby discards
+// nearly all hits in other people's chats without reading their rows. The join on chat_members decides access.
+const CHAT_BIT_COUNT = 20;
+const CHAT_MASK = 2 ** CHAT_BIT_COUNT - 1;
+const ENTRY_ID = `(id << ${CHAT_BIT_COUNT}) | (chat_id & ${CHAT_MASK})`;
+const LAST_INDEXED_ID = '(SELECT message_id FROM message_search_progress)';
+
+const INSERT_ENTRIES = `
+  INSERT INTO message_search (rowid, text)
+  SELECT ${ENTRY_ID}, fold_message_text(concat_ws(' ', body,
+    iif(details ->> '$.attachment.kind' = 'file', details ->> '$.attachment.name', NULL)))
+  FROM messages WHERE NOT is_deleted`;
+
+function toHit([kind, title, avatarUrl, sourceType, ...messageRow]) {
+  return Object.assign(toMessage(messageRow), { chat: { kind, title, avatarUrl, sourceType } });
+}
+
+export function createMessageSearchStore(database) {
+  database.function('fold_message_text', { deterministic: true }, toIndexedText);
+  const insertPending = database.prepare(`${INSERT_ENTRIES} AND id > ${LAST_INDEXED_ID}`);
+  const updateProgress = database.prepare(
+    'UPDATE message_search_progress SET message_id = (SELECT max(id) FROM messages)',
+  );
+  const selectHasPending = database
+    .prepare(`SELECT EXISTS (SELECT 1 FROM messages WHERE id > ${LAST_INDEXED_ID})`)
+    .pluck();
+  const deleteEntry = database.prepare(
+    `DELETE FROM message_search WHERE rowid = (SELECT ${ENTRY_ID} FROM messages WHERE id = ?)`,
+  );
+  const insertEntry = database.prepare(`${INSERT_ENTRIES} AND id = ? AND id <= ${LAST_INDEXED_ID}`);
+  const selectHits = database
+    .prepare(
+      `
+    SELECT kind, coalesce(peer.name, title), peer.avatar_url, source_type, ${MESSAGE_COLUMNS}
+    FROM message_search AS entry
+    CROSS JOIN messages ON messages.id = entry.rowid >> ${CHAT_BIT_COUNT}
+    CROSS JOIN chat_members AS member ON member.chat_id = messages.chat_id AND member.user_id = :userId
+    CROSS JOIN chats ON chats.id = messages.chat_id
+    LEFT JOIN users AS peer ON peer.id = peer_id
+    WHERE entry.text MATCH :match AND entry.rowid < (:beforeId << ${CHAT_BIT_COUNT})
+      AND (entry.rowid & ${CHAT_MASK}) IN (
+        SELECT chat_id & ${CHAT_MASK} FROM chat_members WHERE user_id = :userId AND chat_id = coalesce(:chatId, chat_id))
+      AND chats.id = coalesce(:chatId, chats.id) AND sequence > joined_sequence AND ${IS_IN_SCOPE}
+    ORDER BY entry.rowid DESC LIMIT :limit + 1`,
+    )
+    .raw();
+
+  function indexPending() {
+    insertPending.run();
+    updateProgress.run();
+  }
+
+  function reindexMessage(messageId) {
+    deleteEntry.run(messageId);
+    insertEntry.run(messageId);
+  }
+
+  return {
+    hasPending: () => Boolean(selectHasPending.get()),
+    indexPending,
+    reindexMessage,
+    listHits: (filter) => selectHits.all(filter).map(toHit),
+  };
+}
