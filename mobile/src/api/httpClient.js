@@ -34,7 +34,9 @@ export function isRefusal(error) {
 
 /** `config` is an axios request config. Resolves with the answer's body, or throws a CallError. */
 export async function sendCall(config) {
-  const { serverUrl, token } = useSessionStore.getState();
+  const { serverUrl, token: sessionToken } = useSessionStore.getState();
+  // A call with its own `baseURL` may go to another server, which must never see the token.
+  const token = config.baseURL ? null : sessionToken;
   const headers = {
     ...config.headers,
     'Accept-Language': i18n.language,

@@ -18,8 +18,12 @@ const environmentSchema = z.object({
     .includes('{text}', 'must contain {text}')
     .optional(),
   JANUS_URL: z.url({ protocol: /^(http|ws)s?$/, error: 'must be an http(s):// or ws(s):// URL' }).optional(),
-  TURN_URL: z.string().regex(/^turns?:/, 'must start with turn: or turns:').optional(),
+  TURN_URL: z
+    .string()
+    .regex(/^turns?:/, 'must start with turn: or turns:')
+    .optional(),
   TURN_SECRET: z.string().optional(),
+  SIGN_UP: z.enum(['open', 'invited'], 'must be "open" or "invited"').default('open'),
   TRUST_PROXY: z.string().optional(),
   STORAGE_QUOTA_MB: z.coerce.number('must be a number').positive().default(10_240),
   LOG_LEVEL: z.enum(['info', 'warn', 'error', 'silent']).default('info'),
@@ -48,6 +52,7 @@ export function parseSettings(environment) {
     janusUrl: data.JANUS_URL,
     turnUrl: data.TURN_URL,
     turnSecret: data.TURN_SECRET,
+    isSignUpOpen: data.SIGN_UP === 'open',
     trustProxy: data.TRUST_PROXY ?? false,
     storageQuotaBytes: data.STORAGE_QUOTA_MB * 1024 * 1024,
     logLevel: data.LOG_LEVEL,
