@@ -6,9 +6,10 @@ import { createIdempotencyStore } from './idempotencyStore.js';
 const RETENTION_MS = 7 * DAY_MS;
 const MAX_KEY_LENGTH = 255;
 
-export function createIdempotencyService({ database, clock, jobs }) {
+export function createIdempotencyService({ database, clock, hooks, jobs }) {
   const store = createIdempotencyStore(database);
 
+  hooks.on('user.deleted', ({ userId }) => store.deleteUserRecords(userId));
   jobs.defineRecurringJob('idempotency.purge', HOUR_MS, () =>
     store.deleteRecordsBefore(clock.now() - RETENTION_MS),
   );

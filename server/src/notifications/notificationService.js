@@ -15,6 +15,7 @@ export function createNotificationService({ database, clock, hooks, realtime, se
   const store = createNotificationStore(database);
 
   hooks.on('member.left', ({ enterpriseId, userId }) => store.deleteForMember(enterpriseId, userId));
+  hooks.on('user.deleted', ({ userId }) => store.deleteForUser(userId));
 
   function listRecipients({ userIds, enterpriseId }) {
     return [...new Set(userIds)]

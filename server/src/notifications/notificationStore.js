@@ -21,6 +21,9 @@ export function createNotificationStore(database) {
   const deleteForMember = database.prepare(
     'DELETE FROM notifications WHERE enterprise_id = ? AND user_id = ?',
   );
+  const userDeletions = ['notifications', 'muted_mail_categories'].map((table) =>
+    database.prepare(`DELETE FROM ${table} WHERE user_id = ?`),
+  );
   const selectMuted = database
     .prepare('SELECT category FROM muted_mail_categories WHERE user_id = ?')
     .pluck();
@@ -41,6 +44,7 @@ export function createNotificationStore(database) {
     markRead: (userId, id, readAt) => markRead.run(readAt, userId, id).changes > 0,
     markAllRead: (userId, readAt) => markAllRead.run(readAt, userId),
     deleteForMember: (enterpriseId, userId) => deleteForMember.run(enterpriseId, userId),
+    deleteForUser: (userId) => userDeletions.forEach((statement) => statement.run(userId)),
     listMutedCategories: (userId) => selectMuted.all(userId),
     muteCategory: (userId, category) => insertMuted.run(userId, category),
     unmuteCategory: (userId, category) => deleteMuted.run(userId, category),
