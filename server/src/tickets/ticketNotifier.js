@@ -1,0 +1,67 @@
+/** Who is notified of each log event, on each side. An event without a row notifies nobody. */
+const NOTICES = {
+  created: { provider: ['staff'], isMailed: true },
+  assigned: { provider: ['agent'], isMailed: true },
+  unassigned: { provider: ['admins'] },
+  handedOver: { customer: ['requester'], isMailed: true },
+  quoted: { customer: ['requester'], isMailed: true },
+  paid: { customer: ['requester', 'admins'], provider: ['agent'], isMailed: true },
+  visitSet: { customer: ['requester'], isMailed: true },
+  started: { customer: ['requester'] },
+  finished: { customer: ['requester'], isMailed: true },
+  releaseWarning: { customer: ['requester'], isMailed: true },
+  confirmed: { provider: ['agent'] },
+  timedOut: { customer: ['requester'], provider: ['agent'] },
+  disputed: { provider: ['agent', 'admins'], isMailed: true },
+  reworkOrdered: { customer: ['requester'], provider: ['agent'], isMailed: true },
+  splitOffered: { customer: ['requester'], isMailed: true },
+  splitAccepted: { provider: ['agent', 'admins'] },
+  cancelled: { customer: ['requester'], provider: ['agent'], isMailed: true },
+};
+
+export function createTicketNotifier({ services }) {
+  const { members, enterprises, notifications } = services;
+
+  function listCustomerIds({ enterpriseId, requesterId }, group) {
+    // The admins stand in for a requester who has left.
+    const isForRequester = group === 'requester' && members.findMember(enterpriseId, requesterId);
+    return isForRequester ? [requesterId] : members.listAdminIds(enterpriseId);
+  }
+
+  function listProviderIds({ agentId }, group) {
+    if (group === 'staff') return services.provider.listStaffIds();
+    if (group === 'admins') return services.provider.listAdminIds();
+    return agentId && services.provider.findStaffMember(agentId) ? [agentId] : [];
+  }
+
+  function notifyEvent(ticket, actor, { event, values }) {
+    const { customer = [], provider = [], isMailed } = NOTICES[event] ?? {};
+    const { timeZone } = enterprises.getEnterprise(ticket.enterpriseId);
+
+    function notifySide(enterpriseId, userIds) {
+      notifications.notifyUsers({
+        userIds: userIds.filter((userId) => userId !== actor.id),
+        enterpriseId,
+        type: `ticket.${event}`,
+        values: {
+          ...values,
+          ticket: `#${ticket.number} ${ticket.device}`,
+          customer: ticket.enterpriseName,
+          actor: actor.name,
+          releaseAt: { at: ticket.releaseAt, timeZone },
+        },
+        path: `/tickets/${ticket.id}`,
+        mailCategory: isMailed ? 'tickets' : undefined,
+      });
+    }
+
+    const customerIds = customer.flatMap((group) => listCustomerIds(ticket, group));
+    const providerIds = provider
+      .flatMap((group) => listProviderIds(ticket, group))
+      .filter((userId) => !customerIds.includes(userId));
+    notifySide(ticket.enterpriseId, customerIds);
+    if (providerIds.length > 0) notifySide(enterprises.findProvider().id, providerIds);
+  }
+
+  return { notifyEvent };
+}
