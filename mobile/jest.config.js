@@ -1,3 +1,7 @@
+const { buildMapPage } = require('./scripts/buildMapPage');
+
+buildMapPage();
+
 const UNTRANSPILED_PACKAGES = [
   'react-native',
   '@react-native',

@@ -1,4 +1,4 @@
-import { getUtcOffsetMinutes } from './time.js';
+import { addDaysToDate, getUtcOffsetMinutes } from './time.js';
 
 const TIME_OPTIONS = { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' };
 const DATE_TIME_STYLES = {
@@ -39,6 +39,12 @@ export function formatInstant(instant, { locale, style, timeZone }) {
 /** Formats a 'YYYY-MM-DD' date, which has the same value in every time zone. */
 export function formatDate(date, { locale, style }) {
   return formatInstant(date, { locale, style, timeZone: 'UTC' });
+}
+
+/** `weekday` is 1 for Monday through 7 for Sunday. */
+export function formatWeekday(weekday, locale) {
+  const referenceSunday = '2000-01-02';
+  return formatDate(addDaysToDate(referenceSunday, weekday), { locale, style: 'weekday' });
 }
 
 export function formatNumber(value, locale) {

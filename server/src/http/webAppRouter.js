@@ -21,6 +21,15 @@ const APP_POLICY_DIRECTIVES = {
   frameAncestors: ["'self'"],
 };
 
+// The map page is one inline script, so it runs in a sandbox without the app's origin or any network.
+const MAP_POLICY_DIRECTIVES = {
+  sandbox: ['allow-scripts'],
+  defaultSrc: ["'none'"],
+  scriptSrc: ["'unsafe-inline'"],
+  styleSrc: ["'unsafe-inline'"],
+  frameAncestors: ["'self'"],
+};
+
 function setCacheHeader(response) {
   const isHashed = HASHED_PATH_PATTERN.test(response.req.originalUrl);
   response.setHeader('Cache-Control', isHashed ? 'public, max-age=31536000, immutable' : 'no-cache');
@@ -32,6 +41,10 @@ export function createWebAppRouter(webDirectory) {
   if (!existsSync(webDirectory)) return router;
 
   router.use(contentSecurityPolicy({ useDefaults: false, directives: APP_POLICY_DIRECTIVES }));
+  router.get(
+    /^\/assets\/.+\.html$/,
+    contentSecurityPolicy({ useDefaults: false, directives: MAP_POLICY_DIRECTIVES }),
+  );
   router.use(
     serveCompressedStatic(webDirectory, {
       enableBrotli: true,

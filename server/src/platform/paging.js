@@ -36,3 +36,9 @@ export function pageNewestFirst({ cursor, limit }, selectRows, toItem) {
   const page = buildPage(selectRows({ beforeId, limit }), limit);
   return toItem ? { items: page.items.map((row) => toItem(row)), next: page.next } : page;
 }
+
+/** Pages a short list that is held in memory, such as a catalog. */
+export function pageArray(entries, { cursor, limit }) {
+  const [offset] = decodeCursor(cursor, [0]);
+  return buildPage(entries.slice(offset, offset + limit + 1), limit, () => [offset + limit]);
+}

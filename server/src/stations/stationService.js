@@ -1,0 +1,54 @@
+import { shiftFieldsSchema } from '@daybench/rules/attendance/attendanceSchemas';
+import { idSchema, timeSchema } from '@daybench/rules/commonSchemas';
+import { formatWeekday } from '@daybench/rules/formatting';
+import { isValidTimeZone } from '@daybench/rules/time';
+import * as z from 'zod';
+import { localizedTextSchema } from '../catalogs/localizedText.js';
+import { pageArray } from '../platform/paging.js';
+import { getTranslator } from '../platform/translator.js';
+
+const stationSchema = z.object({
+  id: idSchema,
+  name: localizedTextSchema,
+  lat: z.number().min(-85).max(85),
+  lng: z.number().min(-180).max(180),
+  timeZone: z.string().refine(isValidTimeZone, 'validation.timeZone'),
+  openingHours: z
+    .array(z.object({ weekdays: shiftFieldsSchema.shape.weekdays, open: timeSchema, close: timeSchema }))
+    .min(1),
+  services: z.array(localizedTextSchema),
+});
+
+function formatPeriod({ weekdays, open, close }, locale) {
+  const names = weekdays.map((weekday) => formatWeekday(weekday, locale));
+  const isRange = weekdays.length > 2 && weekdays.at(-1) - weekdays[0] === weekdays.length - 1;
+  const days = isRange
+    ? getTranslator(locale)('stations.weekdayRange', { first: names[0], last: names.at(-1) })
+    : names.join('/');
+  return `${days} ${open}–${close}`;
+}
+
+function localizeStation(station, locale) {
+  return {
+    ...station,
+    name: station.name[locale],
+    hours: station.openingHours.map((period) => formatPeriod(period, locale)).join(' · '),
+    services: station.services.map((service) => service[locale]),
+  };
+}
+
+export function createStationService({ services }) {
+  services.catalogs.defineCatalog('stations', stationSchema);
+
+  function listStations(query, locale) {
+    const { items, next } = pageArray(services.catalogs.getCatalog('stations'), query);
+    return { items: items.map((station) => localizeStation(station, locale)), next };
+  }
+
+  function findStation(stationId, locale = 'en') {
+    const station = services.catalogs.getCatalog('stations').find(({ id }) => id === stationId);
+    return station && localizeStation(station, locale);
+  }
+
+  return { listStations, findStation };
+}
