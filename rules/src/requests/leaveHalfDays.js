@@ -14,6 +14,10 @@ export function parseHalfDay(halfDay) {
   return { date, half: Number(half) };
 }
 
+export function getDateHalfDayRange(firstDate, lastDate) {
+  return { firstHalfDay: toHalfDay(firstDate, 1), lastHalfDay: toHalfDay(lastDate, 2) };
+}
+
 export function includesHalfDay(range, halfDay) {
   return range.firstHalfDay <= halfDay && halfDay <= range.lastHalfDay;
 }
@@ -50,4 +54,13 @@ export function listWorkingHalfDays(schedule, range) {
 
 export function countLeaveDays(schedule, range) {
   return listWorkingHalfDays(schedule, range).length / 2;
+}
+
+/** Returns `{ year, days }` for each calendar year in which `range` counts working time. */
+export function listLeaveYears(schedule, range) {
+  const years = listWorkingHalfDays(schedule, range).map((halfDay) => Number(halfDay.slice(0, 4)));
+  return [...new Set(years)].map((year) => ({
+    year,
+    days: years.filter((other) => other === year).length / 2,
+  }));
 }

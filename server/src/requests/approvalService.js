@@ -1,91 +1,78 @@
-import { canDecideRequest, canWithdrawRequest } from '@daybench/rules/requests/requestActions';
+import { canDecideRequest, canWithdrawRequest, isVoidable } from '@daybench/rules/requests/requestActions';
 import { toIso } from '@daybench/rules/time';
-import { ConflictError, FieldError, ForbiddenError } from '../platform/errors.js';
-import { createRequestStore } from './requestStore.js';
+import { ConflictError, ForbiddenError } from '../platform/errors.js';
+import { createApprovalStore } from './approvalStore.js';
 
-/** The approval chain of a request: its steps, the decisions, and who is told. */
-export function createApprovalService({ database, clock, realtime, services }) {
-  const store = createRequestStore(database);
+function assertCanDecide(user, request, expectedStep = request.currentStep) {
+  if (request.status !== 'pending' || expectedStep !== request.currentStep) throw new ConflictError();
+  if (canDecideRequest(request, user.id)) return;
+  const hasDecided = request.steps.some((step) => step.approverId === user.id && step.decision !== 'waiting');
+  throw hasDecided ? new ConflictError() : new ForbiddenError('notCurrentApprover');
+}
 
-  function resolveApproverIds(user, enterpriseId, approverIds) {
-    services.members.assertActiveMembers(enterpriseId, approverIds, 'approverIds');
-    if (services.members.countMembers(enterpriseId) === 1) return [user.id];
-    if (approverIds.includes(user.id)) throw new FieldError('approverIds', 'selfApproval');
-    if (approverIds.length === 0) throw new FieldError('approverIds', 'approverRequired');
-    return approverIds;
-  }
+/** The status changes of a request, from its submission on. */
+export function createApprovalService({ database, clock, hooks, services }) {
+  const store = createApprovalStore(database);
 
-  /** Notifies whoever the new status concerns, refreshes all viewers, and returns the request. */
-  function publishChange(user, requestId) {
-    const request = services.requests.viewRequest(user, requestId);
-    const { enterpriseId, requesterId, status, steps } = request;
-    const isDecided = status === 'approved' || status === 'rejected';
-    const recipientId = isDecided ? requesterId : steps[request.currentStep - 1].approverId;
-    if (recipientId !== user.id) {
-      services.notifications.notifyUsers({
-        userIds: [recipientId],
-        enterpriseId,
-        type: `request.${status}`,
-        values: { requester: request.requesterName, actor: user.name, type: `requestTypes.${request.type}` },
-        path: `/requests/${requestId}`,
-        mailCategory: 'approvals',
-      });
-    }
-    const viewerIds = [
-      requesterId,
-      ...steps.map((step) => step.approverId),
-      ...services.members.listAdminIds(enterpriseId),
-    ];
-    realtime.publishEvent(
-      viewerIds.filter((userId) => services.members.findMember(enterpriseId, userId)),
-      'request.updated',
-      { id: requestId, enterpriseId },
-    );
+  /** Notifies whoever the new status concerns, and returns the request. */
+  function publishStatus(user, requestId) {
+    const request = services.requestEvents.publishChange(user, requestId);
+    const concernsApprover = request.status === 'pending' || request.status === 'withdrawn';
+    const recipientId = concernsApprover
+      ? request.steps[request.currentStep - 1].approverId
+      : request.requesterId;
+    services.requestEvents.sendNotification(user, request, {
+      kind: request.status,
+      recipientIds: [recipientId],
+    });
     return request;
   }
 
-  function startApproval(user, request, approverIds) {
-    store.insertSteps(request.id, resolveApproverIds(user, request.enterpriseId, approverIds));
-    store.updateProgress({ id: request.id, status: 'pending', currentStep: 1 });
-    return publishChange(user, request.id);
+  function startApproval(user, draft) {
+    store.saveSubmission(draft, services.approverRules.resolveApproverIds(draft), toIso(clock.now()));
+    return publishStatus(user, draft.id);
   }
 
-  function decideRequest(user, requestId, decision, comment) {
-    const request = services.requests.viewRequest(user, requestId);
-    const hasDecided = request.steps.some(
-      (step) => step.approverId === user.id && step.decision !== 'waiting',
-    );
-    if (request.status !== 'pending' || hasDecided) throw new ConflictError();
-    if (!canDecideRequest(request, user.id)) throw new ForbiddenError('notCurrentApprover');
+  /** `decision` is 'approved' or 'rejected'. With `expectedStep`, any other current step is a conflict. */
+  function decideRequest(user, requestId, decision, comment, expectedStep) {
+    const request = services.requestViews.requireRequest(user, requestId);
+    assertCanDecide(user, request, expectedStep);
 
     const { currentStep } = request;
-    store.saveDecision({
-      requestId,
-      order: currentStep,
-      decision,
-      comment: comment || null,
-      at: toIso(clock.now()),
-    });
+    const at = toIso(clock.now());
+    store.saveDecision({ requestId, order: currentStep, decision, comment: comment || null, at });
     if (decision === 'approved' && currentStep < request.steps.length) {
-      store.updateProgress({ id: requestId, status: 'pending', currentStep: currentStep + 1 });
+      store.updateProgress({ ...request, currentStep: currentStep + 1 });
     } else {
-      store.updateProgress({ id: requestId, status: decision, currentStep });
+      store.updateProgress({ ...request, status: decision, decidedAt: at });
+      if (decision === 'approved') hooks.emit('request.approved', { user, request });
     }
-    return publishChange(user, requestId);
+    return publishStatus(user, requestId);
   }
 
   function withdrawRequest(user, requestId) {
-    const request = services.requests.viewRequest(user, requestId);
+    const request = services.requestViews.requireRequest(user, requestId);
     if (request.requesterId !== user.id) throw new ForbiddenError();
     if (!canWithdrawRequest(request, user.id)) throw new ConflictError('withdrawalClosed');
-    store.updateProgress({ id: requestId, status: 'withdrawn', currentStep: request.currentStep });
-    return publishChange(user, requestId);
+    store.updateProgress({ ...request, status: 'withdrawn' });
+    services.requestEvents.appendLogEntry(user, requestId, { kind: 'withdrawn' });
+    return publishStatus(user, requestId);
+  }
+
+  function voidRequest(user, requestId, comment) {
+    const request = services.requestViews.requireRequest(user, requestId);
+    services.members.requireAdmin(user, request.enterpriseId);
+    if (!isVoidable(request)) throw new ConflictError('notVoidable');
+    store.updateProgress({ ...request, status: 'voided' });
+    services.requestEvents.appendLogEntry(user, requestId, { kind: 'voided', comment });
+    return publishStatus(user, requestId);
   }
 
   return {
     startApproval,
     decideRequest,
     withdrawRequest,
+    voidRequest,
     countPendingApprovals: store.countPendingApprovals,
   };
 }

@@ -1,30 +1,38 @@
 import {
-  approvalSchema,
-  rejectionSchema,
+  expenseQuerySchema,
   requestCreateSchema,
+  requestDefaultsQuerySchema,
+  requestDraftSchema,
   requestQuerySchema,
+  requestSubmissionSchema,
 } from '@daybench/rules/requests/requestSchemas';
 
-export function registerRequestRoutes(api, { requests, approvals }) {
+export function registerRequestRoutes(api, { expenses, requests, requestViews }) {
   api.get('/enterprises/:enterpriseId/requests', { query: requestQuerySchema }, ({ user, params, query }) =>
-    requests.listRequests(user, params.enterpriseId, query),
+    requestViews.listRequests(user, params.enterpriseId, query),
   );
   api.post(
     '/enterprises/:enterpriseId/requests',
     { body: requestCreateSchema, status: 201 },
     ({ user, params, body }) => requests.createRequest(user, params.enterpriseId, body),
   );
-  api.get('/enterprises/:enterpriseId/request-defaults', {}, ({ user, params }) =>
-    requests.getFormDefaults(user, params.enterpriseId),
+  api.get(
+    '/enterprises/:enterpriseId/request-defaults',
+    { query: requestDefaultsQuerySchema },
+    ({ user, params, query }) => requests.getFormDefaults(user, params.enterpriseId, query.type),
   );
-  api.get('/requests/:requestId', {}, ({ user, params }) => requests.viewRequest(user, params.requestId));
-  api.post('/requests/:requestId/approve', { body: approvalSchema }, ({ user, params, body }) =>
-    approvals.decideRequest(user, params.requestId, 'approved', body.comment),
+  api.get('/requests/:requestId', {}, ({ user, params }) => requestViews.viewRequest(user, params.requestId));
+  api.put('/requests/:requestId', { body: requestDraftSchema }, ({ user, params, body }) =>
+    requests.replaceDraft(user, params.requestId, body),
   );
-  api.post('/requests/:requestId/reject', { body: rejectionSchema }, ({ user, params, body }) =>
-    approvals.decideRequest(user, params.requestId, 'rejected', body.comment),
+  api.post('/requests/:requestId/submit', { body: requestSubmissionSchema }, ({ user, params, body }) =>
+    requests.replaceDraft(user, params.requestId, body),
   );
-  api.post('/requests/:requestId/withdraw', {}, ({ user, params }) =>
-    approvals.withdrawRequest(user, params.requestId),
+  api.delete('/requests/:requestId', {}, ({ user, params }) => requests.deleteDraft(user, params.requestId));
+  api.post('/requests/:requestId/reimburse', {}, ({ user, params }) =>
+    expenses.markReimbursed(user, params.requestId),
+  );
+  api.get('/enterprises/:enterpriseId/expenses', { query: expenseQuerySchema }, ({ user, params, query }) =>
+    expenses.listExpenses(user, params.enterpriseId, query),
   );
 }

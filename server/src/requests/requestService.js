@@ -1,74 +1,77 @@
 import { toIso } from '@daybench/rules/time';
-import { NotFoundError } from '../platform/errors.js';
+import { ConflictError, ForbiddenError } from '../platform/errors.js';
 import { createId } from '../platform/ids.js';
-import { pageNewestFirst } from '../platform/paging.js';
 import { createRequestStore } from './requestStore.js';
 
-export function createRequestService({ database, clock, services }) {
+/** The requester's side: writing a request, keeping it as a draft, and submitting it. */
+export function createRequestService({ database, clock, hooks, realtime, services }) {
   const store = createRequestStore(database);
 
-  services.files.defineAccessRule('request', (user, requestId) =>
-    canSeeRequest(user, store.findRequest(requestId)),
-  );
+  hooks.on('member.left', ({ enterpriseId, userId }) => {
+    for (const requestId of store.listDraftIds(enterpriseId, userId)) removeDraft(requestId);
+  });
 
-  function canSeeRequest(user, request) {
-    const member = request && services.members.findMember(request.enterpriseId, user.id);
-    if (!member) return false;
-    const isApprover = request.steps.some((step) => step.approverId === user.id);
-    return member.role === 'admin' || request.requesterId === user.id || isApprover;
+  /**
+   * Each type's service has `deriveFields(request)`, which returns the stored values that follow from the input,
+   * and may have `assertSubmittable(request)` for the rules that a draft is exempt from.
+   */
+  function getTypeService(type) {
+    const { leave, overtime, expenses, corrections } = services;
+    return { leave, overtime, expense: expenses, correction: corrections }[type];
   }
 
-  function addDetails(request) {
-    const files = services.files.listAttachedFiles('request', request.id);
+  function removeDraft(requestId) {
+    services.files.linkFiles('request', requestId, []);
+    store.deleteDraft(requestId);
+  }
+
+  function requireOwnDraft(user, requestId) {
+    const request = services.requestViews.requireRequest(user, requestId);
+    if (request.requesterId !== user.id) throw new ForbiddenError();
+    if (request.status !== 'draft') throw new ConflictError();
+    return request;
+  }
+
+  /** Stores `input` as the draft `id`, then submits it unless its `status` is 'draft'. */
+  function saveRequest(user, { id, enterpriseId, createdAt }, input) {
+    const typeService = getTypeService(input.type);
+    const givenFields = { ...input, id, enterpriseId, requesterId: user.id, createdAt };
+    const request = { ...givenFields, ...typeService.deriveFields(givenFields) };
+    store.saveDraft(request);
+    services.files.setAttachedFiles(user, {
+      recordType: 'request',
+      recordId: id,
+      fileIds: input.attachments,
+    });
+    if (input.status === 'draft') return services.requestEvents.publishChange(user, id);
+
+    typeService.assertSubmittable?.(request);
+    return services.approvals.startApproval(user, request);
+  }
+
+  function createRequest(user, enterpriseId, input) {
+    services.members.requireMember(user, enterpriseId);
+    return saveRequest(user, { id: createId(), enterpriseId, createdAt: toIso(clock.now()) }, input);
+  }
+
+  function replaceDraft(user, requestId, input) {
+    return saveRequest(user, requireOwnDraft(user, requestId), input);
+  }
+
+  function deleteDraft(user, requestId) {
+    const { enterpriseId } = requireOwnDraft(user, requestId);
+    removeDraft(requestId);
+    realtime.publishEvent([user.id], 'request.deleted', { id: requestId, enterpriseId });
+  }
+
+  /** What the form of a request of `type` starts from. */
+  function getFormDefaults(user, enterpriseId, type) {
+    services.members.requireMember(user, enterpriseId);
     return {
-      ...request,
-      days: services.leave.countDays(request),
-      attachments: files.map((file) => file.id),
-      files,
+      ...services.approverRules.proposeApprovers({ enterpriseId, requesterId: user.id, type }),
+      schedule: services.workSchedules.getSchedule(enterpriseId, user.id),
     };
   }
 
-  function viewRequest(user, requestId) {
-    const request = store.findRequest(requestId);
-    if (!canSeeRequest(user, request)) throw new NotFoundError();
-    return addDetails(request);
-  }
-
-  function listRequests(user, enterpriseId, query) {
-    const { role } = services.members.requireMember(user, enterpriseId);
-    const view = query.view === 'all' && role !== 'admin' ? 'involved' : query.view;
-    return pageNewestFirst(
-      query,
-      (page) => store.listRequests(view, { enterpriseId, userId: user.id, ...page }),
-      addDetails,
-    );
-  }
-
-  function createRequest(user, enterpriseId, { attachments, approverIds, ...input }) {
-    services.members.requireMember(user, enterpriseId);
-    const id = createId();
-    store.insertRequest({
-      ...input,
-      ...services.leave.resolveLeaveRange(enterpriseId, user.id, input),
-      id,
-      enterpriseId,
-      requesterId: user.id,
-      createdAt: toIso(clock.now()),
-    });
-    services.files.setAttachedFiles(user, { recordType: 'request', recordId: id, fileIds: attachments });
-    return services.approvals.startApproval(user, store.findRequest(id), approverIds);
-  }
-
-  /** What the request form starts from: the caller's schedule, and last time's approvers who are still members. */
-  function getFormDefaults(user, enterpriseId) {
-    const [lastRequest] = listRequests(user, enterpriseId, { view: 'submitted', limit: 1 }).items;
-    const approvers = (lastRequest?.steps ?? [])
-      .filter(
-        ({ approverId }) => approverId !== user.id && services.members.findMember(enterpriseId, approverId),
-      )
-      .map((step) => ({ userId: step.approverId, name: step.approverName }));
-    return { approvers, schedule: services.workSchedules.getSchedule(enterpriseId, user.id) };
-  }
-
-  return { viewRequest, listRequests, createRequest, getFormDefaults };
+  return { createRequest, replaceDraft, deleteDraft, getFormDefaults };
 }

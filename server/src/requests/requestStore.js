@@ -1,67 +1,65 @@
 const SELECT_REQUESTS = `
   SELECT requests.id, enterprise_id AS enterpriseId, requester_id AS requesterId, users.name AS requesterName,
     users.avatar_url AS requesterAvatarUrl, type, subtype, start_at AS start, end_at AS "end", reason, status,
-    first_half_day AS firstHalfDay, last_half_day AS lastHalfDay, current_step AS currentStep,
-    requests.created_at AS createdAt, enterprises.time_zone AS timeZone
+    first_half_day AS firstHalfDay, last_half_day AS lastHalfDay, work_day AS workDay, items,
+    amount_cents AS amountCents, requests.currency, current_step AS currentStep, requests.created_at AS createdAt,
+    submitted_at AS submittedAt, decided_at AS decidedAt, reimbursed_at AS reimbursedAt,
+    enterprises.time_zone AS timeZone, (
+      SELECT json_group_array(json_object('requestId', request_id, 'order', step_order, 'approverId', approver_id,
+        'approverName', approvers.name, 'decision', decision, 'comment', comment, 'at', at) ORDER BY step_order)
+      FROM approval_steps JOIN users AS approvers ON approvers.id = approver_id WHERE request_id = requests.id
+    ) AS steps
   FROM requests JOIN users ON users.id = requester_id JOIN enterprises ON enterprises.id = enterprise_id`;
 
-const OWN_REQUEST_IDS =
-  'SELECT id FROM requests WHERE enterprise_id = :enterpriseId AND requester_id = :userId';
-const APPROVER_REQUEST_IDS = 'SELECT request_id FROM approval_steps WHERE approver_id = :userId';
-
-const VIEW_CONDITIONS = {
-  all: 'TRUE',
-  pending: 'current_approver_id = :userId',
-  submitted: 'requester_id = :userId',
-  involved: `requests.id IN (${OWN_REQUEST_IDS} UNION ${APPROVER_REQUEST_IDS})`,
-  done: `requests.id IN (
-    ${OWN_REQUEST_IDS} AND status NOT IN ('draft', 'pending') UNION ${APPROVER_REQUEST_IDS} AND decision <> 'waiting')`,
+const TYPE_FIELD_DEFAULTS = {
+  firstHalfDay: null,
+  lastHalfDay: null,
+  workDay: null,
+  amountCents: null,
+  currency: null,
 };
 
-export function createRequestStore(database) {
-  const insertRequest = database.prepare(`
-    INSERT INTO requests (id, enterprise_id, requester_id, type, subtype, start_at, end_at, first_half_day,
-      last_half_day, reason, created_at)
-    VALUES (:id, :enterpriseId, :requesterId, :type, :subtype, :start, :end, :firstHalfDay,
-      :lastHalfDay, :reason, :createdAt)`);
-  const insertStep = database.prepare(
-    'INSERT INTO approval_steps (request_id, step_order, approver_id) VALUES (?, ?, ?)',
-  );
-  const selectRequest = database.prepare(`${SELECT_REQUESTS} WHERE requests.id = ?`);
-  const selectSteps = database.prepare(`
-    SELECT request_id AS requestId, step_order AS "order", approver_id AS approverId, users.name AS approverName,
-      decision, comment, at
-    FROM approval_steps JOIN users ON users.id = approver_id WHERE request_id = ? ORDER BY step_order`);
-  const selectPageByView = Object.fromEntries(
-    Object.entries(VIEW_CONDITIONS).map(([view, condition]) => [
-      view,
-      database.prepare(`
-        ${SELECT_REQUESTS} WHERE enterprise_id = :enterpriseId AND requests.id < :beforeId AND ${condition}
-        ORDER BY requests.id DESC LIMIT :limit + 1`),
-    ]),
-  );
-  const countPending = database
-    .prepare('SELECT count(*) FROM requests WHERE enterprise_id = ? AND current_approver_id = ?')
-    .pluck();
-  const updateStep = database.prepare(`
-    UPDATE approval_steps SET decision = :decision, comment = :comment, at = :at
-    WHERE request_id = :requestId AND step_order = :order`);
-  const updateProgress = database.prepare(`
-    UPDATE requests SET status = :status, current_step = :currentStep, current_approver_id = (
-      SELECT approver_id FROM approval_steps
-      WHERE request_id = :id AND step_order = :currentStep AND :status = 'pending')
-    WHERE id = :id`);
+function parseRow(row) {
+  return row && { ...row, items: JSON.parse(row.items), steps: JSON.parse(row.steps) };
+}
 
-  const addSteps = (row) => row && { ...row, steps: selectSteps.all(row.id) };
+export function createRequestStore(database) {
+  const upsertDraft = database.prepare(`
+    INSERT INTO requests (id, enterprise_id, requester_id, created_at, type, subtype, start_at, end_at, reason,
+      first_half_day, last_half_day, work_day, items, amount_cents, currency, draft_approver_ids)
+    VALUES (:id, :enterpriseId, :requesterId, :createdAt, :type, :subtype, :start, :end, :reason,
+      :firstHalfDay, :lastHalfDay, :workDay, :items, :amountCents, :currency, :approverIds)
+    ON CONFLICT (id) DO UPDATE SET type = :type, subtype = :subtype, start_at = :start, end_at = :end,
+      reason = :reason, first_half_day = :firstHalfDay, last_half_day = :lastHalfDay, work_day = :workDay,
+      items = :items, amount_cents = :amountCents, currency = :currency, draft_approver_ids = :approverIds`);
+  const deleteDraft = database.prepare("DELETE FROM requests WHERE id = ? AND status = 'draft'");
+  const selectRequest = database.prepare(`${SELECT_REQUESTS} WHERE requests.id = ?`);
+  const selectRequests = database.prepare(`
+    ${SELECT_REQUESTS} JOIN (SELECT key AS position, value AS listed_id FROM json_each(?)) ON listed_id = requests.id
+    ORDER BY position`);
+  const selectDraftApproverIds = database
+    .prepare('SELECT draft_approver_ids FROM requests WHERE id = ?')
+    .pluck();
+  const selectDraftIds = database
+    .prepare("SELECT id FROM requests WHERE enterprise_id = ? AND requester_id = ? AND status = 'draft'")
+    .pluck();
+
+  function saveDraft({ items, approverIds, ...fields }) {
+    upsertDraft.run({
+      ...TYPE_FIELD_DEFAULTS,
+      ...fields,
+      items: items ? JSON.stringify(items) : null,
+      approverIds: JSON.stringify(approverIds),
+    });
+  }
 
   return {
-    insertRequest: (request) => insertRequest.run(request),
-    insertSteps: (requestId, approverIds) =>
-      approverIds.forEach((approverId, index) => insertStep.run(requestId, index + 1, approverId)),
-    findRequest: (id) => addSteps(selectRequest.get(id)),
-    listRequests: (view, filter) => selectPageByView[view].all(filter).map(addSteps),
-    countPendingApprovals: (enterpriseId, userId) => countPending.get(enterpriseId, userId),
-    saveDecision: (step) => updateStep.run(step),
-    updateProgress: (progress) => updateProgress.run(progress),
+    saveDraft,
+    deleteDraft: (id) => deleteDraft.run(id),
+    findRequest: (id) => parseRow(selectRequest.get(id)),
+    /** Returns the requests in the order of `ids`. */
+    listRequests: (ids) => selectRequests.all(JSON.stringify(ids)).map(parseRow),
+    listDraftIds: (enterpriseId, userId) => selectDraftIds.all(enterpriseId, userId),
+    listDraftApproverIds: (id) => JSON.parse(selectDraftApproverIds.get(id)),
   };
 }

@@ -1,9 +1,7 @@
 import { countLeaveDays, parseHalfDay, toHalfDay } from '@daybench/rules/requests/leaveHalfDays';
-import {
-  LEAVE_SUBTYPES,
-  MAX_APPROVER_COUNT,
-  requestCreateSchema,
-} from '@daybench/rules/requests/requestSchemas';
+import { MAX_APPROVER_COUNT } from '@daybench/rules/requests/approvalSchemas';
+import { LEAVE_SUBTYPES } from '@daybench/rules/requests/requestTypes';
+import { requestCreateSchema } from '@daybench/rules/requests/requestSchemas';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { createRequest } from '../../api/requestApi';

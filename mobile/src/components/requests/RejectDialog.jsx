@@ -1,4 +1,4 @@
-import { rejectionSchema } from '@daybench/rules/requests/requestSchemas';
+import { rejectionSchema } from '@daybench/rules/requests/approvalSchemas';
 import { useTranslation } from 'react-i18next';
 import { rejectRequest } from '../../api/requestApi';
 import { useServerForm } from '../../data/useServerForm';
