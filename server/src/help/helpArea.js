@@ -1,1 +1,5 @@
-export function registerHelpArea() {}
+import { registerDeviceArea } from '../devices/deviceArea.js';
+
+export function registerHelpArea(context) {
+  registerDeviceArea(context);
+}

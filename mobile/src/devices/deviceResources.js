@@ -1,0 +1,33 @@
+import { ALERT_EVENTS } from '../alerts/alertResources';
+import { getDevice, getDeviceHistory, listDevices } from '../api/deviceApi';
+import { useDebouncedValue } from '../data/useDebouncedValue';
+import { useResource } from '../data/useResource';
+
+const refreshOn = ['device.updated', 'monitoring.updated', 'enterprise.updated'];
+
+export function useDevices(enterpriseId, searchText) {
+  const q = useDebouncedValue(searchText.trim());
+  return useResource({
+    key: ['devices', enterpriseId, q],
+    load: ({ cursor }) => listDevices(enterpriseId, { q, cursor }),
+    refreshOn,
+    isTransient: q !== '',
+  });
+}
+
+export function useDevice(deviceId, { needsFreshData } = {}) {
+  return useResource({
+    key: ['device', deviceId],
+    load: () => getDevice(deviceId),
+    refreshOn,
+    needsFreshData,
+  });
+}
+
+export function useDeviceHistory(deviceId) {
+  return useResource({
+    key: ['deviceHistory', deviceId],
+    load: () => getDeviceHistory(deviceId),
+    refreshOn: ALERT_EVENTS,
+  });
+}

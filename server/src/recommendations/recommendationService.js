@@ -1,0 +1,101 @@
+import { hash } from 'node:crypto';
+import { MAX_DEVICE_COUNT } from '@daybench/rules/devices/deviceSchemas';
+import {
+  ALERT_WINDOW_DAYS,
+  buildRecommendations,
+  DISMISSAL_DAYS,
+  RECOMMENDATION_KINDS,
+  STALE_ALERT_DAYS,
+  TICKET_WINDOW_DAYS,
+} from '@daybench/rules/recommendations/recommendationRules';
+import { DAY_MS, getZonedDate, toIso } from '@daybench/rules/time';
+import { toDeviceKey } from '../devices/deviceKey.js';
+import { NotFoundError } from '../platform/errors.js';
+import { buildPage, decodeCursor } from '../platform/paging.js';
+import { createDismissalStore } from './dismissalStore.js';
+
+/** The same finding gets the same id at each computation, and ids sort by urgency. */
+function getRecommendationId({ kind, alertId, deviceId, device }) {
+  const subjectHash = hash('sha256', alertId ?? deviceId ?? toDeviceKey(device)).slice(0, 32);
+  return `${RECOMMENDATION_KINDS.indexOf(kind)}-${subjectHash}`;
+}
+
+/** Adds up the tickets that picked a device and those that typed its name. */
+function mergeTicketCounts(ticketCounts, devices) {
+  const devicesByIdOrKey = new Map(
+    devices.flatMap((device) => [
+      [device.id, device],
+      [toDeviceKey(device.name), device],
+    ]),
+  );
+  const totalsByKey = new Map();
+  for (const { deviceId, device: typedName, count } of ticketCounts) {
+    const registeredDevice = devicesByIdOrKey.get(deviceId ?? toDeviceKey(typedName));
+    const device = registeredDevice?.name ?? typedName;
+    const key = toDeviceKey(device);
+    totalsByKey.set(key, {
+      device,
+      deviceId: registeredDevice?.id ?? null,
+      count: count + (totalsByKey.get(key)?.count ?? 0),
+    });
+  }
+  return [...totalsByKey.values()];
+}
+
+/** Recommendations are computed at each read, from the records that the reader may see. */
+export function createRecommendationService({ database, clock, services }) {
+  const store = createDismissalStore(database);
+  const getInstantDaysAgo = (dayCount) => toIso(clock.now() - dayCount * DAY_MS);
+
+  function countRecentTickets(enterpriseId) {
+    return services.deviceTickets
+      .countTicketsByDevice(enterpriseId, getInstantDaysAgo(TICKET_WINDOW_DAYS))
+      .filter(({ deviceId, device }) => deviceId || !services.helpTickets.isPlaceholderDevice(device));
+  }
+
+  function computeRecommendations(user, enterpriseId) {
+    const { role } = services.members.requireMember(user, enterpriseId);
+    const devices = services.devices.listDevices(user, enterpriseId, {
+      q: '',
+      limit: MAX_DEVICE_COUNT,
+    }).items;
+    const recommendations = buildRecommendations({
+      devices,
+      // Only an admin may see every ticket, and so their count.
+      recentTickets: role === 'admin' ? mergeTicketCounts(countRecentTickets(enterpriseId), devices) : [],
+      ...services.alerts.summarizeAlerts(user, enterpriseId, {
+        recentSince: getInstantDaysAgo(ALERT_WINDOW_DAYS),
+        staleBefore: getInstantDaysAgo(STALE_ALERT_DAYS),
+      }),
+      now: clock.now(),
+      today: getZonedDate(clock.now(), services.enterprises.getEnterprise(enterpriseId).timeZone),
+    });
+    return recommendations.map((recommendation) => ({
+      id: getRecommendationId(recommendation),
+      ...recommendation,
+    }));
+  }
+
+  function listRecommendations(user, enterpriseId, { cursor, limit }) {
+    const [afterId] = decodeCursor(cursor, ['']);
+    const dismissedIds = new Set(
+      store.listDismissedIds(enterpriseId, user.id, getInstantDaysAgo(DISMISSAL_DAYS)),
+    );
+    const recommendations = computeRecommendations(user, enterpriseId)
+      .filter(({ id }) => id > afterId && !dismissedIds.has(id))
+      .sort((first, second) => (first.id < second.id ? -1 : 1));
+    return buildPage(recommendations, limit);
+  }
+
+  function dismissRecommendation(user, enterpriseId, recommendationId) {
+    const recommendation = computeRecommendations(user, enterpriseId).find(
+      ({ id }) => id === recommendationId,
+    );
+    if (!recommendation) throw new NotFoundError();
+    const dismissedAt = toIso(clock.now());
+    store.upsertDismissal({ enterpriseId, userId: user.id, recommendationId, dismissedAt });
+    return { ...recommendation, dismissedAt };
+  }
+
+  return { listRecommendations, dismissRecommendation };
+}
