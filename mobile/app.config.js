@@ -41,6 +41,13 @@ module.exports = ({ projectRoot }) => {
         'expo-location',
         { locationWhenInUsePermission: 'Daybench records where you are when you punch in or out.' },
       ],
+      [
+        'expo-audio',
+        {
+          microphonePermission: 'Daybench uses the microphone for calls and voice messages.',
+          enableBackgroundPlayback: false,
+        },
+      ],
       'expo-image-picker',
       'expo-font',
       '@react-native-community/datetimepicker',

@@ -39,6 +39,14 @@ jest.mock('expo-intent-launcher', () => ({
   startActivityAsync: jest.fn(),
 }));
 
+jest.mock('expo-audio', () => ({
+  ...jest.requireActual('expo-audio/build/RecordingConstants'),
+  requestRecordingPermissionsAsync: jest.fn(),
+  setAudioModeAsync: jest.fn(),
+  useAudioRecorder: jest.fn(),
+  useAudioRecorderState: (recorder) => recorder.getStatus(),
+}));
+
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 
 jest.mock('@react-native-community/datetimepicker', () => ({
