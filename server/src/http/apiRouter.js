@@ -5,7 +5,7 @@ import { getRequestLocale } from './requestLocale.js';
 
 const MAX_JSON_BODY_SIZE = '256kb';
 
-function getBearerToken(request) {
+export function getBearerToken(request) {
   return request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1] ?? '';
 }
 
