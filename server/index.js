@@ -1,4 +1,5 @@
 import { pino } from 'pino';
+import { scheduleNightlyBackups } from './src/backup/automaticBackups.js';
 import { createSmsGateway } from './src/mail/smsGateway.js';
 import { createSmtpMailer } from './src/mail/smtpMailer.js';
 import { loadSettings } from './src/platform/settings.js';
@@ -14,6 +15,7 @@ async function runServer() {
     mailer: createSmtpMailer(settings),
     smsSender: settings.smsUrl ? createSmsGateway(settings.smsUrl) : null,
   });
+  scheduleNightlyBackups(server.context);
   logger.info(`Daybench is listening on ${settings.host}:${server.port}`);
 
   async function shutDown(signal) {

@@ -77,10 +77,3 @@ END;
 CREATE TRIGGER files_subtract_usage AFTER DELETE ON files BEGIN
   UPDATE storage_usage SET used_bytes = used_bytes - old.size;
 END;
-
--- Catalogs that the operator has replaced. Without a row, the shipped one applies.
-CREATE TABLE catalogs (
-  name TEXT PRIMARY KEY,
-  version INTEGER NOT NULL,
-  entries TEXT NOT NULL
-) STRICT;

@@ -1,8 +1,10 @@
 import { hash } from 'node:crypto';
 import { mkdirSync } from 'node:fs';
-import { open, rm, writeFile } from 'node:fs/promises';
+import { rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { DAY_MS, HOUR_MS } from '@daybench/rules/time';
+import { getDataPaths } from '../platform/dataPaths.js';
+import { syncToDisk } from '../platform/diskSync.js';
 import { ApiError } from '../platform/errors.js';
 import { createId } from '../platform/ids.js';
 import { prepareFileContent } from './fileContent.js';
@@ -15,7 +17,7 @@ const MAX_ACTIVE_UPLOADS_PER_USER = 10;
 /** Puts uploads on disk within the storage quota, and deletes those that no record holds. */
 export function createUploadService({ database, afterCommit, clock, jobs, logger, settings }) {
   const store = createFileStore(database);
-  const directory = path.join(settings.dataDirectory, 'files');
+  const directory = getDataPaths(settings.dataDirectory).files;
   const activeUploads = new Set();
   mkdirSync(directory, { recursive: true });
 
@@ -30,10 +32,7 @@ export function createUploadService({ database, afterCommit, clock, jobs, logger
 
   async function writeContent(fileId, content) {
     await writeFile(path.join(directory, fileId), content, { flush: true });
-    // A new file survives power loss only once its directory is synced. Windows cannot sync a directory.
-    if (process.platform === 'win32') return;
-    const directoryHandle = await open(directory);
-    await directoryHandle.sync().finally(() => directoryHandle.close());
+    await syncToDisk(directory);
   }
 
   function insertFile(user, file) {
