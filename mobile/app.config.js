@@ -20,7 +20,7 @@ module.exports = ({ projectRoot }) => {
       allowBackup: false,
       adaptiveIcon: { foregroundImage: resolveAsset('adaptive-icon.png'), backgroundColor: BRAND_COLOR },
     },
-    web: { output: 'single', favicon: resolveAsset('logo.png'), themeColor: BRAND_COLOR },
+    web: { output: 'single', favicon: resolveAsset('logo.png') },
     // The server address that a phone build starts with. People can change it on Sign-in.
     extra: { serverUrl: process.env.PUBLIC_URL },
     plugins: [

@@ -2,6 +2,7 @@ import './src/i18n/intlPolyfills';
 import { deviceLocation } from '@daybench/adapters/location/deviceLocation';
 import { createDevicePush } from '@daybench/adapters/push/devicePush';
 import { createSocketRealtime } from '@daybench/adapters/realtime/socketRealtime';
+import { watchAppUpdates } from './src/device/appUpdates';
 import { registerApp } from './src/registerApp';
 
 registerApp({
@@ -12,3 +13,4 @@ registerApp({
     realtime: createSocketRealtime(),
   },
 });
+watchAppUpdates();

@@ -3,7 +3,7 @@ import sharp from 'sharp';
 
 // Draws the app's icons: a sun rising over a bench. Run `node dev/assets/buildIcons.js` after a change.
 
-const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../../mobile/assets');
+const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../../mobile');
 
 function drawMark(sunColor) {
   return `
@@ -16,16 +16,18 @@ const drawBadge = (radius) =>
   `<rect width="100" height="100" rx="${radius}" fill="#0f6cbd"/>${drawMark('#ffd166')}`;
 
 const ICONS = [
-  { fileName: 'icon.png', size: 1024, markup: drawBadge(0) },
-  { fileName: 'logo.png', size: 384, markup: drawBadge(24) },
+  { fileName: 'assets/icon.png', size: 1024, markup: drawBadge(0) },
+  { fileName: 'assets/logo.png', size: 384, markup: drawBadge(24) },
+  { fileName: 'public/icon-192.png', size: 192, markup: drawBadge(0) },
+  { fileName: 'public/icon-512.png', size: 512, markup: drawBadge(0) },
   // Android masks an adaptive icon to its middle two thirds.
   {
-    fileName: 'adaptive-icon.png',
+    fileName: 'assets/adaptive-icon.png',
     size: 1024,
     markup: `<g transform="translate(17 17) scale(.66)">${drawMark('#ffd166')}</g>`,
   },
   {
-    fileName: 'notification-icon.png',
+    fileName: 'assets/notification-icon.png',
     size: 96,
     markup: `<g transform="translate(-20 -20) scale(1.4)">${drawMark('#fff')}</g>`,
   },

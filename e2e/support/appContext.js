@@ -17,6 +17,7 @@ export async function createAppContext(
   return browser.newContext({
     baseURL: server.url,
     viewport: PHONE_VIEWPORT,
+    serviceWorkers: 'block',
     locale: 'en-GB',
     timezoneId: 'Europe/Paris',
     permissions: position ? ['geolocation'] : [],

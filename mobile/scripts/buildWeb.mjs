@@ -2,6 +2,7 @@ import { readdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
+import { buildServiceWorker } from './buildServiceWorker.mjs';
 import { APP_DIRECTORY, runExpo } from './expoCli.mjs';
 
 const OUTPUT_DIRECTORY = path.join(APP_DIRECTORY, 'dist');
@@ -16,6 +17,7 @@ async function writeCompressedCopies(filePath) {
 }
 
 await runExpo(['export', '--platform', 'web', '--output-dir', OUTPUT_DIRECTORY]);
+await buildServiceWorker(OUTPUT_DIRECTORY);
 const fileNames = await readdir(OUTPUT_DIRECTORY, { recursive: true });
 await Promise.all(
   fileNames

@@ -1,0 +1,59 @@
+import { appendFileSync, cpSync, rmSync } from 'node:fs';
+import path from 'node:path';
+import { CONNECTION_FAILURE, expect, test } from './support/fixtures.js';
+import { getButton, getText } from './support/locators.js';
+
+function waitForServiceWorker(page) {
+  return expect.poll(() => page.evaluate(() => navigator.serviceWorker.controller !== null)).toBe(true);
+}
+
+test('the web app has a valid manifest for the home screen', async ({ openApp }) => {
+  const page = await openApp(null);
+  const devTools = await page.context().newCDPSession(page);
+  const { errors, data } = await devTools.send('Page.getAppManifest');
+  expect({ errors, ...JSON.parse(data) }).toMatchObject({
+    errors: [],
+    name: 'Daybench',
+    display: 'standalone',
+  });
+});
+
+test('the web app starts signed in with the server stopped', async ({
+  server,
+  alice,
+  openApp,
+  expectFailedRequest,
+}) => {
+  expectFailedRequest(CONNECTION_FAILURE);
+  expectFailedRequest(/icon from the Manifest/);
+  const page = await openApp(alice, { serviceWorkers: 'allow' });
+  await expect(getButton(page, 'Punch')).toBeVisible();
+  await waitForServiceWorker(page);
+  await server.stop();
+  await page.reload();
+  await expect(getButton(page, 'Punch')).toBeVisible();
+});
+
+test('the web app offers a new version, and activates it', async ({
+  server,
+  alice,
+  openApp,
+  expectFailedRequest,
+}) => {
+  expectFailedRequest(CONNECTION_FAILURE);
+  const page = await openApp(alice, { serviceWorkers: 'allow' });
+  await waitForServiceWorker(page);
+
+  const newBuild = path.join(server.settings.dataDirectory, 'web');
+  cpSync(server.settings.webDirectory, newBuild, { recursive: true });
+  appendFileSync(`${newBuild}/service-worker.js`, '// next version');
+  for (const extension of ['br', 'gz']) rmSync(`${newBuild}/service-worker.js.${extension}`);
+  await server.stop();
+  server.settings.webDirectory = newBuild;
+  await server.start();
+
+  await page.evaluate(async () => void (await navigator.serviceWorker.ready).update());
+  await Promise.all([page.waitForEvent('load'), getButton(page, 'Update now').click()]);
+  await expect(getText(page, 'Hello, Alice Moreau')).toBeVisible();
+  expect(await page.evaluate(async () => (await navigator.serviceWorker.ready).waiting)).toBeNull();
+});

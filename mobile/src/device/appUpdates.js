@@ -1,0 +1,2 @@
+/** The app stores deliver updates to phones. */
+export function watchAppUpdates() {}
