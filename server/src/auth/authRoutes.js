@@ -15,6 +15,7 @@ export function registerAuthRoutes(api, { auth, codes, sessions }) {
     status: 'ok',
     product: 'Daybench',
     smsEnabled: codes.isSmsEnabled,
+    signUpOpen: auth.isSignUpOpen,
   }));
   api.post('/auth/code', { ...publicOptions, body: codeRequestSchema }, (call) =>
     auth.sendSignInCode(toCredentials(call)),

@@ -1,12 +1,12 @@
 import { MINUTE_MS, SECOND_MS } from '@daybench/rules/time';
-import { FieldError } from '../platform/errors.js';
+import { FieldError, ForbiddenError } from '../platform/errors.js';
 import { createRateLimiter } from '../platform/rateLimiter.js';
 import { hashPassword, verifyPassword } from './passwordHash.js';
 import { createPasswordStore } from './passwordStore.js';
 
 const CODE_PURPOSE = 'signIn';
 
-export function createAuthService({ database, clock, hooks, services, write }) {
+export function createAuthService({ database, clock, hooks, services, settings, write }) {
   const store = createPasswordStore(database);
   const accountLimiter = createRateLimiter(clock, { capacity: 10, refillIntervalMs: 5 * MINUTE_MS });
   // Generous, because a whole office shares one address.
@@ -21,6 +21,17 @@ export function createAuthService({ database, clock, hooks, services, write }) {
     };
   }
 
+  /** Call once the code is verified: only the owner of `identifier` may learn that it has no account. */
+  function findOrSignUpUser(identifier, locale) {
+    const isAdmitted =
+      settings.isSignUpOpen ||
+      services.users.findUserByIdentifier(identifier) ||
+      services.invitees.hasPendingInvitation(identifier) ||
+      !services.users.hasAnyAccount();
+    if (!isAdmitted) throw new ForbiddenError('signUpClosed');
+    return services.users.findOrCreateUser(identifier, locale);
+  }
+
   function sendSignInCode(credentials) {
     return services.codes.sendCode({ ...credentials, purpose: CODE_PURPOSE });
   }
@@ -28,7 +39,7 @@ export function createAuthService({ database, clock, hooks, services, write }) {
   function signInWithCode({ identifier, code, locale, clientAddress, deviceName }) {
     addressLimiter.consumeToken(clientAddress);
     return services.codes.redeemCode({ identifier, code, purpose: CODE_PURPOSE }, () =>
-      startSession(services.users.findOrCreateUser(identifier, locale).id, deviceName),
+      startSession(findOrSignUpUser(identifier, locale).id, deviceName),
     );
   }
 
@@ -58,7 +69,7 @@ export function createAuthService({ database, clock, hooks, services, write }) {
     addressLimiter.consumeToken(clientAddress);
     const passwordHash = await hashPassword(password);
     return services.codes.redeemCode({ identifier, code, purpose: CODE_PURPOSE }, () => {
-      const user = services.users.findOrCreateUser(identifier, locale);
+      const user = findOrSignUpUser(identifier, locale);
       store.savePasswordHash(user.id, passwordHash);
       services.sessions.endSessions(user.id);
       return startSession(user.id, deviceName);
@@ -85,5 +96,13 @@ export function createAuthService({ database, clock, hooks, services, write }) {
     return store.findPasswordHash(userId) !== null;
   }
 
-  return { sendSignInCode, signInWithCode, signInWithPassword, resetPassword, changePassword, hasPassword };
+  return {
+    isSignUpOpen: settings.isSignUpOpen,
+    sendSignInCode,
+    signInWithCode,
+    signInWithPassword,
+    resetPassword,
+    changePassword,
+    hasPassword,
+  };
 }

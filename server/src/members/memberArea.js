@@ -1,3 +1,4 @@
+import { createAbsenceService } from './absenceService.js';
 import { createHandoverService } from './handoverService.js';
 import { registerMemberRoutes } from './memberRoutes.js';
 import { createMemberService } from './memberService.js';
@@ -7,5 +8,6 @@ export function registerMemberArea(context) {
   context.services.members = createMemberService(context);
   context.services.memberships = createMembershipService(context);
   context.services.handover = createHandoverService(context);
+  context.services.absences = createAbsenceService(context);
   registerMemberRoutes(context.api, context.services);
 }

@@ -3,7 +3,7 @@ import { handoverSchema, memberQuerySchema, memberUpdateSchema } from '@daybench
 
 const MEMBER_PATH = '/enterprises/:enterpriseId/members/:userId';
 
-export function registerMemberRoutes(api, { handover, members, memberships }) {
+export function registerMemberRoutes(api, { absences, handover, members, memberships }) {
   api.get('/enterprises/:enterpriseId/members', { query: memberQuerySchema }, ({ user, params, query }) =>
     members.listMembers(user, params.enterpriseId, query),
   );
@@ -13,7 +13,7 @@ export function registerMemberRoutes(api, { handover, members, memberships }) {
     ({ user, params, query }) => members.listFormerMembers(user, params.enterpriseId, query),
   );
   api.get(MEMBER_PATH, {}, ({ user, params }) =>
-    members.viewMember(user, params.enterpriseId, params.userId),
+    absences.viewMemberWithAbsence(user, params.enterpriseId, params.userId),
   );
   api.patch(MEMBER_PATH, { body: memberUpdateSchema }, ({ user, params, body }) =>
     memberships.updateMember(user, params.enterpriseId, params.userId, body),

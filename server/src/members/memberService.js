@@ -74,7 +74,7 @@ export function createMemberService({ database, clock, hooks, services }) {
     listMemberIds: store.listMemberIds,
     listAdminIds: store.listAdminIds,
     listEnterpriseIds: store.listEnterpriseIds,
-    /** Lists present and former members in name order, each with all `periods` of membership, oldest first. */
+    /** Lists present and former members in name order, or only `userId`, each with all `periods`, oldest first. */
     listMemberHistory: cardStore.listMemberHistory,
     countMembers: store.countMembers,
     isPresentOrFormerColleague: store.isPresentOrFormerColleague,

@@ -1,0 +1,51 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+import { MAX_DEPARTMENT_COUNT } from '@daybench/rules/contacts/contactSchemas';
+import { FieldError } from '../platform/errors.js';
+import { createDepartmentMatcher } from './departmentMatcher.js';
+
+const BATCH_SIZE = 50;
+
+export function splitIntoBatches(rows) {
+  return Array.from({ length: Math.ceil(rows.length / BATCH_SIZE) }, (_, index) =>
+    rows.slice(index * BATCH_SIZE, (index + 1) * BATCH_SIZE),
+  );
+}
+
+/**
+ * Compares the rows of a staff file with the enterprise, and saves nothing. Each returned row has a `status`:
+ * 'problem', or that of `invitations.getPersonStatus`. Only 'new' rows are to be invited.
+ */
+export async function planImport(services, user, enterpriseId, fileRows) {
+  const departments = services.departments.listDepartments(enterpriseId);
+  const matcher = createDepartmentMatcher(departments);
+
+  function planRow(row) {
+    const { departmentPath, problem } = matcher.matchDepartment(row.department);
+    const problems = problem ? [...row.problems, problem] : row.problems;
+    const status = problems.length > 0 ? 'problem' : services.invitations.getPersonStatus(enterpriseId, row);
+    if (status === 'new') matcher.addPath(departmentPath);
+    return { ...row, departmentPath, problems, status };
+  }
+
+  const rows = [];
+  for (const batch of splitIntoBatches(fileRows)) {
+    rows.push(...batch.map(planRow));
+    await yieldToEventLoop();
+  }
+
+  const newRows = rows.filter(({ status }) => status === 'new');
+  const newDepartments = matcher.listAddedPaths();
+  if (departments.length + newDepartments.length > MAX_DEPARTMENT_COUNT)
+    throw new FieldError('file', 'tooManyDepartments', { limit: MAX_DEPARTMENT_COUNT });
+  services.invitations.assertCapacity(enterpriseId, newRows.length);
+  const emailCount = newRows.filter(({ email }) => email).length;
+  const mailCount = Math.min(emailCount, services.invitationMail.countRemainingMail(user, enterpriseId));
+  const summary = {
+    newCount: newRows.length,
+    problemCount: rows.filter(({ status }) => status === 'problem').length,
+    unmailedCount: newRows.length - mailCount,
+    unreachableCount: services.codes.isSmsEnabled ? 0 : newRows.length - emailCount,
+    newDepartments,
+  };
+  return { rows, summary };
+}

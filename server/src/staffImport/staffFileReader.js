@@ -1,0 +1,42 @@
+import { once } from 'node:events';
+import { Worker } from 'node:worker_threads';
+import { SECOND_MS } from '@daybench/rules/time';
+import { ApiError } from '../platform/errors.js';
+
+const WORKER_URL = new URL('./staffFileWorker.js', import.meta.url);
+const RESOURCE_LIMITS = { maxOldGenerationSizeMb: 128, maxYoungGenerationSizeMb: 16 };
+const TIMEOUT_MS = 30 * SECOND_MS;
+
+async function parseInWorker(content, options) {
+  const worker = new Worker(WORKER_URL, {
+    workerData: { content, options },
+    resourceLimits: RESOURCE_LIMITS,
+  });
+  try {
+    const [{ staffFile, refusal }] = await once(worker, 'message', {
+      signal: AbortSignal.timeout(TIMEOUT_MS),
+    });
+    if (refusal) throw new ApiError(refusal.status, refusal.code, refusal);
+    return staffFile;
+  } catch (error) {
+    const isOverLimit = error.code === 'ERR_WORKER_OUT_OF_MEMORY' || error.code === 'ABORT_ERR';
+    throw isOverLimit ? new ApiError(413, 'staffFileTooComplex') : error;
+  } finally {
+    await worker.terminate();
+  }
+}
+
+/**
+ * Returns `readStaffFile(content, options)`, which runs parseStaffFile in a new worker thread: parsing then blocks
+ * no other call, and its memory is freed afterwards. Files are read one at a time, which bounds that memory.
+ */
+export function createStaffFileReader() {
+  let lastRead = Promise.resolve();
+
+  return function readStaffFile(content, options) {
+    const read = lastRead.then(() => parseInWorker(content, options));
+    // Resolves with nothing, so that the queue does not keep the rows of the last file.
+    lastRead = Promise.allSettled([read]).then(() => {});
+    return read;
+  };
+}

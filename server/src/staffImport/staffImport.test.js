@@ -1,0 +1,74 @@
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import { expect } from 'vitest';
+import { test } from '../../test/fixtures.js';
+import { buildCsv, buildStaffRows, buildWorkbook } from '../../test/staffFiles.js';
+
+function importFile(firm, content, query = '') {
+  return firm.admin.uploadFile('staff.csv', content, `${firm.path}/members/import${query}`);
+}
+
+async function countRecords(firm) {
+  const countItems = async (name) => (await firm.admin.get(`${firm.path}/${name}?limit=200`)).items.length;
+  return { invitations: await countItems('invitations'), departments: await countItems('departments') };
+}
+
+test('a dry run saves nothing', async ({ firm }) => {
+  const preview = await importFile(firm, buildCsv(buildStaffRows(2)), '?dryRun=true');
+  expect(preview).toMatchObject({ newCount: 2, newDepartments: ['Études', 'Ventes'] });
+  expect(await countRecords(firm)).toEqual({ invitations: 0, departments: 0 });
+});
+
+test('importing twice adds nothing', async ({ firm }) => {
+  await importFile(firm, buildCsv(buildStaffRows(60)));
+  expect(await importFile(firm, buildWorkbook({ Staff: buildStaffRows(60) }))).toMatchObject({ newCount: 0 });
+  expect(await countRecords(firm)).toEqual({ invitations: 60, departments: 4 });
+});
+
+test("local phone numbers are read in the country of the enterprise's time zone", async ({ server }) => {
+  const firm = await server.createFirm({ timeZone: 'Asia/Taipei' });
+  expect((await importFile(firm, '手機\n0912345678', '?dryRun=true')).items).toMatchObject([
+    { phone: '+886912345678' },
+  ]);
+});
+
+test('members, former members and rows with a problem are not invited', async ({ firm, alice, bob }) => {
+  await firm.admin.delete(`${firm.path}/members/${bob.id}`);
+  const { items } = await importFile(firm, ['Email', alice.email, bob.email, 'jo@'].join('\n'));
+  expect(items).toMatchObject([
+    { status: 'member' },
+    { status: 'former' },
+    { status: 'problem', row: 4, problems: [{ message: '“jo@” is not an e-mail address.' }] },
+  ]);
+  expect((await countRecords(firm)).invitations).toBe(0);
+});
+
+test('a department is matched by name at any level, or created from a path', async ({ firm }) => {
+  const sales = await firm.admin.post(`${firm.path}/departments`, { name: 'Sales' });
+  await firm.admin.post(`${firm.path}/departments`, { name: 'Export', parentId: sales.id });
+  await importFile(firm, 'Email,Department\na@example.fr,EXPORT\nb@example.fr,Sales > Retail');
+  expect(
+    (await firm.admin.get(`${firm.path}/departments`)).items.filter(({ parentId }) => parentId === sales.id),
+  ).toMatchObject([{ name: 'Export' }, { name: 'Retail' }]);
+});
+
+test('a sparse sheet that outgrows the memory limit is refused', async ({ firm }) => {
+  const parts = unzipSync(buildWorkbook({ Staff: [['Email']] }));
+  const lastRow = '<row r="100000"><c r="XFD100000"><v>1</v></c></row>';
+  const sheetPath = 'xl/worksheets/sheet1.xml';
+  parts[sheetPath] = strToU8(strFromU8(parts[sheetPath]).replace('</sheetData>', `${lastRow}$&`));
+  await expect(importFile(firm, zipSync(parts))).rejects.toMatchObject({
+    status: 413,
+    code: 'staffFileTooComplex',
+  });
+});
+
+test("the parser's refusal reaches the caller with its message", async ({ firm }) => {
+  await expect(importFile(firm, 'Jo')).rejects.toMatchObject({
+    status: 422,
+    fields: { file: expect.stringContaining('No header row') },
+  });
+});
+
+test('a member may not import', async ({ firm, alice }) => {
+  await expect(importFile({ ...firm, admin: alice }, 'Email')).rejects.toMatchObject({ status: 403 });
+});

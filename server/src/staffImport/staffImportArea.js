@@ -1,0 +1,20 @@
+import { importQuerySchema, MAX_IMPORT_FILE_BYTES } from '@daybench/rules/invitations/invitationSchemas';
+import { readMultipartFile } from '../http/multipartFile.js';
+import { getRequestRegion } from '../http/requestLocale.js';
+import { createStaffImportService } from './staffImportService.js';
+
+export function registerStaffImportArea(context) {
+  const staffImport = createStaffImportService(context);
+  context.api.post(
+    '/enterprises/:enterpriseId/members/import',
+    { isAsync: true, query: importQuerySchema },
+    ({ user, params, query, locale, request, response, commit }) =>
+      staffImport.importStaff(user, params.enterpriseId, {
+        query,
+        locale,
+        commit,
+        callerRegion: getRequestRegion(request),
+        readUpload: () => readMultipartFile(request, response, MAX_IMPORT_FILE_BYTES),
+      }),
+  );
+}

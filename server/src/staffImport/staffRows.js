@@ -1,0 +1,88 @@
+import { normalizeEmail, normalizePhone } from '../platform/identifiers.js';
+
+const MAX_LENGTHS = { name: 80, email: 254, phone: 80, department: 800, title: 80 };
+// What people and spreadsheets put in a cell that has no value.
+const PLACEHOLDER_PATTERN = /^([-–—/?]+|#?n\/a|null|无|無)$/i;
+// Excel saves a long number as it shows it, such as 1.38123E+10, without its last digits.
+const SCIENTIFIC_NOTATION_PATTERN = /\de\+?\d/i;
+const REPLACEMENT_CHARACTER = '\ufffd';
+
+function cleanCell(cell = '') {
+  const text = cell
+    .normalize('NFC')
+    .replace(/\p{Cf}/gu, '')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
+  return PLACEHOLDER_PATTERN.test(text) ? '' : text;
+}
+
+function joinName({ name, givenName, familyName }) {
+  // Beside a given name, and with no other family name, a "Name" column is the family name.
+  const lastName = familyName || (givenName && !name.includes(givenName) ? name : '');
+  if (name && lastName !== name) return name;
+  const isChinese = /^\p{Script=Han}+$/u.test(lastName + givenName);
+  return isChinese ? lastName + givenName : `${givenName} ${lastName}`.trim();
+}
+
+function readTexts(cells, columns) {
+  const texts = { name: '', givenName: '', familyName: '', email: '', phone: '', department: '', title: '' };
+  for (const { field, index } of columns) texts[field] ||= cleanCell(cells[index]);
+  const { email, phone, department, title } = texts;
+  return { name: joinName(texts), email, phone, department, title };
+}
+
+/** Accepts an address as a mail program copies it: 'Name <address>', or a mailto: link. */
+function parseEmail(text) {
+  return normalizeEmail((text.match(/^[^<]*<([^<>]+)>$/)?.[1] ?? text).replace(/^mailto:/i, ''));
+}
+
+function parseRow({ rowNumber, cells }, columns, country) {
+  const texts = readTexts(cells, columns);
+  const problems = [];
+  for (const [field, limit] of Object.entries(MAX_LENGTHS)) {
+    if (texts[field].length <= limit) continue;
+    texts[field] = texts[field].slice(0, limit);
+    problems.push({ code: 'textTooLong', values: { value: texts[field].slice(0, 20), limit } });
+  }
+  const isPhoneRounded = SCIENTIFIC_NOTATION_PATTERN.test(texts.phone);
+  const email = parseEmail(texts.email);
+  const phone = isPhoneRounded ? null : normalizePhone(texts.phone, country);
+  if (Object.values(texts).some((text) => text.includes(REPLACEMENT_CHARACTER)))
+    problems.push({ code: 'unreadableText' });
+  if (texts.email && !email) problems.push({ code: 'invalidEmail', values: { value: texts.email } });
+  if (texts.phone && !phone)
+    problems.push({ code: isPhoneRounded ? 'roundedPhone' : 'invalidPhone', values: { value: texts.phone } });
+  if (!texts.email && !texts.phone) problems.push({ code: 'identifierMissing' });
+  const { name, department, title } = texts;
+  return {
+    row: rowNumber,
+    name: name || null,
+    email,
+    phone,
+    department: department || null,
+    title: title || null,
+    problems,
+  };
+}
+
+/** A row is identified by its e-mail address, or by its phone number if it has none. */
+function markDuplicates(rows) {
+  const firstRowNumbers = new Map();
+  const validRows = rows.filter(({ problems }) => problems.length === 0);
+  const emailRowsFirst = [
+    ...validRows.filter(({ email }) => email),
+    ...validRows.filter(({ email }) => !email),
+  ];
+  for (const { row, email, phone, problems } of emailRowsFirst) {
+    const firstRow = firstRowNumbers.get(email ?? phone);
+    if (firstRow) problems.push({ code: 'duplicateRow', values: { row: firstRow } });
+    else firstRowNumbers.set(email, row).set(phone, row);
+  }
+}
+
+/** Maps `{ rowNumber, cells }` records to `{ row, name, email, phone, department, title, problems }`. */
+export function parseStaffRows(records, columns, country) {
+  const rows = records.map((record) => parseRow(record, columns, country));
+  markDuplicates(rows);
+  return rows;
+}
