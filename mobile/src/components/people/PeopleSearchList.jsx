@@ -4,12 +4,16 @@ import { StyleSheet } from 'react-native';
 import { useMemberSearch } from '../../members/useMemberSearch';
 import { useEnterprise } from '../../session/sessionStore';
 import { SPACING } from '../../theme/tokens';
+import { ListRow } from '../ui/ListRow';
 import { OptionRow } from '../ui/OptionRow';
 import { PersonAvatar } from '../ui/PersonAvatar';
 import { ResourceList } from '../ui/ResourceList';
 import { SearchField } from '../ui/SearchField';
 
-/** A searchable list of the members of `enterpriseId`, which defaults to the selected enterprise. */
+/**
+ * A searchable list of the members of `enterpriseId`, which defaults to the selected enterprise. Null lists friends.
+ * Without `selectedIds`, the rows are buttons.
+ */
 export function PeopleSearchList({
   enterpriseId,
   selectedIds,
@@ -21,19 +25,23 @@ export function PeopleSearchList({
   const { t } = useTranslation();
   const enterprise = useEnterprise();
   const [searchText, setSearchText] = useState('');
-  const members = useMemberSearch(enterpriseId ?? enterprise.id, searchText);
+  const members = useMemberSearch(enterpriseId === undefined ? enterprise.id : enterpriseId, searchText);
 
-  function renderMember(member) {
-    const isChecked = selectedIds.includes(member.userId);
+  function renderMember({ userId, name, avatarUrl, title, email }) {
+    const rowProps = {
+      title: name,
+      subtitle: title ?? email,
+      leading: <PersonAvatar name={name} avatarUrl={avatarUrl} />,
+      onPress: () => onToggle({ userId, name, avatarUrl }),
+    };
+    if (!selectedIds) return <ListRow {...rowProps} />;
+    const isChecked = selectedIds.includes(userId);
     return (
       <OptionRow
         role={isSingle ? 'radio' : 'checkbox'}
-        title={member.name}
-        subtitle={member.title ?? member.email}
-        leading={<PersonAvatar name={member.name} avatarUrl={member.avatarUrl} />}
         isChecked={isChecked}
         disabled={isFull && !isChecked}
-        onPress={() => onToggle({ userId: member.userId, name: member.name, avatarUrl: member.avatarUrl })}
+        {...rowProps}
       />
     );
   }
@@ -46,7 +54,10 @@ export function PeopleSearchList({
         items={members.items.filter((member) => !excludedIds.includes(member.userId))}
         getKey={(member) => member.userId}
         renderItem={renderMember}
-        empty={{ icon: 'account-search-outline', message: t('people.empty') }}
+        empty={{
+          icon: 'account-search-outline',
+          message: t(enterpriseId === null ? 'people.noFriends' : 'people.empty'),
+        }}
       />
     </>
   );

@@ -1,8 +1,8 @@
 import { AppDialog } from './AppDialog';
 import { ListRow } from './ListRow';
 
-/** A dialog of `items` (`{ label, icon, isDestructive, onPress }`). Falsy items are skipped. */
-export function ActionMenu({ title, items, onClose }) {
+/** A dialog of `items` (`{ label, icon, isDestructive, onPress }`) under `header`. Falsy items are skipped. */
+export function ActionMenu({ title, header, items, onClose }) {
   function selectItem(item) {
     onClose();
     item.onPress();
@@ -10,6 +10,7 @@ export function ActionMenu({ title, items, onClose }) {
 
   return (
     <AppDialog title={title} isList onClose={onClose}>
+      {header}
       {items.filter(Boolean).map((item) => (
         <ListRow
           key={item.label}
