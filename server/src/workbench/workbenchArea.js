@@ -1,8 +1,9 @@
+import { createSetupService } from './setupService.js';
+import { registerWorkbenchRoutes } from './workbenchRoutes.js';
 import { createWorkbenchService } from './workbenchService.js';
 
 export function registerWorkbenchArea(context) {
-  const workbench = createWorkbenchService(context);
-  context.api.get('/enterprises/:enterpriseId/workbench', {}, ({ user, params }) =>
-    workbench.getWorkbench(user, params.enterpriseId),
-  );
+  context.services.setup = createSetupService(context);
+  context.services.workbench = createWorkbenchService(context);
+  registerWorkbenchRoutes(context.api, context.services);
 }

@@ -1,0 +1,8 @@
+import * as z from 'zod';
+import { timeZoneSchema } from '../events/timeZoneSchema.js';
+
+export const SETUP_STEPS = ['office', 'hours', 'people', 'approvers'];
+
+export const workbenchQuerySchema = z.object({ timeZone: timeZoneSchema.optional() });
+
+export const setupStepParamsSchema = z.object({ enterpriseId: z.string(), step: z.enum(SETUP_STEPS) });

@@ -1,0 +1,39 @@
+import { TASK_STATUSES } from '@daybench/rules/tasks/taskSchemas';
+import { toMatchQuery } from '../platform/fullTextSearch.js';
+import { buildPage, decodeCursor } from '../platform/paging.js';
+import { createTaskListStore } from './taskListStore.js';
+import { parseTaskRow } from './taskStore.js';
+
+function listStatuses(statusFilter) {
+  if (statusFilter === 'open') return ['todo', 'doing'];
+  return statusFilter ? [statusFilter] : TASK_STATUSES;
+}
+
+export function createTaskListService({ database, clock, services }) {
+  const store = createTaskListStore(database);
+
+  function listTasks(user, enterpriseId, { scope, status, q = '', cursor, limit }) {
+    const { role } = services.members.requireMember(user, enterpriseId);
+    const [afterSortKey, afterRowId] = decodeCursor(cursor, [0, 0]);
+    const rows = store.listTaskRows({
+      scope: scope === 'all' && role !== 'admin' ? 'involved' : scope,
+      statuses: listStatuses(status),
+      matchQuery: toMatchQuery(q),
+      enterpriseId,
+      userId: user.id,
+      afterSortKey,
+      afterRowId,
+      limit,
+    });
+    const { items, next } = buildPage(rows, limit, (row) => [row.sortKey, row.rowId]);
+    return { items: items.map(parseTaskRow), next };
+  }
+
+  return {
+    listTasks,
+    // These three read the open tasks assigned to `userId`, and check no access.
+    countOpenTasks: (enterpriseId, userId) => store.countOpenTasks({ enterpriseId, userId, now: clock.now() }),
+    listOpenTasks: store.listOpenTasks,
+    listDueTasks: store.listDueTasks,
+  };
+}

@@ -1,0 +1,60 @@
+import { TASK_COLUMNS, TASK_JOINS } from './taskStore.js';
+
+// A task is in a scope when any of its conditions holds.
+const SCOPE_CONDITIONS = {
+  all: ['TRUE'],
+  assigned: ['assignee_id = :userId'],
+  created: ['creator_id = :userId'],
+  involved: ['assignee_id = :userId', 'creator_id = :userId'],
+};
+const AFTER_CURSOR = 'enterprise_id = :enterpriseId AND (sort_key, row_id) > (:afterSortKey, :afterRowId)';
+const FROM_OPEN_TASKS = `
+  FROM tasks WHERE enterprise_id = :enterpriseId AND assignee_id = :userId AND status IN ('todo', 'doing')`;
+
+/** One index range for each condition and status, which SQLite merges in order without sorting. */
+function buildListKeysSql(conditions, statuses) {
+  const buildRangeSql = (condition, status) =>
+    `SELECT sort_key, row_id FROM tasks WHERE ${AFTER_CURSOR} AND ${condition} AND status = '${status}'`;
+  return conditions
+    .flatMap((condition) => statuses.map((status) => buildRangeSql(condition, status)))
+    .join(' UNION ');
+}
+
+function buildSearchKeysSql(conditions, statuses) {
+  return `
+    SELECT sort_key, row_id FROM task_search CROSS JOIN tasks ON row_id = task_search.rowid
+    WHERE task_search MATCH :matchQuery AND ${AFTER_CURSOR} AND (${conditions.join(' OR ')})
+      AND status IN (${statuses.map((status) => `'${status}'`).join(', ')})`;
+}
+
+export function createTaskListStore(database) {
+  const pageStatements = new Map();
+  const countOpen = database.prepare(`
+    SELECT count(*) AS openCount, count(*) FILTER (WHERE sort_key <= :now) AS overdueCount ${FROM_OPEN_TASKS}`);
+  const selectOpen = database.prepare(`SELECT id, title ${FROM_OPEN_TASKS}`);
+  const selectDue = database.prepare(`
+    SELECT id, title, due ${FROM_OPEN_TASKS} AND sort_key >= :start AND sort_key < :end
+    ORDER BY sort_key LIMIT :limit`);
+
+  /** `scope` is a key of SCOPE_CONDITIONS, and `statuses` are values of TASK_STATUSES. */
+  function listTaskRows({ scope, statuses, ...parameters }) {
+    const buildKeysSql = parameters.matchQuery ? buildSearchKeysSql : buildListKeysSql;
+    const keysSql = buildKeysSql(SCOPE_CONDITIONS[scope], statuses);
+    if (!pageStatements.has(keysSql)) {
+      const statement = database.prepare(`
+        SELECT ${TASK_COLUMNS}, page.sort_key AS sortKey, page.row_id AS rowId
+        FROM (${keysSql} ORDER BY sort_key, row_id LIMIT :limit + 1) AS page
+        CROSS JOIN tasks ON tasks.row_id = page.row_id ${TASK_JOINS}
+        ORDER BY page.sort_key, page.row_id`);
+      pageStatements.set(keysSql, statement);
+    }
+    return pageStatements.get(keysSql).all(parameters);
+  }
+
+  return {
+    listTaskRows,
+    countOpenTasks: (filter) => countOpen.get(filter),
+    listOpenTasks: (filter) => selectOpen.all(filter),
+    listDueTasks: (filter) => selectDue.all(filter),
+  };
+}
