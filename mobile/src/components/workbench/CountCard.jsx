@@ -1,20 +1,25 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { IconTile } from '../ui/IconTile';
 import { Panel } from '../ui/Panel';
-import { Row } from '../ui/Row';
 import { Touchable } from '../ui/Touchable';
 
-export function CountCard({ icon, count, label, onPress }) {
+/** `warning` is an optional line about the urgent part of `count`. */
+export function CountCard({ icon, tone, count, label, warning, onPress }) {
   return (
     <Panel isList style={styles.panel}>
-      <Touchable aria-label={`${label}: ${count}`} onPress={onPress} style={styles.card}>
-        <Row>
-          <IconTile icon={icon} tone={count > 0 ? 'primary' : 'neutral'} size={36} />
+      <Touchable aria-label={[`${label}: ${count}`, warning].filter(Boolean).join(', ')} onPress={onPress} style={styles.card}>
+        <View style={styles.header}>
           <AppText variant="headlineSmall">{count}</AppText>
-        </Row>
+          <IconTile icon={icon} tone={count > 0 ? tone : 'neutral'} size={32} />
+        </View>
         <AppText tone="neutral">{label}</AppText>
+        {Boolean(warning) && (
+          <AppText variant="labelMedium" tone="error">
+            {warning}
+          </AppText>
+        )}
       </Touchable>
     </Panel>
   );
@@ -22,5 +27,6 @@ export function CountCard({ icon, count, label, onPress }) {
 
 const styles = StyleSheet.create({
   panel: { flexGrow: 1 },
-  card: { flexGrow: 1, padding: SPACING.md, gap: SPACING.sm },
+  card: { flexGrow: 1, paddingHorizontal: SPACING.md, paddingVertical: 12, gap: 2 },
+  header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });

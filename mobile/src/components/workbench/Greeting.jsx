@@ -1,19 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormatter } from '../../i18n/useFormatter';
-import { useNow } from '../../session/serverClock';
 import { useCurrentUser } from '../../session/sessionStore';
 import { AppText } from '../ui/AppText';
 
-export function Greeting() {
+export function Greeting({ today }) {
   const { t } = useTranslation();
-  const { formatInstant } = useFormatter();
+  const { formatDate } = useFormatter();
   const { name } = useCurrentUser();
-  const now = useNow();
   return (
     <View>
       <AppText variant="headlineSmall">{t('workbench.greeting', { name })}</AppText>
-      <AppText tone="neutral">{formatInstant(now, 'longDate')}</AppText>
+      <AppText tone="neutral">{formatDate(today, 'longDate')}</AppText>
     </View>
   );
 }

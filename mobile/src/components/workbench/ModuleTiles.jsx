@@ -9,8 +9,14 @@ import { Touchable } from '../ui/Touchable';
 
 const TILES = [
   { name: 'leave', icon: 'beach', tone: 'secondary', href: '/requests/new?type=leave' },
+  { name: 'overtime', icon: 'clock-plus-outline', tone: 'secondary', href: '/requests/new?type=overtime' },
+  { name: 'expense', icon: 'receipt-text-outline', tone: 'secondary', href: '/requests/new?type=expense' },
   { name: 'approvals', icon: 'clipboard-check-outline', tone: 'primary', href: '/approvals' },
   { name: 'tasks', icon: 'checkbox-marked-circle-outline', tone: 'success', href: '/tasks' },
+  { name: 'schedule', icon: 'calendar-month-outline', tone: 'primary', href: '/schedule' },
+  { name: 'meetings', icon: 'video-outline', tone: 'primary', href: '/meetings' },
+  { name: 'attendance', icon: 'calendar-account-outline', tone: 'warning', href: '/attendance' },
+  { name: 'market', icon: 'storefront-outline', tone: 'warning', href: '/market' },
 ];
 
 export function ModuleTiles() {

@@ -1,34 +1,30 @@
-import { router } from 'expo-router';
+import { SETUP_STEPS } from '@daybench/rules/workbench/workbenchSchemas';
 import { useTranslation } from 'react-i18next';
-import { ListRow } from '../ui/ListRow';
+import { confirmSetupStep } from '../../api/workbenchApi';
+import { useSubmit } from '../../data/useSubmit';
+import { useEnterprise } from '../../session/sessionStore';
 import { Panel } from '../ui/Panel';
+import { StatusChip } from '../ui/StatusChip';
+import { SubmitError } from '../ui/SubmitError';
+import { SetupStepRow } from './SetupStepRow';
 
-/** Shown to an admin until the enterprise has an office and a second member. */
-export function SetupCard({ enterprise }) {
+/** `progress` maps each step to whether it is done. The card shows until all are. */
+export function SetupCard({ progress }) {
   const { t } = useTranslation();
-  const hasColleagues = enterprise.memberCount > 1;
-  if (enterprise.geofence && hasColleagues) return null;
+  const enterprise = useEnterprise();
+  const confirmation = useSubmit((step) => confirmSetupStep(enterprise.id, step));
+  const doneCount = SETUP_STEPS.filter((step) => progress[step]).length;
+  if (doneCount === SETUP_STEPS.length) return null;
+
+  const progressText = t('workbench.setup.progress', { done: doneCount, total: SETUP_STEPS.length });
   return (
-    <Panel isList title={t('workbench.setup.title')}>
-      {!enterprise.geofence && (
-        <ListRow
-          icon="map-marker-radius-outline"
-          title={t('workbench.setup.office')}
-          onPress={() => router.push('/admin/office')}
-        />
-      )}
-      <ListRow
-        icon="clock-outline"
-        title={t('workbench.setup.hours')}
-        onPress={() => router.push('/admin/hours')}
-      />
-      {!hasColleagues && (
-        <ListRow
-          icon="account-plus-outline"
-          title={t('workbench.setup.people')}
-          onPress={() => router.push('/admin/invite')}
-        />
-      )}
-    </Panel>
+    <>
+      <Panel isList title={t('workbench.setup.title')} action={<StatusChip tone="primary" label={progressText} />}>
+        {SETUP_STEPS.map((step) => (
+          <SetupStepRow key={step} step={step} isDone={progress[step]} onKeepDefault={() => confirmation.submit(step)} />
+        ))}
+      </Panel>
+      <SubmitError submission={confirmation} />
+    </>
   );
 }

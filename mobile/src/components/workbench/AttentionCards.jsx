@@ -1,0 +1,34 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../theme/tokens';
+import { Row } from '../ui/Row';
+import { CountCard } from './CountCard';
+
+export function AttentionCards({ workbench }) {
+  const { t } = useTranslation();
+  const { pendingApprovalCount, openTaskCount, overdueTaskCount } = workbench;
+  return (
+    <Row minItemWidth={130} style={styles.row}>
+      <CountCard
+        icon="clipboard-check-outline"
+        tone="primary"
+        count={pendingApprovalCount}
+        label={t('workbench.pendingApprovals')}
+        onPress={() => router.push('/approvals')}
+      />
+      <CountCard
+        icon="checkbox-marked-circle-outline"
+        tone="success"
+        count={openTaskCount}
+        label={t('workbench.openTasks')}
+        warning={overdueTaskCount > 0 && t('workbench.overdueTasks', { count: overdueTaskCount })}
+        onPress={() => router.push('/tasks?scope=assigned')}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: SPACING.md },
+});

@@ -1,0 +1,26 @@
+const APPEARANCE_BY_KIND = {
+  event: { icon: 'calendar-blank-outline', tone: 'primary' },
+  meeting: { icon: 'video-outline', tone: 'primary' },
+  visit: { icon: 'wrench-outline', tone: 'warning' },
+  task: { icon: 'flag-outline', tone: 'success' },
+  leave: { icon: 'beach', tone: 'secondary' },
+  dayOff: { icon: 'calendar-remove-outline', tone: 'neutral' },
+  workingDay: { icon: 'briefcase-outline', tone: 'warning' },
+};
+
+export const MEETING_ICONS = { video: 'video-outline', voice: 'phone-outline' };
+
+/** Returns `{ icon, tone, textStyle }` of a schedule entry. */
+export function getEntryAppearance({ kind, response, meetingMode }) {
+  const { icon, tone } = APPEARANCE_BY_KIND[kind];
+  if (response === 'declined') return { icon, tone: 'neutral', textStyle: { textDecorationLine: 'line-through' } };
+  return { icon: MEETING_ICONS[meetingMode] ?? icon, tone };
+}
+
+export function getEntryKey({ kind, id, date, startDate }) {
+  return `${kind}/${id}/${date ?? startDate}`;
+}
+
+export function getEntryTitle(entry, t) {
+  return entry.title ?? t(`schedule.kinds.${entry.kind}`);
+}
