@@ -7,7 +7,8 @@ function getEventPath(eventId, occurrenceDate) {
 
 export const createEvent = (enterpriseId, input) => http.post(`/enterprises/${enterpriseId}/events`, input);
 export const getEvent = (eventId, occurrence) => http.get(`/events/${eventId}`, { occurrence });
-export const updateEvent = (eventId, occurrenceDate, changes) => http.patch(getEventPath(eventId, occurrenceDate), changes);
+export const updateEvent = (eventId, occurrenceDate, changes) =>
+  http.patch(getEventPath(eventId, occurrenceDate), changes);
 export const cancelEvent = (eventId, occurrenceDate) => http.delete(getEventPath(eventId, occurrenceDate));
 export const acceptEvent = (eventId) => http.post(`/events/${eventId}/accept`);
 export const declineEvent = (eventId) => http.post(`/events/${eventId}/decline`);

@@ -5,6 +5,7 @@ export const createTask = (enterpriseId, input) => http.post(`/enterprises/${ent
 export const getTask = (taskId) => http.get(`/tasks/${taskId}`);
 export const updateTask = (taskId, changes) => http.patch(`/tasks/${taskId}`, changes);
 export const deleteTask = (taskId) => http.delete(`/tasks/${taskId}`);
-export const updateChecklistItem = (taskId, itemId, changes) => http.patch(`/tasks/${taskId}/checklist/${itemId}`, changes);
+export const updateChecklistItem = (taskId, itemId, changes) =>
+  http.patch(`/tasks/${taskId}/checklist/${itemId}`, changes);
 export const listTaskActivity = (taskId, query) => http.get(`/tasks/${taskId}/activity`, query);
 export const postTaskComment = (taskId, input) => http.post(`/tasks/${taskId}/comments`, input);

@@ -1,4 +1,6 @@
 import { http } from './httpClient';
 
-export const getWorkbench = (enterpriseId, query) => http.get(`/enterprises/${enterpriseId}/workbench`, query);
-export const confirmSetupStep = (enterpriseId, step) => http.put(`/enterprises/${enterpriseId}/setup/${step}`);
+export const getWorkbench = (enterpriseId, query) =>
+  http.get(`/enterprises/${enterpriseId}/workbench`, query);
+export const confirmSetupStep = (enterpriseId, step) =>
+  http.put(`/enterprises/${enterpriseId}/setup/${step}`);

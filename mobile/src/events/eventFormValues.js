@@ -51,7 +51,19 @@ export function getNewEventValues(params, now, timeZone) {
 
 /** The form holds both instants and dates, so that "All day" can be switched either way. */
 export function getStoredEventValues(event, timeZone) {
-  const { title, place, isAllDay, start, end, startDate, endDate, repeat, repeatUntil, attendees, reminderMin } = event;
+  const {
+    title,
+    place,
+    isAllDay,
+    start,
+    end,
+    startDate,
+    endDate,
+    repeat,
+    repeatUntil,
+    attendees,
+    reminderMin,
+  } = event;
   const timing = isAllDay
     ? { startDate, endDate, ...getDefaultInstants(startDate, timeZone) }
     : { start, end, ...getDatesOfInstants(event, timeZone) };

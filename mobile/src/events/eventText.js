@@ -18,6 +18,8 @@ export function formatOccurrenceTime(occurrence, { viewerTimeZone, formatDate, f
   const dates = startDate === endDate ? [startDate] : [startDate, endDate];
   return {
     dateText: dates.map((date) => formatDate(date, 'fullDate')).join(' – '),
-    timeText: isAllDay ? t('schedule.allDay') : `${formatInstant(start, 'time')}–${formatInstant(end, 'time')}`,
+    timeText: isAllDay
+      ? t('schedule.allDay')
+      : `${formatInstant(start, 'time')}–${formatInstant(end, 'time')}`,
   };
 }

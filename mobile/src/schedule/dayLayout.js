@@ -5,7 +5,10 @@ const MIN_BLOCK_MS = 30 * MINUTE_MS;
 
 /** Lists the instants of the hour lines of `day` (`{ start, end }`): 23 or 25 of them when clocks change. */
 export function listHourStarts(day) {
-  return Array.from({ length: Math.ceil((day.end - day.start) / HOUR_MS) }, (_, index) => day.start + index * HOUR_MS);
+  return Array.from(
+    { length: Math.ceil((day.end - day.start) / HOUR_MS) },
+    (_, index) => day.start + index * HOUR_MS,
+  );
 }
 
 function clipToDay(entry, day) {

@@ -13,7 +13,8 @@ export const MEETING_ICONS = { video: 'video-outline', voice: 'phone-outline' };
 /** Returns `{ icon, tone, textStyle }` of a schedule entry. */
 export function getEntryAppearance({ kind, response, meetingMode }) {
   const { icon, tone } = APPEARANCE_BY_KIND[kind];
-  if (response === 'declined') return { icon, tone: 'neutral', textStyle: { textDecorationLine: 'line-through' } };
+  if (response === 'declined')
+    return { icon, tone: 'neutral', textStyle: { textDecorationLine: 'line-through' } };
   return { icon: MEETING_ICONS[meetingMode] ?? icon, tone };
 }
 

@@ -21,5 +21,9 @@ export function useTask(taskId, options) {
 }
 
 export function useTaskActivity(taskId) {
-  return useResource({ key: ['taskActivity', taskId], load: (page) => listTaskActivity(taskId, page), refreshOn });
+  return useResource({
+    key: ['taskActivity', taskId],
+    load: (page) => listTaskActivity(taskId, page),
+    refreshOn,
+  });
 }

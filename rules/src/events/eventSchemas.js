@@ -33,10 +33,12 @@ const seriesFields = {
 
 /** A zod refinement: the event has both bounds, in order, and is not too long. */
 export function checkEventTiming(event, context) {
-  const addIssue = (field, message, params) => context.addIssue({ code: 'custom', path: [field], message, params });
+  const addIssue = (field, message, params) =>
+    context.addIssue({ code: 'custom', path: [field], message, params });
   const [startField, endField] = event.isAllDay ? ['startDate', 'endDate'] : ['start', 'end'];
   const missingField = [startField, endField].find((field) => !event[field]);
-  const durationMs = toEpochMs(event[endField]) - toEpochMs(event[startField]) + (event.isAllDay ? DAY_MS : 0);
+  const durationMs =
+    toEpochMs(event[endField]) - toEpochMs(event[startField]) + (event.isAllDay ? DAY_MS : 0);
 
   if (missingField) addIssue(missingField, 'validation.required');
   else if (durationMs <= 0) addIssue(endField, 'validation.endBeforeStart');

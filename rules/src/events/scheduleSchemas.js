@@ -14,11 +14,14 @@ export const scheduleQuerySchema = z
     path: ['lastDate'],
     error: 'validation.endBeforeStart',
   })
-  .refine(({ firstDate, lastDate }) => toEpochMs(lastDate) - toEpochMs(firstDate) < MAX_SCHEDULE_DAYS * DAY_MS, {
-    path: ['lastDate'],
-    error: 'validation.scheduleRangeTooLong',
-    params: { limit: MAX_SCHEDULE_DAYS },
-  });
+  .refine(
+    ({ firstDate, lastDate }) => toEpochMs(lastDate) - toEpochMs(firstDate) < MAX_SCHEDULE_DAYS * DAY_MS,
+    {
+      path: ['lastDate'],
+      error: 'validation.scheduleRangeTooLong',
+      params: { limit: MAX_SCHEDULE_DAYS },
+    },
+  );
 
 export const availabilitySchema = z
   .object({

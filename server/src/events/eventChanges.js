@@ -32,7 +32,8 @@ export function applyEventInput(event, { attendeeIds, ...input }) {
   const { repeat, repeatUntil } = changedEvent;
   const firstDate = getFirstDate(changedEvent);
   if (repeatUntil && repeatUntil < firstDate) throw new FieldError('repeatUntil', 'seriesEndsBeforeStart');
-  if (repeat === 'weekdays' && getIsoWeekday(firstDate) > 5) throw new FieldError('repeat', 'startsOnWeekend');
+  if (repeat === 'weekdays' && getIsoWeekday(firstDate) > 5)
+    throw new FieldError('repeat', 'startsOnWeekend');
   return changedEvent;
 }
 
@@ -54,7 +55,9 @@ export function applySeriesChanges(previous, changes) {
   return {
     ...event,
     exceptions: rebaseExceptions(previous, event),
-    attendees: event.attendees.map((attendee) => (isRescheduled ? { ...attendee, response: 'pending' } : attendee)),
+    attendees: event.attendees.map((attendee) =>
+      isRescheduled ? { ...attendee, response: 'pending' } : attendee,
+    ),
   };
 }
 

@@ -1,3 +1,4 @@
+import { MAX_DURATION_MIN } from '@daybench/rules/meetings/meetingSchemas';
 import { MINUTE_MS, toEpochMs } from '@daybench/rules/time';
 import { ConflictError } from '../platform/errors.js';
 import { createEventStore } from './eventStore.js';
@@ -60,7 +61,8 @@ export function createEventMeetingService({ database, clock, hooks, jobs, servic
         jobs.scheduleJob(MEETING_JOB, event.id, clock.now() + LIVE_MEETING_RETRY_MS);
       }
     } else if (occurrence) {
-      saveMeeting(event, { ...occurrence, durationMin: Math.ceil(getDurationMs(occurrence) / MINUTE_MS) });
+      const durationMin = Math.min(Math.ceil(getDurationMs(occurrence) / MINUTE_MS), MAX_DURATION_MIN);
+      saveMeeting(event, { ...occurrence, durationMin });
       if (event.repeat) jobs.scheduleJob(MEETING_JOB, event.id, toEpochMs(occurrence.end));
     } else {
       endMeeting(event);
@@ -72,15 +74,16 @@ export function createEventMeetingService({ database, clock, hooks, jobs, servic
     if (!findMeetingOccurrence(event)) throw new ConflictError('meetingNeedsTimedEvent');
     store.updateMeetingMode(eventId, mode);
     syncMeeting({ ...event, meetingMode: mode });
-    services.eventNotifications.publishUpdate(event);
+    services.eventNotifications.announceMeetingChange(user, event, 'meetingAttached');
     return services.events.viewEvent(user, eventId);
   }
 
   function detachMeeting(user, eventId) {
     const event = services.events.requireEditableEvent(user, eventId);
+    if (!event.meetingMode) throw new ConflictError();
     store.updateMeetingMode(eventId, null);
     endMeeting(event);
-    services.eventNotifications.publishUpdate(event);
+    services.eventNotifications.announceMeetingChange(user, event, 'meetingDetached');
     return services.events.viewEvent(user, eventId);
   }
 

@@ -1,7 +1,17 @@
 import { isDeepStrictEqual } from 'node:util';
 import { buildOccurrence, getDefaultOccurrence } from './occurrences.js';
 
-const ANNOUNCED_FIELDS = ['title', 'place', 'isAllDay', 'start', 'end', 'repeat', 'repeatUntil', 'reminderMin', 'exceptions'];
+const ANNOUNCED_FIELDS = [
+  'title',
+  'place',
+  'isAllDay',
+  'start',
+  'end',
+  'repeat',
+  'repeatUntil',
+  'reminderMin',
+  'exceptions',
+];
 
 /** The socket events and notifications that follow each change of an event. */
 export function createEventNotificationService({ clock, hooks, realtime, services }) {
@@ -22,7 +32,11 @@ export function createEventNotificationService({ clock, hooks, realtime, service
     return {
       enterpriseId: event.enterpriseId,
       type: `event.${type}.${isAllDay ? 'allDay' : 'timed'}`,
-      values: { actor: actor?.name, title, when: isAllDay ? startDate : { at: start, timeZone: event.timeZone } },
+      values: {
+        actor: actor?.name,
+        title,
+        when: isAllDay ? startDate : { at: start, timeZone: event.timeZone },
+      },
       path,
     };
   }
@@ -61,5 +75,15 @@ export function createEventNotificationService({ clock, hooks, realtime, service
     services.notifications.notifyUsers({ ...notice, userIds: [event.ownerId] });
   }
 
-  return { publishUpdate, buildNotice, announceResponse };
+  function announceMeetingChange(actor, event, type) {
+    publishUpdate(event);
+    const notice = buildNotice(type, event, getDefaultOccurrence(event, clock.now()), actor);
+    services.notifications.notifyUsers({
+      ...notice,
+      userIds: event.attendeeIds,
+      mailCategory: 'invitations',
+    });
+  }
+
+  return { publishUpdate, buildNotice, announceResponse, announceMeetingChange };
 }

@@ -12,8 +12,10 @@ export function registerEventRoutes(api, { events, eventAttendees, eventMeetings
   api.get('/enterprises/:enterpriseId/events', { query: pageQuerySchema }, ({ user, params, query }) =>
     events.listEvents(user, params.enterpriseId, query),
   );
-  api.post('/enterprises/:enterpriseId/events', { body: eventCreateSchema, status: 201 }, ({ user, params, body }) =>
-    events.createEvent(user, params.enterpriseId, body),
+  api.post(
+    '/enterprises/:enterpriseId/events',
+    { body: eventCreateSchema, status: 201 },
+    ({ user, params, body }) => events.createEvent(user, params.enterpriseId, body),
   );
   api.get('/events/:eventId', { query: eventQuerySchema }, ({ user, params, query }) =>
     events.viewEvent(user, params.eventId, query.occurrence),
@@ -40,5 +42,7 @@ export function registerEventRoutes(api, { events, eventAttendees, eventMeetings
   api.post('/events/:eventId/meeting', { body: eventMeetingSchema }, ({ user, params, body }) =>
     eventMeetings.attachMeeting(user, params.eventId, body),
   );
-  api.delete('/events/:eventId/meeting', {}, ({ user, params }) => eventMeetings.detachMeeting(user, params.eventId));
+  api.delete('/events/:eventId/meeting', {}, ({ user, params }) =>
+    eventMeetings.detachMeeting(user, params.eventId),
+  );
 }

@@ -12,7 +12,8 @@ export function createEventService({ database, clock, hooks, services }) {
 
   function requireEvent(user, eventId) {
     const event = store.findEvent(eventId);
-    if (!event || (event.ownerId !== user.id && !event.attendeeIds.includes(user.id))) throw new NotFoundError();
+    if (!event || (event.ownerId !== user.id && !event.attendeeIds.includes(user.id)))
+      throw new NotFoundError();
     services.members.requireMember(user, event.enterpriseId);
     return event;
   }
@@ -44,7 +45,11 @@ export function createEventService({ database, clock, hooks, services }) {
 
   function listEvents(user, enterpriseId, query) {
     services.members.requireMember(user, enterpriseId);
-    return pageNewestFirst(query, (page) => store.listEvents({ enterpriseId, userId: user.id, ...page }), addDetails);
+    return pageNewestFirst(
+      query,
+      (page) => store.listEvents({ enterpriseId, userId: user.id, ...page }),
+      addDetails,
+    );
   }
 
   /**
@@ -90,7 +95,8 @@ export function createEventService({ database, clock, hooks, services }) {
     listEvents,
     saveEvent,
     createEvent,
-    updateEvent: (user, eventId, changes) => editEvent(user, eventId, (event) => applySeriesChanges(event, changes)),
+    updateEvent: (user, eventId, changes) =>
+      editEvent(user, eventId, (event) => applySeriesChanges(event, changes)),
     cancelEvent: (user, eventId) =>
       editEvent(user, eventId, (event) => ({ ...event, cancelledAt: toIso(clock.now()) })),
     updateOccurrence: (user, eventId, date, changes) =>

@@ -33,7 +33,10 @@ function getTimingOnDate(event, date) {
   const { isAllDay, timeZone } = event;
   if (isAllDay) {
     const extraDayCount = (toEpochMs(event.endDate) - toEpochMs(event.startDate)) / DAY_MS;
-    return resolveTiming({ isAllDay, startDate: date, endDate: addDaysToDate(date, extraDayCount) }, timeZone);
+    return resolveTiming(
+      { isAllDay, startDate: date, endDate: addDaysToDate(date, extraDayCount) },
+      timeZone,
+    );
   }
   const start = getZonedInstant(date, getZonedTime(event.start, timeZone), timeZone);
   return resolveTiming({ isAllDay, start: toIso(start), end: toIso(start + getDurationMs(event)) }, timeZone);

@@ -9,7 +9,11 @@ const RULE_BUILDERS = {
   weekdays: () => ({ freq: RRule.WEEKLY, byweekday: WEEKDAYS.slice(0, 5) }),
   weekly: (firstDate) => ({ freq: RRule.WEEKLY, byweekday: WEEKDAYS[getIsoWeekday(firstDate) - 1] }),
   // The earlier of the day and the month's last day, so that a series on the 31st skips no month.
-  monthly: (firstDate) => ({ freq: RRule.MONTHLY, bymonthday: [Number(firstDate.slice(8)), -1], bysetpos: 1 }),
+  monthly: (firstDate) => ({
+    freq: RRule.MONTHLY,
+    bymonthday: [Number(firstDate.slice(8)), -1],
+    bysetpos: 1,
+  }),
 };
 
 export function getFirstDate(event) {

@@ -20,7 +20,16 @@ function getReminderTime({ reminderMin, timeZone }, { isAllDay, start, startDate
 function buildReminder(event, occurrence) {
   const { title, place, isAllDay, start, startDate, path } = occurrence;
   const remindAt = toIso(getReminderTime(event, occurrence));
-  const content = { enterpriseId: event.enterpriseId, title, place, isAllDay, start, startDate, path, remindAt };
+  const content = {
+    enterpriseId: event.enterpriseId,
+    title,
+    place,
+    isAllDay,
+    start,
+    startDate,
+    path,
+    remindAt,
+  };
   return { id: hash('sha256', JSON.stringify(content), 'base64url'), ...content };
 }
 
@@ -56,7 +65,9 @@ export function createReminderService({ database, clock, hooks, jobs, services }
 
   function mailReminder(event, occurrence) {
     const reminder = buildReminder(event, occurrence);
-    const attendingIds = event.attendees.filter(({ response }) => response !== 'declined').map(({ userId }) => userId);
+    const attendingIds = event.attendees
+      .filter(({ response }) => response !== 'declined')
+      .map(({ userId }) => userId);
     services.notifications.mailUsers({
       ...services.eventNotifications.buildNotice('reminder', event, occurrence),
       userIds: [event.ownerId, ...attendingIds].filter((userId) => !store.isConfirmed(userId, reminder.id)),
@@ -74,7 +85,9 @@ export function createReminderService({ database, clock, hooks, jobs, services }
       .listEventsInInterval({ userId: user.id, enterpriseId: null, ...interval })
       .filter((event) => event.reminderMin !== null && event.response !== 'declined')
       .filter((event) => services.members.findMember(event.enterpriseId, user.id))
-      .flatMap((event) => listOccurrences(event, interval).map((occurrence) => buildReminder(event, occurrence)))
+      .flatMap((event) =>
+        listOccurrences(event, interval).map((occurrence) => buildReminder(event, occurrence)),
+      )
       .sort((first, second) => toEpochMs(first.remindAt) - toEpochMs(second.remindAt))
       .slice(0, MAX_DEVICE_REMINDER_COUNT);
     return { items, next: null };

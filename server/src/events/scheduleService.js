@@ -19,7 +19,14 @@ function buildLeaveEntries(leave, workSchedule, dates) {
     const halves = [1, 2].filter((half) => halfDays.includes(toHalfDay(date, half)));
     if (halves.length === 0) return [];
     const half = halves.length === 1 ? halves[0] : null;
-    return [{ ...buildDayEntry('leave', leave.id, date), subtype: leave.subtype, half, path: `/requests/${leave.id}` }];
+    return [
+      {
+        ...buildDayEntry('leave', leave.id, date),
+        subtype: leave.subtype,
+        half,
+        path: `/requests/${leave.id}`,
+      },
+    ];
   });
 }
 
@@ -70,11 +77,18 @@ export function createScheduleService({ database, hooks, services }) {
     const range = getDateRange(firstDate, lastDate, timeZone ?? workSchedule.timeZone);
     const eventInterval = { start: range.start - TIME_ZONE_MARGIN_MS, end: range.end + TIME_ZONE_MARGIN_MS };
     const dates = listDates(firstDate, lastDate);
-    const approvedLeave = services.leave.listApprovedLeave({ enterpriseId, userId: user.id, firstDate, lastDate });
+    const approvedLeave = services.leave.listApprovedLeave({
+      enterpriseId,
+      userId: user.id,
+      firstDate,
+      lastDate,
+    });
     const items = [
       ...buildCalendarEntries(workSchedule, dates),
       ...approvedLeave.flatMap((leave) => buildLeaveEntries(leave, workSchedule, dates)),
-      ...listEventEntries(enterpriseId, user.id, eventInterval).filter((entry) => isInDateRange(entry, range)),
+      ...listEventEntries(enterpriseId, user.id, eventInterval).filter((entry) =>
+        isInDateRange(entry, range),
+      ),
       ...listAppointments(enterpriseId, user, range),
       ...listTaskEntries(enterpriseId, user.id, range),
     ];

@@ -13,7 +13,9 @@ export function registerTaskArea(context) {
   registerTaskRoutes(api, services);
 
   hooks.on('handover.list', (leaver) =>
-    services.taskLists.listOpenTasks(leaver).map((task) => ({ kind: 'task', ...task, path: `/tasks/${task.id}` })),
+    services.taskLists
+      .listOpenTasks(leaver)
+      .map((task) => ({ kind: 'task', ...task, path: `/tasks/${task.id}` })),
   );
   hooks.on('handover.transfer', (transfer) => {
     if (transfer.kind === 'task') services.tasks.handOverTask(transfer);

@@ -32,7 +32,8 @@ export function createTaskListService({ database, clock, services }) {
   return {
     listTasks,
     // These three read the open tasks assigned to `userId`, and check no access.
-    countOpenTasks: (enterpriseId, userId) => store.countOpenTasks({ enterpriseId, userId, now: clock.now() }),
+    countOpenTasks: (enterpriseId, userId) =>
+      store.countOpenTasks({ enterpriseId, userId, now: clock.now() }),
     listOpenTasks: store.listOpenTasks,
     listDueTasks: store.listDueTasks,
   };

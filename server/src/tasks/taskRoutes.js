@@ -21,8 +21,10 @@ export function registerTaskRoutes(api, { tasks, taskLists, taskActivity }) {
     tasks.updateTask(user, params.taskId, body),
   );
   api.delete('/tasks/:taskId', {}, ({ user, params }) => tasks.deleteTask(user, params.taskId));
-  api.patch('/tasks/:taskId/checklist/:itemId', { body: checklistItemUpdateSchema }, ({ user, params, body }) =>
-    tasks.updateChecklistItem(user, params.taskId, params.itemId, body),
+  api.patch(
+    '/tasks/:taskId/checklist/:itemId',
+    { body: checklistItemUpdateSchema },
+    ({ user, params, body }) => tasks.updateChecklistItem(user, params.taskId, params.itemId, body),
   );
   api.get('/tasks/:taskId/activity', { query: pageQuerySchema }, ({ user, params, query }) =>
     taskActivity.listActivity(user, params.taskId, query),

@@ -91,7 +91,10 @@ export function createTaskService({ database, clock, services }) {
     if (index === -1) throw new NotFoundError();
     const item = task.checklist[index];
     if (item.isDone === isDone) return task;
-    services.taskActivity.addEntry(user, taskId, { kind: isDone ? 'checked' : 'unchecked', value: item.text });
+    services.taskActivity.addEntry(user, taskId, {
+      kind: isDone ? 'checked' : 'unchecked',
+      value: item.text,
+    });
     return saveChanges(user, task, { checklist: task.checklist.with(index, { ...item, isDone }) });
   }
 

@@ -22,7 +22,9 @@ export function createSetupService({ database, realtime, services }) {
   function confirmStep(user, enterpriseId, step) {
     services.members.requireAdmin(user, enterpriseId);
     store.confirmStep(enterpriseId, step);
-    realtime.publishEvent(services.members.listAdminIds(enterpriseId), 'enterprise.updated', { id: enterpriseId });
+    realtime.publishEvent(services.members.listAdminIds(enterpriseId), 'enterprise.updated', {
+      id: enterpriseId,
+    });
     return getProgress(enterpriseId);
   }
 

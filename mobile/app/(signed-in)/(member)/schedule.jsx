@@ -30,8 +30,15 @@ export default function ScheduleScreen() {
   const dayView = <DayView schedule={schedule} date={date} onSelect={setSelectedDate} />;
   const actions = (
     <>
-      {date !== today && <ActionButton variant="text" label={t('common.today')} onPress={() => setSelectedDate(null)} />}
-      <IconAction isFilled icon="plus" label={t('events.new')} onPress={() => router.push(`/events/new?date=${date}`)} />
+      {date !== today && (
+        <ActionButton variant="text" label={t('common.today')} onPress={() => setSelectedDate(null)} />
+      )}
+      <IconAction
+        isFilled
+        icon="plus"
+        label={t('events.new')}
+        onPress={() => router.push(`/events/new?date=${date}`)}
+      />
     </>
   );
 
@@ -41,7 +48,11 @@ export default function ScheduleScreen() {
         <SplitView list={monthView} detail={dayView} />
       ) : (
         <>
-          <SegmentedTabs options={VIEWS.map((value) => ({ value, label: t(`schedule.views.${value}`) }))} value={view} onChange={setView} />
+          <SegmentedTabs
+            options={VIEWS.map((value) => ({ value, label: t(`schedule.views.${value}`) }))}
+            value={view}
+            onChange={setView}
+          />
           {view === 'month' ? monthView : dayView}
         </>
       )}

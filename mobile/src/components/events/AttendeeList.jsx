@@ -10,10 +10,19 @@ const RESPONSE_TONES = { owner: 'primary', accepted: 'success', declined: 'error
 
 export function AttendeeList({ event }) {
   const { t } = useTranslation();
-  const owner = { userId: event.ownerId, name: event.ownerName, avatarUrl: event.ownerAvatarUrl, response: 'owner' };
+  const owner = {
+    userId: event.ownerId,
+    name: event.ownerName,
+    avatarUrl: event.ownerAvatarUrl,
+    response: 'owner',
+  };
   const people = [owner, ...event.attendees];
   return (
-    <Panel isList title={t('events.fields.attendees')} action={<AppText tone="neutral">{people.length}</AppText>}>
+    <Panel
+      isList
+      title={t('events.fields.attendees')}
+      action={<AppText tone="neutral">{people.length}</AppText>}
+    >
       {people.map(({ userId, name, avatarUrl, response }) => (
         <ListRow
           key={userId}

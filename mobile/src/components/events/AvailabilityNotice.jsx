@@ -28,9 +28,15 @@ export function AvailabilityNotice({ form, eventId }) {
   function describeConflict({ userId, name }) {
     const status = availability.items.find((item) => item.userId === userId)?.status ?? 'free';
     if (status === 'free') return [];
-    return [userId === user.id ? t(`events.ownConflicts.${status}`) : t(`events.conflicts.${status}`, { name })];
+    return [
+      userId === user.id ? t(`events.ownConflicts.${status}`) : t(`events.conflicts.${status}`, { name }),
+    ];
   }
 
   const lines = [{ userId: user.id }, ...attendees].flatMap(describeConflict);
-  return lines.length > 0 ? <Notice tone="warning" message={lines.join('\n')} /> : <LoadError resource={availability} />;
+  return lines.length > 0 ? (
+    <Notice tone="warning" message={lines.join('\n')} />
+  ) : (
+    <LoadError resource={availability} />
+  );
 }

@@ -33,7 +33,12 @@ export function EventLinks({ event, isOwner }) {
 
   async function confirmDetachment() {
     const label = t('events.detachMeeting');
-    const question = { title: label, message: t('events.detachWarning'), confirmLabel: label, isDestructive: true };
+    const question = {
+      title: label,
+      message: t('events.detachWarning'),
+      confirmLabel: label,
+      isDestructive: true,
+    };
     if (await confirmAction(question)) detachment.submit();
   }
 
@@ -51,7 +56,12 @@ export function EventLinks({ event, isOwner }) {
           />
         )}
         {canAttachMeeting && (
-          <ListRow icon="video-plus-outline" tone="primary" title={t('events.attachMeeting')} onPress={() => setIsChoosingMode(true)} />
+          <ListRow
+            icon="video-plus-outline"
+            tone="primary"
+            title={t('events.attachMeeting')}
+            onPress={() => setIsChoosingMode(true)}
+          />
         )}
         {hasMeeting && (
           <ListRow
@@ -62,12 +72,25 @@ export function EventLinks({ event, isOwner }) {
             onPress={() => router.push(`/meetings/${event.meetingId}`)}
           />
         )}
-        {hasMeeting && isOwner && <ListRow icon="link-variant-off" title={t('events.detachMeeting')} trailing={null} onPress={confirmDetachment} />}
+        {hasMeeting && isOwner && (
+          <ListRow
+            icon="link-variant-off"
+            title={t('events.detachMeeting')}
+            trailing={null}
+            onPress={confirmDetachment}
+          />
+        )}
       </Panel>
       <SubmitError submission={chatOpening} />
       <SubmitError submission={attachment} />
       <SubmitError submission={detachment} />
-      {isChoosingMode && <ActionMenu title={t('events.attachMeeting')} items={modeItems} onClose={() => setIsChoosingMode(false)} />}
+      {isChoosingMode && (
+        <ActionMenu
+          title={t('events.attachMeeting')}
+          items={modeItems}
+          onClose={() => setIsChoosingMode(false)}
+        />
+      )}
     </>
   );
 }

@@ -17,10 +17,14 @@ export function EventSummary({ event }) {
     repeat && {
       icon: 'repeat',
       text: t(`events.repeats.${repeat}`),
-      caption: repeatUntil && t('events.repeatsUntil', { date: formatter.formatDate(repeatUntil, 'dateWithYear') }),
+      caption:
+        repeatUntil && t('events.repeatsUntil', { date: formatter.formatDate(repeatUntil, 'dateWithYear') }),
     },
     occurrence.place && { icon: 'map-marker-outline', text: occurrence.place },
-    reminderMin !== null && { icon: 'bell-outline', text: formatReminder({ reminderMin, isAllDay: occurrence.isAllDay }, t) },
+    reminderMin !== null && {
+      icon: 'bell-outline',
+      text: formatReminder({ reminderMin, isAllDay: occurrence.isAllDay }, t),
+    },
   ];
 
   return (

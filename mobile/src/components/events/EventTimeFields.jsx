@@ -38,15 +38,29 @@ export function EventTimeFields({ form }) {
   }
 
   function moveEndDate(nextDate) {
-    setValues({ endDate: startDate <= endDate ? getShiftedEnd(startDate, endDate, nextDate).slice(0, 10) : endDate });
+    setValues({
+      endDate: startDate <= endDate ? getShiftedEnd(startDate, endDate, nextDate).slice(0, 10) : endDate,
+    });
   }
 
   return (
     <>
-      <FormField form={form} name="isAllDay" component={SwitchField} label={t('schedule.allDay')} onChange={convertTiming} />
+      <FormField
+        form={form}
+        name="isAllDay"
+        component={SwitchField}
+        label={t('schedule.allDay')}
+        onChange={convertTiming}
+      />
       {isAllDay && (
         <>
-          <FormField form={form} name="startDate" component={DateField} label={t('events.fields.firstDay')} onChange={moveEndDate} />
+          <FormField
+            form={form}
+            name="startDate"
+            component={DateField}
+            label={t('events.fields.firstDay')}
+            onChange={moveEndDate}
+          />
           <FormField form={form} name="endDate" component={DateField} label={t('events.fields.lastDay')} />
         </>
       )}
@@ -60,7 +74,13 @@ export function EventTimeFields({ form }) {
             timeLabel={t('events.fields.startTime')}
             onChange={moveEnd}
           />
-          <FormField form={form} name="end" component={DateTimeField} label={t('events.fields.endDate')} timeLabel={t('events.fields.endTime')} />
+          <FormField
+            form={form}
+            name="end"
+            component={DateTimeField}
+            label={t('events.fields.endDate')}
+            timeLabel={t('events.fields.endTime')}
+          />
         </>
       )}
     </>

@@ -40,7 +40,11 @@ export function OwnerActions({ event }) {
   }
 
   const scopeItems = [
-    { label: t('events.thisOccurrence'), icon: 'calendar-blank-outline', onPress: () => pendingAction.runAction(event.occurrence.date) },
+    {
+      label: t('events.thisOccurrence'),
+      icon: 'calendar-blank-outline',
+      onPress: () => pendingAction.runAction(event.occurrence.date),
+    },
     { label: t('events.allOccurrences'), icon: 'repeat', onPress: () => pendingAction.runAction(null) },
   ];
 
@@ -58,7 +62,9 @@ export function OwnerActions({ event }) {
         />
         <ActionButton label={t('common.edit')} onPress={() => startAction(t('events.edit'), openForm)} />
       </Row>
-      {pendingAction && <ActionMenu title={pendingAction.title} items={scopeItems} onClose={() => setPendingAction(null)} />}
+      {pendingAction && (
+        <ActionMenu title={pendingAction.title} items={scopeItems} onClose={() => setPendingAction(null)} />
+      )}
     </>
   );
 }

@@ -29,7 +29,11 @@ export function ResponseActions({ event, response }) {
           />
         )}
         {response !== 'accepted' && (
-          <ActionButton label={t('events.accept')} disabled={submission.isSubmitting} onPress={() => submission.submit(acceptEvent)} />
+          <ActionButton
+            label={t('events.accept')}
+            disabled={submission.isSubmitting}
+            onPress={() => submission.submit(acceptEvent)}
+          />
         )}
       </Row>
     </>

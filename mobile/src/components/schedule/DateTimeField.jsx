@@ -20,7 +20,12 @@ export function DateTimeField({ label, timeLabel, error, value, onChange, isClea
     <FieldFrame error={error}>
       <View style={styles.row}>
         <View style={styles.date}>
-          <DateField label={label} isClearable={isClearable} value={date} onChange={(nextDate) => emitChange(nextDate, time)} />
+          <DateField
+            label={label}
+            isClearable={isClearable}
+            value={date}
+            onChange={(nextDate) => emitChange(nextDate, time)}
+          />
         </View>
         {Boolean(value) && (
           <View style={styles.time}>

@@ -13,7 +13,10 @@ export function DayMarkers({ icon, tone, entries }) {
     <View style={styles.row}>
       {Boolean(icon) && <Icon name={icon} tone={tone} size={13} />}
       {entries.slice(-MAX_DOT_COUNT).map((entry) => (
-        <View key={getEntryKey(entry)} style={[styles.dot, { backgroundColor: tones[getEntryAppearance(entry).tone].color }]} />
+        <View
+          key={getEntryKey(entry)}
+          style={[styles.dot, { backgroundColor: tones[getEntryAppearance(entry).tone].color }]}
+        />
       ))}
     </View>
   );

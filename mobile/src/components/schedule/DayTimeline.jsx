@@ -33,7 +33,10 @@ export function DayTimeline({ date, entries }) {
 
   function scrollToFocusTime() {
     const focusTime = isToday ? now : (blocks[0]?.start ?? day.start + DEFAULT_SCROLL_HOUR * HOUR_MS);
-    scrollRef.current.scrollTo({ y: Math.max(0, toHeight(focusTime - day.start - HOUR_MS)), animated: false });
+    scrollRef.current.scrollTo({
+      y: Math.max(0, toHeight(focusTime - day.start - HOUR_MS)),
+      animated: false,
+    });
   }
 
   function renderHour(hourStart) {
@@ -62,7 +65,12 @@ export function DayTimeline({ date, entries }) {
     };
     return (
       <View key={getEntryKey(entry)} style={[styles.frame, frame]}>
-        <EntryBlock entry={entry} date={date} titleLineCount={end - start >= HOUR_MS ? 2 : 1} style={styles.block} />
+        <EntryBlock
+          entry={entry}
+          date={date}
+          titleLineCount={end - start >= HOUR_MS ? 2 : 1}
+          style={styles.block}
+        />
       </View>
     );
   }
@@ -92,7 +100,14 @@ const styles = StyleSheet.create({
   hour: { height: HOUR_HEIGHT, flexDirection: 'row' },
   hourLabel: { width: LABEL_WIDTH, marginTop: -SPACING.sm, textAlign: 'center' },
   hourLine: { flex: 1, height: StyleSheet.hairlineWidth },
-  blocks: { position: 'absolute', top: 0, bottom: 0, left: LABEL_WIDTH, right: SPACING.sm, pointerEvents: 'box-none' },
+  blocks: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: LABEL_WIDTH,
+    right: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
   frame: { position: 'absolute', paddingTop: 1, paddingRight: 2 },
   block: { flex: 1 },
   nowLine: { position: 'absolute', left: LABEL_WIDTH, right: 0, height: 2, pointerEvents: 'none' },

@@ -26,11 +26,19 @@ export function DayView({ schedule, date, onSelect }) {
     <View style={[styles.view, { backgroundColor: colors.card }]}>
       <View style={[styles.header, { borderColor: colors.strongBorder }]}>
         <View style={styles.switcher}>
-          <IconAction icon="chevron-left" label={t('schedule.previousDay')} onPress={() => onSelect(addDaysToDate(date, -1))} />
+          <IconAction
+            icon="chevron-left"
+            label={t('schedule.previousDay')}
+            onPress={() => onSelect(addDaysToDate(date, -1))}
+          />
           <AppText variant="titleMedium" aria-live="polite" style={styles.title}>
             {formatDate(date, 'longDate')}
           </AppText>
-          <IconAction icon="chevron-right" label={t('schedule.nextDay')} onPress={() => onSelect(addDaysToDate(date, 1))} />
+          <IconAction
+            icon="chevron-right"
+            label={t('schedule.nextDay')}
+            onPress={() => onSelect(addDaysToDate(date, 1))}
+          />
         </View>
         {pinnedEntries.length > 0 && (
           <ScrollView style={styles.pinnedScroller} contentContainerStyle={styles.pinnedEntries}>
@@ -50,10 +58,21 @@ export function DayView({ schedule, date, onSelect }) {
 const styles = StyleSheet.create({
   view: { flex: 1 },
   header: { borderBottomWidth: StyleSheet.hairlineWidth },
-  switcher: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xs },
+  switcher: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.xs,
+  },
   title: { flex: 1, textAlign: 'center' },
   // Two and a half rows, so that a cut row shows that there are more.
   pinnedScroller: { maxHeight: 120, flexGrow: 0 },
-  pinnedEntries: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs, padding: SPACING.sm, paddingTop: 0 },
+  pinnedEntries: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.xs,
+    padding: SPACING.sm,
+    paddingTop: 0,
+  },
   pinnedEntry: { flexGrow: 1, flexShrink: 1, flexBasis: 170, minHeight: SIZES.touchTarget },
 });

@@ -28,7 +28,12 @@ export function EntryBlock({ entry, date, titleLineCount = 1, style }) {
         style,
       ]}
     >
-      <AppText variant="labelLarge" numberOfLines={titleLineCount} maxFontSizeMultiplier={1.3} style={textStyle}>
+      <AppText
+        variant="labelLarge"
+        numberOfLines={titleLineCount}
+        maxFontSizeMultiplier={1.3}
+        style={textStyle}
+      >
         {getEntryTitle(entry, t)}
       </AppText>
       <AppText variant="bodySmall" tone="neutral" numberOfLines={titleLineCount} maxFontSizeMultiplier={1.3}>
@@ -39,6 +44,12 @@ export function EntryBlock({ entry, date, titleLineCount = 1, style }) {
 }
 
 const styles = StyleSheet.create({
-  block: { paddingHorizontal: SPACING.sm, paddingVertical: 3, borderRadius: 6, borderLeftWidth: 3, overflow: 'hidden' },
+  block: {
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: 3,
+    borderRadius: 6,
+    borderLeftWidth: 3,
+    overflow: 'hidden',
+  },
   outlined: { borderWidth: 1 },
 });

@@ -24,7 +24,9 @@ export function MonthView({ schedule, date, today, onSelect }) {
   function describeDay(cellDate) {
     const entries = listDayEntries(schedule.items, cellDate, viewerTimeZone);
     const dayEntry = entries.findLast(({ kind }) => DAY_KINDS.includes(kind));
-    const markedEntries = entries.filter(({ kind, response }) => !DAY_KINDS.includes(kind) && response !== 'declined');
+    const markedEntries = entries.filter(
+      ({ kind, response }) => !DAY_KINDS.includes(kind) && response !== 'declined',
+    );
     const { icon, tone } = dayEntry ? getEntryAppearance(dayEntry) : {};
     const labels = [
       dayEntry && getEntryTitle(dayEntry, t),
@@ -40,8 +42,17 @@ export function MonthView({ schedule, date, today, onSelect }) {
   return (
     <ScrollContent onRefresh={schedule.reload}>
       <Panel style={styles.calendar}>
-        <MonthSwitcher month={month} onChange={(nextMonth) => onSelect(today.startsWith(nextMonth) ? today : `${nextMonth}-01`)} />
-        <MonthGrid month={month} today={today} selectedDate={date} describeDay={describeDay} onSelect={onSelect} />
+        <MonthSwitcher
+          month={month}
+          onChange={(nextMonth) => onSelect(today.startsWith(nextMonth) ? today : `${nextMonth}-01`)}
+        />
+        <MonthGrid
+          month={month}
+          today={today}
+          selectedDate={date}
+          describeDay={describeDay}
+          onSelect={onSelect}
+        />
       </Panel>
       <ResourceView resource={schedule}>
         {() => <AgendaPanel title={formatDate(date, 'longDate')} entries={schedule.items} date={date} />}

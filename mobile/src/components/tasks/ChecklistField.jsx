@@ -41,7 +41,9 @@ export function ChecklistField({ label, error, value, onChange }) {
   return (
     <FieldFrame label={label} error={error}>
       {value.map(renderItem)}
-      {canAddItem && <ActionButton variant="secondary" icon="plus" label={t('tasks.addChecklistItem')} onPress={addItem} />}
+      {canAddItem && (
+        <ActionButton variant="secondary" icon="plus" label={t('tasks.addChecklistItem')} onPress={addItem} />
+      )}
     </FieldFrame>
   );
 }

@@ -7,7 +7,9 @@ import { SubmitError } from '../ui/SubmitError';
 
 /** Each row has its own submission, so that several can be checked in quick succession. */
 export function ChecklistItemRow({ taskId, item, onTaskChange }) {
-  const toggle = useSubmit((isDone) => updateChecklistItem(taskId, item.id, { isDone }), { onSuccess: onTaskChange });
+  const toggle = useSubmit((isDone) => updateChecklistItem(taskId, item.id, { isDone }), {
+    onSuccess: onTaskChange,
+  });
   return (
     <>
       <OptionRow

@@ -23,7 +23,13 @@ export function CommentForm({ taskId }) {
     <>
       <FormField form={form} name="comment" label={t('tasks.comment')} multiline />
       <SubmitError submission={form} />
-      <ActionButton variant="secondary" icon="send-outline" label={t('tasks.sendComment')} isBusy={form.isSubmitting} onPress={form.submit} />
+      <ActionButton
+        variant="secondary"
+        icon="send-outline"
+        label={t('tasks.sendComment')}
+        isBusy={form.isSubmitting}
+        onPress={form.submit}
+      />
     </>
   );
 }

@@ -37,7 +37,11 @@ export function TaskDetail({ taskId, onDeleted }) {
   }
 
   const menuItems = [
-    { label: t('tasks.editOrReassign'), icon: 'pencil-outline', onPress: () => router.push(`/tasks/${taskId}/edit`) },
+    {
+      label: t('tasks.editOrReassign'),
+      icon: 'pencil-outline',
+      onPress: () => router.push(`/tasks/${taskId}/edit`),
+    },
     { label: t('common.delete'), icon: 'trash-can-outline', isDestructive: true, onPress: confirmDeletion },
   ];
 
@@ -46,7 +50,11 @@ export function TaskDetail({ taskId, onDeleted }) {
       <>
         <SubmitError submission={deletion} />
         <SubmitError submission={statusChange} />
-        <TaskStatusActions status={status} isBusy={statusChange.isSubmitting} onChange={statusChange.submit} />
+        <TaskStatusActions
+          status={status}
+          isBusy={statusChange.isSubmitting}
+          onChange={statusChange.submit}
+        />
       </>
     );
   }
@@ -65,11 +73,16 @@ export function TaskDetail({ taskId, onDeleted }) {
   return (
     <ResourceContent resource={resource}>
       {(task) => (
-        <ScrollContent footer={renderFooter(task)} onRefresh={() => Promise.all([resource.reload(), activity.reload()])}>
+        <ScrollContent
+          footer={renderFooter(task)}
+          onRefresh={() => Promise.all([resource.reload(), activity.reload()])}
+        >
           <TaskSummary task={task} menuItems={canEditTask(task, member) ? menuItems : []} />
           {task.checklist.length > 0 && renderChecklist(task.checklist)}
           <Panel title={t('tasks.activity')}>
-            <ResourceView resource={activity}>{() => <TaskTimeline task={task} activity={activity} />}</ResourceView>
+            <ResourceView resource={activity}>
+              {() => <TaskTimeline task={task} activity={activity} />}
+            </ResourceView>
             <CommentForm taskId={taskId} />
           </Panel>
         </ScrollContent>

@@ -11,12 +11,23 @@ import { FormField } from '../ui/FormField';
 import { Panel } from '../ui/Panel';
 import { ChecklistField } from './ChecklistField';
 
-function toFormValues({ title = '', description = '', due = null, checklist = [], assigneeId, assigneeName }) {
+function toFormValues({
+  title = '',
+  description = '',
+  due = null,
+  checklist = [],
+  assigneeId,
+  assigneeName,
+}) {
   return { title, description, due, checklist, assignee: { userId: assigneeId, name: assigneeName } };
 }
 
 function toTaskInput({ assignee, checklist, ...values }) {
-  return { ...values, assigneeId: assignee.userId, checklist: checklist.filter(({ text }) => text.trim() !== '') };
+  return {
+    ...values,
+    assigneeId: assignee.userId,
+    checklist: checklist.filter(({ text }) => text.trim() !== ''),
+  };
 }
 
 /** `task` holds the initial values. `saveTask(input)` sends them. */
@@ -49,7 +60,12 @@ export function TaskForm({ task, submitLabel, saveTask, onSaved }) {
         <FormField form={form} name="description" label={t('tasks.fields.description')} multiline />
       </Panel>
       <Panel>
-        <FormField form={form} name="checklist" component={ChecklistField} label={t('tasks.fields.checklist')} />
+        <FormField
+          form={form}
+          name="checklist"
+          component={ChecklistField}
+          label={t('tasks.fields.checklist')}
+        />
         <AttachmentField attachments={attachments} />
       </Panel>
     </FormContent>

@@ -25,19 +25,36 @@ export function TaskRow({ task, isSelected, onPress, onToggle }) {
   return (
     <View style={[styles.row, isSelected && { backgroundColor: tones.primary.tint }]}>
       <View style={styles.checkbox}>
-        <IconAction role="checkbox" aria-checked={isDone} label={title} onPress={onToggle} {...TASK_STATUS_APPEARANCE[status]} />
+        <IconAction
+          role="checkbox"
+          aria-checked={isDone}
+          label={title}
+          onPress={onToggle}
+          {...TASK_STATUS_APPEARANCE[status]}
+        />
       </View>
       <Touchable onPress={() => onPress()} style={styles.body}>
-        <AppText variant="bodyLarge" tone={isDone ? 'neutral' : undefined} numberOfLines={2} style={isDone && styles.doneTitle}>
+        <AppText
+          variant="bodyLarge"
+          tone={isDone ? 'neutral' : undefined}
+          numberOfLines={2}
+          style={isDone && styles.doneTitle}
+        >
           {title}
         </AppText>
         <View style={styles.facts}>
           {isOverdue && <StatusChip tone="error" label={t('tasks.overdue')} />}
           {status === 'doing' && <StatusChip tone="primary" label={t('tasks.statuses.doing')} />}
           {due !== null && !isDone && (
-            <IconText icon="flag-outline" text={formatDayAndTime(due)} tone={isOverdue ? 'error' : 'neutral'} />
+            <IconText
+              icon="flag-outline"
+              text={formatDayAndTime(due)}
+              tone={isOverdue ? 'error' : 'neutral'}
+            />
           )}
-          {checklist.length > 0 && <IconText icon="format-list-checks" text={`${doneCount}/${checklist.length}`} />}
+          {checklist.length > 0 && (
+            <IconText icon="format-list-checks" text={`${doneCount}/${checklist.length}`} />
+          )}
           {task.assigneeId !== user.id && <IconText icon="account-outline" text={task.assigneeName} />}
         </View>
       </Touchable>
@@ -48,7 +65,14 @@ export function TaskRow({ task, isSelected, onPress, onToggle }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   checkbox: { paddingHorizontal: SPACING.xs, paddingTop: 3 },
-  body: { flex: 1, gap: SPACING.xs, paddingTop: 14, paddingBottom: 12, paddingRight: SPACING.md, backgroundColor: 'transparent' },
+  body: {
+    flex: 1,
+    gap: SPACING.xs,
+    paddingTop: 14,
+    paddingBottom: 12,
+    paddingRight: SPACING.md,
+    backgroundColor: 'transparent',
+  },
   doneTitle: { textDecorationLine: 'line-through' },
   facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12, rowGap: SPACING.xs },
 });

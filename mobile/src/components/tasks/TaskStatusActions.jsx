@@ -13,9 +13,19 @@ export function TaskStatusActions({ status, isBusy, onChange }) {
   const { labelKey, nextStatus } = SECONDARY_ACTIONS[status];
   return (
     <Row minItemWidth={150}>
-      <ActionButton variant="secondary" label={t(labelKey)} disabled={isBusy} onPress={() => onChange(nextStatus)} />
+      <ActionButton
+        variant="secondary"
+        label={t(labelKey)}
+        disabled={isBusy}
+        onPress={() => onChange(nextStatus)}
+      />
       {status !== 'done' && (
-        <ActionButton icon="check" label={t('tasks.complete')} disabled={isBusy} onPress={() => onChange('done')} />
+        <ActionButton
+          icon="check"
+          label={t('tasks.complete')}
+          disabled={isBusy}
+          onPress={() => onChange('done')}
+        />
       )}
     </Row>
   );

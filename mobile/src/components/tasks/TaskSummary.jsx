@@ -24,7 +24,10 @@ export function TaskSummary({ task, menuItems }) {
             {task.title}
           </AppText>
           <Row>
-            <StatusChip tone={TASK_STATUS_APPEARANCE[task.status].tone} label={t(`tasks.statuses.${task.status}`)} />
+            <StatusChip
+              tone={TASK_STATUS_APPEARANCE[task.status].tone}
+              label={t(`tasks.statuses.${task.status}`)}
+            />
             {isTaskOverdue(task, now) && <StatusChip tone="error" label={t('tasks.overdue')} />}
           </Row>
         </View>
@@ -41,9 +44,14 @@ export function TaskSummary({ task, menuItems }) {
             </AppText>
           </View>
         </DetailItem>
-        <DetailItem label={t('tasks.fields.due')} value={task.due ? formatDayAndTime(task.due) : t('tasks.noDueDate')} />
+        <DetailItem
+          label={t('tasks.fields.due')}
+          value={task.due ? formatDayAndTime(task.due) : t('tasks.noDueDate')}
+        />
       </Row>
-      {task.description !== '' && <DetailItem label={t('tasks.fields.description')} value={task.description} />}
+      {task.description !== '' && (
+        <DetailItem label={t('tasks.fields.description')} value={task.description} />
+      )}
       {task.files.length > 0 && (
         <DetailItem label={t('files.attachments')}>
           <AttachmentList files={task.files} />

@@ -43,7 +43,9 @@ export function TaskTimeline({ task, activity }) {
 
   return (
     <>
-      {activity.hasMore && <ActionButton variant="text" label={t('tasks.showEarlier')} onPress={activity.loadMore} />}
+      {activity.hasMore && (
+        <ActionButton variant="text" label={t('tasks.showEarlier')} onPress={activity.loadMore} />
+      )}
       <Timeline entries={entries.map(toTimelineEntry).reverse()} />
     </>
   );

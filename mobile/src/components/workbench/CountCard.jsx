@@ -9,7 +9,11 @@ import { Touchable } from '../ui/Touchable';
 export function CountCard({ icon, tone, count, label, warning, onPress }) {
   return (
     <Panel isList style={styles.panel}>
-      <Touchable aria-label={[`${label}: ${count}`, warning].filter(Boolean).join(', ')} onPress={onPress} style={styles.card}>
+      <Touchable
+        aria-label={[`${label}: ${count}`, warning].filter(Boolean).join(', ')}
+        onPress={onPress}
+        style={styles.card}
+      >
         <View style={styles.header}>
           <AppText variant="headlineSmall">{count}</AppText>
           <IconTile icon={icon} tone={count > 0 ? tone : 'neutral'} size={32} />

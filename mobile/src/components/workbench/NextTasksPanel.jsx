@@ -13,7 +13,12 @@ export function NextTasksPanel({ tasks }) {
     <>
       <Panel isList title={t('workbench.nextTasks')}>
         {tasks.map((task) => (
-          <TaskRow key={task.id} task={task} onPress={() => router.push(`/tasks/${task.id}`)} onToggle={() => toggle.submit(task)} />
+          <TaskRow
+            key={task.id}
+            task={task}
+            onPress={() => router.push(`/tasks/${task.id}`)}
+            onToggle={() => toggle.submit(task)}
+          />
         ))}
       </Panel>
       <SubmitError submission={toggle} />

@@ -19,9 +19,18 @@ export function SetupCard({ progress }) {
   const progressText = t('workbench.setup.progress', { done: doneCount, total: SETUP_STEPS.length });
   return (
     <>
-      <Panel isList title={t('workbench.setup.title')} action={<StatusChip tone="primary" label={progressText} />}>
+      <Panel
+        isList
+        title={t('workbench.setup.title')}
+        action={<StatusChip tone="primary" label={progressText} />}
+      >
         {SETUP_STEPS.map((step) => (
-          <SetupStepRow key={step} step={step} isDone={progress[step]} onKeepDefault={() => confirmation.submit(step)} />
+          <SetupStepRow
+            key={step}
+            step={step}
+            isDone={progress[step]}
+            onKeepDefault={() => confirmation.submit(step)}
+          />
         ))}
       </Panel>
       <SubmitError submission={confirmation} />

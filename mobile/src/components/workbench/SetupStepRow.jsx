@@ -35,7 +35,14 @@ export function SetupStepRow({ step, isDone, onKeepDefault }) {
   return (
     <View style={styles.row}>
       <View style={styles.link}>
-        <ListRow icon={icon} tone="primary" title={title} subtitle={defaultText} trailing={null} onPress={openSettings} />
+        <ListRow
+          icon={icon}
+          tone="primary"
+          title={title}
+          subtitle={defaultText}
+          trailing={null}
+          onPress={openSettings}
+        />
       </View>
       <ActionButton
         variant="secondary"

@@ -19,10 +19,18 @@ export default function WorkbenchScreen() {
   useReloadOnExpiry(workbench, now);
 
   return (
-    <Screen isTab isFullWidth title={enterprise.name} subtitle={t(`roles.${enterprise.role}`)} actions={<NotificationBell />}>
+    <Screen
+      isTab
+      isFullWidth
+      title={enterprise.name}
+      subtitle={t(`roles.${enterprise.role}`)}
+      actions={<NotificationBell />}
+    >
       <ScrollContent onRefresh={workbench.reload}>
         <Greeting today={today} />
-        <ResourceView resource={workbench}>{(data) => <WorkbenchCards workbench={data} today={today} />}</ResourceView>
+        <ResourceView resource={workbench}>
+          {(data) => <WorkbenchCards workbench={data} today={today} />}
+        </ResourceView>
         {workbench.error && !workbench.data && <ModuleTiles />}
       </ScrollContent>
     </Screen>

@@ -82,7 +82,11 @@ export default function TaskListScreen() {
     >
       <SplitView
         list={list}
-        detail={selectedId && <TaskDetail key={selectedId} taskId={selectedId} onDeleted={() => setSelectedId(null)} />}
+        detail={
+          selectedId && (
+            <TaskDetail key={selectedId} taskId={selectedId} onDeleted={() => setSelectedId(null)} />
+          )
+        }
         emptyDetail={{ icon: TASK_ICON, message: t('tasks.chooseOne') }}
       />
     </Screen>

@@ -23,9 +23,14 @@ export default function EditEventScreen() {
           <EventForm
             eventId={eventId}
             isOccurrence={isOccurrence}
-            defaultValues={getStoredEventValues(isOccurrence ? { ...event, ...event.occurrence, repeat: null } : event, timeZone)}
+            defaultValues={getStoredEventValues(
+              isOccurrence ? { ...event, ...event.occurrence, repeat: null } : event,
+              timeZone,
+            )}
             submitLabel={t('common.save')}
-            saveEvent={(input) => updateEvent(eventId, occurrenceDate, isOccurrence ? toOccurrenceInput(input) : input)}
+            saveEvent={(input) =>
+              updateEvent(eventId, occurrenceDate, isOccurrence ? toOccurrenceInput(input) : input)
+            }
             onSaved={() => goBack(event.occurrence.path)}
           />
         )}

@@ -21,7 +21,11 @@ export default function EventScreen() {
   function renderFooter(event) {
     if (event.occurrence.isCancelled) return null;
     const attendee = event.attendees.find(({ userId }) => userId === user.id);
-    return attendee ? <ResponseActions event={event} response={attendee.response} /> : <OwnerActions event={event} />;
+    return attendee ? (
+      <ResponseActions event={event} response={attendee.response} />
+    ) : (
+      <OwnerActions event={event} />
+    );
   }
 
   return (
