@@ -1,12 +1,14 @@
 import { Redirect, Stack, useUnstableGlobalHref } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { NameForm } from '../../src/components/auth/NameForm';
+import { useEventReminders } from '../../src/events/useEventReminders';
 import { deferHref } from '../../src/navigation/navigationActions';
 import { useNotificationAlerts } from '../../src/notifications/useNotificationAlerts';
 import { useSessionStore } from '../../src/session/sessionStore';
 
 function SignedInStack() {
   useNotificationAlerts();
+  useEventReminders();
   return <Stack screenOptions={{ headerShown: false }} />;
 }
 
