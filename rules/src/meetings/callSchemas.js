@@ -3,7 +3,8 @@ import { idSchema } from '../commonSchemas.js';
 
 const MAX_SDP_LENGTH = 100_000;
 
-export const callEntrySchema = z.object({ meetingId: idSchema, isResuming: z.boolean().default(false) });
+export const callExitSchema = z.object({ meetingId: idSchema });
+export const callEntrySchema = callExitSchema.extend({ isResuming: z.boolean().default(false) });
 
 export const deviceStateSchema = z.object({
   device: z.enum(['microphone', 'camera', 'screen']),

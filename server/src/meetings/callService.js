@@ -99,6 +99,7 @@ export function createCallService({
     mediaLimits,
     isConnected: (meetingId, userId) => Boolean(roomsByMeetingId.get(meetingId)?.getConnection(userId)),
     enterCall,
+    leaveCall: (user, meetingId) => write(() => services.meetingSeats.leaveMeeting(user, meetingId)),
     getRoom,
     removeParticipant,
     closeRoom,

@@ -50,7 +50,8 @@ export function createJanusParticipant({ client, videoRoomPromise, logger }) {
     if (isClosed) return;
     // Not logged, because every client that leaves causes a hangup.
     if (janus === 'hangup') return failPeers();
-    const { publishers = [], streams = [] } = plugindata?.data ?? {};
+    const { videoroom: eventName, publishers = [], streams = [] } = plugindata?.data ?? {};
+    if (eventName === 'attached') client.openPeer({ peerId, direction: 'recvonly', isOfferer: false });
     if (jsep) client.sendSignal({ peerId, description: jsep, userIdsByMid: mapMidsToUserIds(streams) });
     for (const { id } of publishers) enqueueTask(({ roomId }) => subscribeToFeed(roomId, id));
   }
@@ -87,7 +88,6 @@ export function createJanusParticipant({ client, videoRoomPromise, logger }) {
   }
 
   client.openPeer({ peerId: publisher.peerId, direction: 'sendonly', isOfferer: true });
-  client.openPeer({ peerId: subscriber.peerId, direction: 'recvonly', isOfferer: false });
   enqueueTask(joinVideoRoom);
   return { relaySignal, close, fail };
 }

@@ -1,5 +1,6 @@
 import {
   callEntrySchema,
+  callExitSchema,
   deviceStateSchema,
   mediaSignalSchema,
   mediaStartSchema,
@@ -43,6 +44,9 @@ export function registerMeetingRoutes(api, { meetings, meetingSeats, meetingRing
 export function registerCallFrames(realtime, { calls }) {
   realtime.defineFrame('call.enter', callEntrySchema, ({ user, connection, data }) =>
     calls.enterCall(user, connection, data),
+  );
+  realtime.defineFrame('call.leave', callExitSchema, ({ user, data }) =>
+    calls.leaveCall(user, data.meetingId),
   );
   realtime.defineFrame('call.device', deviceStateSchema, ({ user, connection, data }) =>
     calls.getRoom(connection).setDeviceState(user.id, data),

@@ -27,14 +27,18 @@ export function createRingService({ database, clock, jobs, services }) {
   function stopRinging(meeting) {
     const { id, enterpriseId, host, mode } = meeting;
     const userIds = listRingingIds(meeting);
+    const path = `/meetings/${id}`;
     jobs.cancelJob(RING_TIMEOUT_JOB, id);
-    for (const userId of userIds) store.updateAttendance(id, userId, 'missed');
+    for (const userId of userIds) {
+      store.updateAttendance(id, userId, 'missed');
+      services.digests.recordMissedCall({ userId, callerName: host.name, path });
+    }
     services.notifications.notifyUsers({
       userIds,
       enterpriseId,
       type: `meeting.missed.${mode}`,
       values: { host: host.name },
-      path: `/meetings/${id}`,
+      path,
     });
   }
 
