@@ -1,4 +1,5 @@
 import * as Location from 'expo-location';
+import { geofenceWatcher } from './geofenceWatcher';
 
 const POSITION_TIMEOUT_MS = 15_000;
 
@@ -27,4 +28,4 @@ async function getCurrentPosition() {
 }
 
 /** Implements the app's LocationService interface. */
-export const deviceLocation = { getCurrentPosition };
+export const deviceLocation = { getCurrentPosition, ...geofenceWatcher };

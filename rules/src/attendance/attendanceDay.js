@@ -35,7 +35,7 @@ function wasPunchRequired(expected, memberships, firstPunchTime) {
   return wasMember && firstPunchTime < expected.end;
 }
 
-function getDayStatus({ plan, figures, hasPunches, isMember, isOver }) {
+function getDayStatus({ plan, figures, hasPunches, isMember, isOver, now }) {
   if (figures.missingCount > 0) return 'missing';
   if (figures.absentDays > 0) return 'absent';
   if (figures.lateCount > 0) return 'late';
@@ -45,7 +45,8 @@ function getDayStatus({ plan, figures, hasPunches, isMember, isOver }) {
   if (!isMember) return 'notMember';
   if (plan.isRestDay) return 'rest';
   if (plan.isExempt) return 'exempt';
-  return isOver ? 'uncounted' : 'upcoming';
+  if (isOver) return 'uncounted';
+  return now >= plan.bounds.start ? 'notIn' : 'upcoming';
 }
 
 /**
@@ -81,6 +82,6 @@ export function evaluateDay({ plan, punches, leaveRanges, overtimeHours, members
     workedMin: summary.workedMin ?? 0,
     overtimeHours,
   };
-  const status = getDayStatus({ plan, figures, hasPunches, isMember, isOver });
+  const status = getDayStatus({ plan, figures, hasPunches, isMember, isOver, now });
   return { plan, summary, punches, status, isOver, missingKind, figures };
 }

@@ -5,14 +5,16 @@ import {
   createParagraphSchema,
   dateSchema,
   idSchema,
+  instantSchema,
   pageQuerySchema,
   timeSchema,
 } from '../commonSchemas.js';
+import { ATTENDANCE_FIGURES } from './attendanceDay.js';
 import { hasValidBreak } from './workSchedule.js';
 
 export const PUNCH_KINDS = ['in', 'out'];
 export const MAX_SHIFT_COUNT = 50;
-export const MAX_ASSIGNED_MEMBERS = 5000;
+const MAX_ASSIGNED_MEMBERS = 5000;
 
 export const shiftFieldsSchema = z.object({
   workStart: timeSchema,
@@ -53,3 +55,16 @@ export const punchCreateSchema = z.object({
 });
 
 export const punchQuerySchema = pageQuerySchema.extend({ userId: idSchema.optional() });
+
+export const monthSchema = z
+  .string()
+  .refine((month) => dateSchema.safeParse(`${month}-01`).success, 'validation.month');
+
+export const workDayQuerySchema = z.object({ at: instantSchema.optional() });
+export const boardQuerySchema = z.object({ date: dateSchema.optional() });
+export const monthQuerySchema = z.object({ month: monthSchema });
+export const memberMonthQuerySchema = monthQuerySchema.extend({ userId: idSchema.optional() });
+export const figureDaysQuerySchema = punchQuerySchema.extend({
+  month: monthSchema,
+  figure: z.enum(ATTENDANCE_FIGURES),
+});

@@ -1,44 +1,55 @@
 import { router } from 'expo-router';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useOldestFailedPunch } from '../../attendance/failedPunchStore';
+import { cacheAttendanceForReminder } from '../../attendance/punchReminder';
+import { projectAttendance } from '../../attendance/workDayState';
+import { refreshAllResources } from '../../data/queryClient';
 import { useFormatter } from '../../i18n/useFormatter';
+import { useNow } from '../../session/serverClock';
 import { useEnterprise } from '../../session/sessionStore';
 import { ActionButton } from '../ui/ActionButton';
 import { Panel } from '../ui/Panel';
-import { Row } from '../ui/Row';
 import { StatusChip } from '../ui/StatusChip';
-import { PunchSlot } from './PunchSlot';
+import { FailedPunchNotice } from './FailedPunchNotice';
+import { PunchSlots } from './PunchSlots';
 
-function getDayStatus({ firstIn, lastOut, isRestDay, expected }) {
-  if (lastOut) return 'out';
-  if (firstIn) return 'in';
+function getDayStatus({ latestPunch, isRestDay, isExempt, expected }) {
+  if (latestPunch) return latestPunch.kind;
   if (isRestDay) return 'restDay';
+  if (isExempt) return 'exempt';
   return expected ? 'notIn' : 'onLeave';
 }
 
-export function ClockInCard({ attendance }) {
+export function ClockInCard({ attendance: loadedAttendance }) {
   const { t } = useTranslation();
   const { formatZoneSuffix } = useFormatter();
-  const { timeZone } = useEnterprise();
-  const { firstIn, lastOut, expected, shiftEnd } = attendance;
+  const { id: enterpriseId, timeZone } = useEnterprise();
+  const failedPunch = useOldestFailedPunch(enterpriseId);
+  const attendance = projectAttendance(loadedAttendance, useNow());
+  const { isEstimate, shiftEnd } = attendance;
   const status = getDayStatus(attendance);
+
+  useEffect(() => {
+    cacheAttendanceForReminder(enterpriseId, loadedAttendance);
+  }, [enterpriseId, loadedAttendance]);
+
+  // No server event announces the change of work day.
+  useEffect(() => {
+    if (isEstimate) refreshAllResources();
+  }, [isEstimate]);
 
   return (
     <Panel
       title={t('punch.cardTitle') + formatZoneSuffix(shiftEnd, timeZone)}
       action={
-        <StatusChip tone={status === 'in' ? 'success' : 'neutral'} label={t(`punch.dayStatus.${status}`)} />
+        !isEstimate && (
+          <StatusChip tone={status === 'in' ? 'success' : 'neutral'} label={t(`punch.dayStatus.${status}`)} />
+        )
       }
     >
-      <Row minItemWidth={120}>
-        <PunchSlot
-          kind="in"
-          punch={firstIn}
-          expectedAt={expected?.start}
-          isMissing={Boolean(lastOut)}
-          timeZone={timeZone}
-        />
-        <PunchSlot kind="out" punch={lastOut} expectedAt={expected?.end} timeZone={timeZone} />
-      </Row>
+      <PunchSlots attendance={attendance} timeZone={timeZone} />
+      {failedPunch && <FailedPunchNotice attempt={failedPunch} />}
       <ActionButton
         icon="map-marker-check-outline"
         label={t('punch.title')}

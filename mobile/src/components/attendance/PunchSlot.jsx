@@ -22,7 +22,7 @@ export function PunchSlot({ kind, punch, expectedAt, isMissing, timeZone }) {
         {punch ? getZonedTime(punch.at, timeZone) : '--:--'}
       </AppText>
       {punch && <StatusChip {...describePunch(punch, t)} />}
-      {punch?.isField && <StatusChip tone="primary" label={t('punch.field')} />}
+      {punch?.isField && <StatusChip tone="secondary" label={t('punch.field')} />}
       {!punch && isMissing && <StatusChip tone="error" label={t('punch.missing')} />}
     </View>
   );

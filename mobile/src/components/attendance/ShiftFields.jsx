@@ -1,6 +1,6 @@
-import { addDaysToDate } from '@daybench/rules/time';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { formatWeekday } from '../../attendance/weekdayNames';
 import { useFormatter } from '../../i18n/useFormatter';
 import { ChoiceChips } from '../ui/ChoiceChips';
 import { FormField } from '../ui/FormField';
@@ -9,7 +9,6 @@ import { Row } from '../ui/Row';
 import { SwitchField } from '../ui/SwitchField';
 import { TimeField } from '../ui/TimeField';
 
-const REFERENCE_SUNDAY = '2000-01-02';
 const SUGGESTED_BREAK = { breakStart: '12:30', breakEnd: '13:30' };
 
 /** The fields of `shiftSchema`. */
@@ -19,7 +18,7 @@ export function ShiftFields({ form }) {
   const { workStart, workEnd, breakStart } = useWatch({ control: form.control });
   const weekdayOptions = [1, 2, 3, 4, 5, 6, 7].map((value) => ({
     value,
-    label: formatDate(addDaysToDate(REFERENCE_SUNDAY, value), 'weekday'),
+    label: formatWeekday(value, formatDate),
   }));
 
   function toggleBreak(hasBreak) {

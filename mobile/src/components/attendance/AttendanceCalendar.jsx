@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { DAY_STATUS_STYLES } from '../../attendance/dayDescription';
+import { SPACING } from '../../theme/tokens';
+import { Icon } from '../ui/Icon';
+import { MonthGrid } from '../ui/MonthGrid';
+import { MonthSwitcher } from '../ui/MonthSwitcher';
+import { Panel } from '../ui/Panel';
+import { Legend } from './Legend';
+
+/** The month of `selectedDate`, coloured by the status of `days`. */
+export function AttendanceCalendar({ days, today, selectedDate, onSelect }) {
+  const { t } = useTranslation();
+  const month = selectedDate.slice(0, 7);
+  const describeStatus = (status) => ({
+    ...DAY_STATUS_STYLES[status],
+    label: t(`attendance.statuses.${status}`),
+  });
+
+  function describeDay(date) {
+    const day = days.find((candidate) => candidate.date === date);
+    if (!day) return null;
+    const { tone, icon, label } = describeStatus(day.status);
+    return { tone, label, marker: icon && <Icon name={icon} tone={tone} size={14} /> };
+  }
+
+  return (
+    <Panel style={styles.panel}>
+      <MonthSwitcher
+        month={month}
+        onChange={(nextMonth) => onSelect(today.startsWith(nextMonth) ? today : `${nextMonth}-01`)}
+      />
+      <MonthGrid
+        month={month}
+        today={today}
+        selectedDate={selectedDate}
+        describeDay={describeDay}
+        onSelect={onSelect}
+      />
+      <Legend entries={Object.keys(DAY_STATUS_STYLES).map(describeStatus)} />
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { paddingTop: SPACING.xs, gap: SPACING.sm },
+});

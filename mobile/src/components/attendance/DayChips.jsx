@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { listDayChips } from '../../attendance/dayDescription';
+import { SPACING } from '../../theme/tokens';
+import { Row } from '../ui/Row';
+import { StatusChip } from '../ui/StatusChip';
+
+export function DayChips({ day, style }) {
+  const { t } = useTranslation();
+  return (
+    <Row style={[styles.chips, style]}>
+      {listDayChips(day, t).map((chip) => (
+        <StatusChip key={chip.label} {...chip} />
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { gap: SPACING.xs },
+});

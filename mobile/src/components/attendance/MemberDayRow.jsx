@@ -1,0 +1,32 @@
+import { StyleSheet } from 'react-native';
+import { openMemberDay } from '../../attendance/attendanceLinks';
+import { formatTimeRange } from '../../attendance/dayDescription';
+import { useFormatter } from '../../i18n/useFormatter';
+import { useEnterprise } from '../../session/sessionStore';
+import { ListRow } from '../ui/ListRow';
+import { PersonAvatar } from '../ui/PersonAvatar';
+import { DayChips } from './DayChips';
+
+/** One person's day, which opens its punches. The date is left out when it equals the list's own `listDate`. */
+export function MemberDayRow({ day, listDate }) {
+  const { formatDate, formatZoneSuffix } = useFormatter();
+  const { timeZone } = useEnterprise();
+  const punchedAt = day.inAt ?? day.outAt;
+  const lines = [
+    day.date !== listDate && formatDate(day.date),
+    punchedAt && formatTimeRange(day.inAt, day.outAt, timeZone) + formatZoneSuffix(punchedAt, timeZone),
+  ];
+  return (
+    <ListRow
+      leading={<PersonAvatar name={day.name} avatarUrl={day.avatarUrl} />}
+      title={day.name}
+      subtitle={lines.filter(Boolean).join('\n') || day.title}
+      trailing={<DayChips day={day} style={styles.chips} />}
+      onPress={() => openMemberDay(day)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { maxWidth: '45%', justifyContent: 'flex-end' },
+});

@@ -1,0 +1,96 @@
+import { sumFigures } from '@daybench/rules/attendance/attendanceDay';
+import { groupBy } from '@daybench/rules/groupBy';
+import { getMonthRange, listDates } from '@daybench/rules/time';
+import { buildPage, decodeCursor } from '../platform/paging.js';
+import { viewDay, viewPerson } from './attendanceViews.js';
+
+function addToDateTotals(dateTotals, { figures }) {
+  dateTotals.workingDays += figures.workingDays;
+  dateTotals.presentDays += figures.presentDays;
+  dateTotals.leaveDays += figures.leaveDays;
+  dateTotals.absentDays += figures.absentDays;
+}
+
+/** Returns each approved leave request with the number of `days` that it counts among the evaluated `days`. */
+function listLeaveTaken(days) {
+  const halfDaysByRequest = groupBy(
+    days.flatMap(({ summary }) => summary.halfDayLeave),
+    (request) => request,
+  );
+  return Array.from(halfDaysByRequest, ([request, halfDays]) => ({ ...request, days: halfDays.length / 2 }));
+}
+
+function viewExportedDay(day) {
+  return {
+    ...viewDay(day),
+    notes: day.punches.map(({ note }) => note).filter(Boolean),
+    isCorrected: day.punches.some(({ requestId }) => requestId),
+  };
+}
+
+/** The monthly sheet, the days behind its figures, and its export. All three come from the same evaluation. */
+export function createSheetService({ services }) {
+  /** Skips people who were no member in `month` and have nothing recorded in it. */
+  function* evaluateMonth({ month, ...filter }, options) {
+    for (const member of services.attendanceDays.evaluateMembers(
+      { ...filter, ...getMonthRange(month) },
+      options,
+    )) {
+      if (member.days.some((day) => day.status !== 'notMember' || day.figures.overtimeHours > 0))
+        yield member;
+    }
+  }
+
+  function viewSheet(user, enterpriseId, month) {
+    services.members.requireAdmin(user, enterpriseId);
+    const { firstDate, lastDate } = getMonthRange(month);
+    const emptyTotals = { workingDays: 0, presentDays: 0, leaveDays: 0, absentDays: 0 };
+    const dates = listDates(firstDate, lastDate).map((date) => ({ date, ...emptyTotals }));
+    const people = [];
+    for (const { person, days } of evaluateMonth({ enterpriseId, month })) {
+      const isExempt = days.some(({ plan }) => plan.isExempt);
+      people.push({ ...viewPerson(person), isExempt, figures: sumFigures(days) });
+      days.forEach((day, index) => addToDateTotals(dates[index], day));
+    }
+    return { month, figures: sumFigures(people), dates, people };
+  }
+
+  /** Lists the days that add to `figure`, by date. An admin gets everyone's, or those of `query.userId`. */
+  function listFigureDays(user, enterpriseId, { month, figure, cursor, limit, ...query }) {
+    const userId = services.punches.resolveVisibleUserId(user, enterpriseId, query.userId);
+    const [afterSortKey] = decodeCursor(cursor, ['']);
+    const rows = [];
+    for (const { person, days } of evaluateMonth({ enterpriseId, userId, month })) {
+      for (const day of days.filter(({ figures }) => figures[figure] > 0)) {
+        const sortKey = `${day.plan.date} ${person.name} ${person.userId}`;
+        if (sortKey > afterSortKey) rows.push({ sortKey, person, day });
+      }
+    }
+    rows.sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1));
+    const { items, next } = buildPage(rows, limit, ({ sortKey }) => [sortKey]);
+    return { items: items.map(({ person, day }) => ({ ...viewPerson(person), ...viewDay(day) })), next };
+  }
+
+  function exportMonth(user, enterpriseId, month) {
+    services.members.requireAdmin(user, enterpriseId);
+    const filter = { enterpriseId, ...getMonthRange(month) };
+    const people = Array.from(
+      evaluateMonth({ enterpriseId, month }, { hasPunchDetails: true }),
+      ({ person, days }) => ({
+        ...viewPerson(person),
+        figures: sumFigures(days),
+        days: days.filter(({ status }) => status !== 'notMember').map(viewExportedDay),
+        leave: listLeaveTaken(days),
+      }),
+    );
+    return {
+      month,
+      people,
+      overtime: services.overtime.listApprovedOvertime(filter),
+      pendingCorrections: services.attendanceDays.listPendingCorrections(filter),
+      balances: services.allowances.listBalances(enterpriseId, Number(month.slice(0, 4))),
+    };
+  }
+
+  return { viewSheet, listFigureDays, exportMonth };
+}
