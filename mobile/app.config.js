@@ -14,7 +14,12 @@ module.exports = ({ projectRoot }) => {
     version,
     icon: resolveAsset('icon.png'),
     userInterfaceStyle: 'automatic',
-    ios: { bundleIdentifier: 'app.daybench', supportsTablet: true },
+    ios: {
+      bundleIdentifier: 'app.daybench',
+      supportsTablet: true,
+      // Keeps the sound of a call while the phone is locked.
+      infoPlist: { UIBackgroundModes: ['audio'] },
+    },
     android: {
       package: 'app.daybench',
       allowBackup: false,
@@ -48,6 +53,7 @@ module.exports = ({ projectRoot }) => {
           enableBackgroundPlayback: false,
         },
       ],
+      '@config-plugins/react-native-webrtc',
       'expo-image-picker',
       'expo-font',
       '@react-native-community/datetimepicker',

@@ -3,7 +3,9 @@ import { createSocketRealtime } from '@daybench/adapters/realtime/socketRealtime
 import { registerApp } from '@daybench/mobile/src/registerApp';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
+import { PlaceholderVideo } from './standIns/PlaceholderVideo';
 import { createStandInLocation } from './standIns/standInLocation';
+import { createStandInMeetingClient } from './standIns/standInMeetingClient';
 import { createStandInPush } from './standIns/standInPush';
 
 // The dev server runs on the machine that serves this bundle.
@@ -16,6 +18,7 @@ registerApp({
   services: {
     defaultServerUrl: serverUrl,
     location: createStandInLocation(serverUrl),
+    meetingClient: createStandInMeetingClient(PlaceholderVideo),
     push: createStandInPush(),
     realtime: createSocketRealtime(),
   },

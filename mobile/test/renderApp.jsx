@@ -3,6 +3,7 @@ import { act, cleanupAsync, configure, render } from '@testing-library/react-nat
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import { SAMPLE_OFFICE } from '../../dev/sample/sampleCompanies';
+import { createStandInMeetingClient } from '../../dev/app/standIns/standInMeetingClient';
 import { createStandInPush } from '../../dev/app/standIns/standInPush';
 import { queryClient } from '../src/data/queryClient';
 import { ServicesContext } from '../src/services/servicesContext';
@@ -51,6 +52,7 @@ export async function renderApp({ person, path, services: overrides }) {
   activeServices = {
     defaultServerUrl: sampleServer.url,
     location: { getCurrentPosition: async () => ({ status: 'located', ...SAMPLE_OFFICE }) },
+    meetingClient: createStandInMeetingClient(() => null),
     push: createStandInPush(),
     realtime: createEchoRealtime(),
     ...overrides,

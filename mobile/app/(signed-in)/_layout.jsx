@@ -1,6 +1,7 @@
 import { Redirect, Stack, useUnstableGlobalHref } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { NameForm } from '../../src/components/auth/NameForm';
+import { CallHost } from '../../src/components/calls/CallHost';
 import { useEventReminders } from '../../src/events/useEventReminders';
 import { deferHref } from '../../src/navigation/navigationActions';
 import { useNotificationAlerts } from '../../src/notifications/useNotificationAlerts';
@@ -9,7 +10,11 @@ import { useSessionStore } from '../../src/session/sessionStore';
 function SignedInStack() {
   useNotificationAlerts();
   useEventReminders();
-  return <Stack screenOptions={{ headerShown: false }} />;
+  return (
+    <CallHost>
+      <Stack screenOptions={{ headerShown: false }} />
+    </CallHost>
+  );
 }
 
 export default function SignedInLayout() {

@@ -1,10 +1,12 @@
 import { createContext, useContext } from 'react';
 import { LOCATION_SERVICE_METHODS } from './LocationService';
+import { MEETING_CLIENT_METHODS } from './MeetingClient';
 import { PUSH_SERVICE_METHODS } from './PushService';
 import { REALTIME_METHODS } from './Realtime';
 
 const REQUIRED_METHODS = {
   location: LOCATION_SERVICE_METHODS,
+  meetingClient: MEETING_CLIENT_METHODS,
   push: PUSH_SERVICE_METHODS,
   realtime: REALTIME_METHODS,
 };

@@ -17,7 +17,7 @@ const environmentSchema = z.object({
     .includes('{to}', 'must contain {to}')
     .includes('{text}', 'must contain {text}')
     .optional(),
-  JANUS_URL: z.url({ protocol: /^(http|ws)s?$/, error: 'must be an http(s):// or ws(s):// URL' }).optional(),
+  JANUS_URL: z.url({ protocol: /^wss?$/, error: 'must be a ws:// or wss:// URL' }).optional(),
   TURN_URL: z
     .string()
     .regex(/^turns?:/, 'must start with turn: or turns:')
