@@ -44,7 +44,17 @@ module.exports = ({ projectRoot }) => {
       ['expo-notifications', { icon: resolveAsset('notification-icon.png'), color: BRAND_COLOR }],
       [
         'expo-location',
-        { locationWhenInUsePermission: 'Daybench records where you are when you punch in or out.' },
+        {
+          locationWhenInUsePermission: 'Daybench records where you are when you punch in or out.',
+          locationAlwaysAndWhenInUsePermission:
+            'Daybench reminds you to punch when you reach the office. Your position stays on this phone.',
+          locationAlwaysPermission: false,
+          motionUsagePermission: false,
+          // Geofencing needs the background mode on iOS, and no foreground service on Android.
+          isIosBackgroundLocationEnabled: true,
+          isAndroidBackgroundLocationEnabled: true,
+          isAndroidForegroundServiceEnabled: false,
+        },
       ],
       [
         'expo-audio',
