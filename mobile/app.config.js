@@ -1,6 +1,9 @@
 const path = require('node:path');
+const { ios: usageDescriptions } = require('./permissions/en.json');
+const withoutUnusedCapabilities = require('./permissions/withoutUnusedCapabilities');
 const { version } = require('./package.json');
 
+const LOCALES = ['fr', 'zh-Hans', 'zh-Hant', 'en'];
 const BRAND_COLOR = '#0f6cbd';
 
 /** Asset paths are relative to `projectRoot`, so that another Expo project can extend this config. */
@@ -13,22 +16,29 @@ module.exports = ({ projectRoot }) => {
     scheme: 'daybench',
     version,
     icon: resolveAsset('icon.png'),
+    locales: Object.fromEntries(LOCALES.map((locale) => [locale, require(`./permissions/${locale}.json`)])),
     userInterfaceStyle: 'automatic',
     ios: {
       bundleIdentifier: 'app.daybench',
       supportsTablet: true,
       // Keeps the sound of a call while the phone is locked.
-      infoPlist: { UIBackgroundModes: ['audio'] },
+      infoPlist: { ...usageDescriptions, UIBackgroundModes: ['audio'] },
     },
     android: {
       package: 'app.daybench',
       allowBackup: false,
+      // Libraries request these, but the system's pickers need no storage access.
+      blockedPermissions: ['SYSTEM_ALERT_WINDOW', 'READ_EXTERNAL_STORAGE'].map(
+        (name) => `android.permission.${name}`,
+      ),
       adaptiveIcon: { foregroundImage: resolveAsset('adaptive-icon.png'), backgroundColor: BRAND_COLOR },
     },
     web: { output: 'single', favicon: resolveAsset('logo.png') },
     // The server address that a phone build starts with. People can change it on Sign-in.
     extra: { serverUrl: process.env.PUBLIC_URL },
     plugins: [
+      // The first plugin's changes are applied last.
+      withoutUnusedCapabilities,
       ['expo-router', { sitemap: false }],
       [
         'expo-splash-screen',
@@ -40,14 +50,11 @@ module.exports = ({ projectRoot }) => {
         },
       ],
       ['expo-secure-store', { faceIDPermission: false }],
-      ['expo-localization', { supportedLocales: ['fr', 'zh-Hans', 'zh-Hant', 'en'] }],
+      ['expo-localization', { supportedLocales: LOCALES }],
       ['expo-notifications', { icon: resolveAsset('notification-icon.png'), color: BRAND_COLOR }],
       [
         'expo-location',
         {
-          locationWhenInUsePermission: 'Daybench records where you are when you punch in or out.',
-          locationAlwaysAndWhenInUsePermission:
-            'Daybench reminds you to punch when you reach the office. Your position stays on this phone.',
           locationAlwaysPermission: false,
           motionUsagePermission: false,
           // Geofencing needs the background mode on iOS, and no foreground service on Android.
@@ -59,11 +66,11 @@ module.exports = ({ projectRoot }) => {
       [
         'expo-audio',
         {
-          microphonePermission: 'Daybench uses the microphone for calls and voice messages.',
           enableBackgroundPlayback: false,
         },
       ],
       '@config-plugins/react-native-webrtc',
+      'expo-camera',
       'expo-image-picker',
       'expo-font',
       '@react-native-community/datetimepicker',

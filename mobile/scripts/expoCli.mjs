@@ -5,8 +5,8 @@ import path from 'node:path';
 
 export const APP_DIRECTORY = path.join(import.meta.dirname, '..');
 
-const CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
-const OFFLINE_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
+export const CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
+export const OFFLINE_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
 
 /** Starts the Expo CLI with its calls to Expo's hosted services turned off. */
 export function spawnExpo(cliArguments, { cwd = APP_DIRECTORY, env } = {}) {
