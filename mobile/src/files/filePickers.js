@@ -1,67 +1,50 @@
-import { MAX_FILE_BYTES, MAX_FILE_MB, MAX_PHOTO_SHORT_SIDE_PX } from '@daybench/rules/files/fileLimits';
+import { MAX_FILE_BYTES, MAX_FILE_MB } from '@daybench/rules/files/fileLimits';
 import { getDocumentAsync } from 'expo-document-picker';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 import { createRandomId } from '../api/randomId';
 import { openAppSettings } from '../device/systemSettings';
 import { confirmAction } from '../feedback/confirmation';
 import { showErrorToast } from '../feedback/toasts';
 import { i18n } from '../i18n/i18n';
+import { preparePhoto } from './preparePhoto';
 
-// Each picker resolves with an array of local files, `{ key, uri, name, type }`. Photos add `width` and `height`.
+// Each picker resolves with an array of local files, `{ key, uri, name, type }`. A file with a `photoAsset` is
+// an original, which must go through preparePhoto before its upload.
 
-/** Re-encodes `asset` (`{ uri, fileName }`) as an upright JPEG of bounded size, without its location data. */
-export async function preparePhoto({ uri, fileName }) {
-  const context = ImageManipulator.manipulate(uri);
-  let image = await context.renderAsync();
-  const scale = MAX_PHOTO_SHORT_SIDE_PX / Math.min(image.width, image.height);
-  if (scale < 1) {
-    image = await context
-      .resize({ width: Math.round(image.width * scale), height: Math.round(image.height * scale) })
-      .renderAsync();
+const CAMERA_IMAGE_TYPES = ['image/jpeg', 'image/heic', 'image/heif'];
+
+/** Resolves with up to `maxCount` assets of `pickerResult`, since browsers and document pickers have no limit. */
+async function readAssets(pickerResult, maxCount) {
+  try {
+    const assets = (await pickerResult).assets ?? [];
+    if (assets.length > maxCount) showErrorToast(i18n.t('files.tooMany', { count: maxCount }));
+    return assets.slice(0, maxCount);
+  } catch {
+    showErrorToast(i18n.t('attachments.pickerFailed'));
+    return [];
   }
-  const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.82 });
-  const name = `${(fileName ?? 'photo').replace(/\.\w+$/, '')}.jpg`;
-  return {
-    key: createRandomId(),
-    uri: saved.uri,
-    name,
-    type: 'image/jpeg',
-    width: saved.width,
-    height: saved.height,
-  };
 }
 
-/** One at a time, because a decoded photo can take hundreds of megabytes. */
-async function preparePhotos(assets) {
-  const photos = [];
-  for (const asset of assets ?? []) {
-    try {
-      photos.push(await preparePhoto(asset));
-    } catch {
-      showErrorToast(i18n.t('files.unreadablePhoto'));
-    }
-  }
-  return photos;
+function toOriginalPhoto({ uri, fileName, mimeType }) {
+  const name = fileName ?? 'photo.jpg';
+  return { key: createRandomId(), uri, name, type: mimeType, photoAsset: { uri, fileName: name, mimeType } };
 }
 
-/** Browsers and document pickers cannot limit how many files are selected. */
-function limitCount(assets, maxCount) {
-  if (assets?.length > maxCount) showErrorToast(i18n.t('files.tooMany', { count: maxCount }));
-  return assets?.slice(0, maxCount) ?? [];
+async function prepareOriginals(originals) {
+  const results = await Promise.allSettled(originals.map(({ photoAsset }) => preparePhoto(photoAsset)));
+  const failure = results.find((result) => result.reason);
+  if (failure) showErrorToast(failure.reason.message);
+  return results.flatMap((result) => result.value ?? []);
 }
 
-export async function pickPhotos(maxCount) {
-  const { assets } = await launchImageLibraryAsync({
-    allowsMultipleSelection: maxCount > 1,
-    selectionLimit: maxCount,
-  });
-  return preparePhotos(limitCount(assets, maxCount));
+export async function pickOriginalPhotos(maxCount) {
+  const options = { allowsMultipleSelection: maxCount > 1, selectionLimit: maxCount };
+  return (await readAssets(launchImageLibraryAsync(options), maxCount)).map(toOriginalPhoto);
 }
 
-export async function takePhoto() {
+export async function takeOriginalPhoto() {
   if ((await requestCameraPermissionsAsync()).granted)
-    return preparePhotos((await launchCameraAsync()).assets);
+    return (await readAssets(launchCameraAsync(), 1)).map(toOriginalPhoto);
   const question = {
     title: i18n.t('files.takePhoto'),
     message: i18n.t('files.cameraDenied'),
@@ -71,20 +54,23 @@ export async function takePhoto() {
   return [];
 }
 
+export async function pickPhotos(maxCount) {
+  return prepareOriginals(await pickOriginalPhotos(maxCount));
+}
+
+export async function takePhoto() {
+  return prepareOriginals(await takeOriginalPhoto());
+}
+
+function toDocument({ uri, name, size, mimeType }) {
+  if (CAMERA_IMAGE_TYPES.includes(mimeType))
+    return { ...toOriginalPhoto({ uri, fileName: name, mimeType }), size };
+  return { key: createRandomId(), uri, name, size, type: mimeType || 'application/octet-stream' };
+}
+
 export async function pickDocuments(maxCount) {
-  const assets = limitCount(
-    (await getDocumentAsync({ multiple: maxCount > 1, base64: false })).assets,
-    maxCount,
-  );
+  const assets = await readAssets(getDocumentAsync({ multiple: maxCount > 1, base64: false }), maxCount);
   const isTooLarge = (asset) => asset.size > MAX_FILE_BYTES;
   if (assets.some(isTooLarge)) showErrorToast(i18n.t('errors.fileTooLarge', { limit: MAX_FILE_MB }));
-  return assets
-    .filter((asset) => !isTooLarge(asset))
-    .map(({ uri, name, size, mimeType }) => ({
-      key: createRandomId(),
-      uri,
-      name,
-      size,
-      type: mimeType || 'application/octet-stream',
-    }));
+  return assets.filter((asset) => !isTooLarge(asset)).map(toDocument);
 }

@@ -1,6 +1,7 @@
 import { MAX_ATTACHMENT_COUNT } from '@daybench/rules/files/fileLimits';
 import { useRef, useState } from 'react';
 import { uploadFile } from '../api/fileApi';
+import { preparePhoto } from './preparePhoto';
 
 /**
  * The state of an <AttachmentField>. Uploads start when a file is added. A form's action awaits `getFileIds()`,
@@ -17,7 +18,10 @@ export function useAttachments(initialFiles = [], maxCount = MAX_ATTACHMENT_COUN
   async function sendItem(item) {
     updateItem(item.key, { progress: 0, error: null });
     try {
-      const file = await uploadFile(item, { onProgress: (progress) => updateItem(item.key, { progress }) });
+      const localFile = item.photoAsset ? { ...(await preparePhoto(item.photoAsset)), key: item.key } : item;
+      const file = await uploadFile(localFile, {
+        onProgress: (progress) => updateItem(item.key, { progress }),
+      });
       updateItem(item.key, file);
       return { id: file.id };
     } catch (error) {

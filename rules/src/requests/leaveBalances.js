@@ -11,8 +11,7 @@ const sumNumbers = (numbers) => numbers.reduce((total, number) => total + number
 export function computeLeaveBalances({ schedule, defaults, allowances, adjustments, leave }) {
   return LEAVE_SUBTYPES.flatMap((subtype) => {
     const hasSubtype = (entry) => entry.subtype === subtype;
-    const personalDays = allowances.find(hasSubtype)?.days ?? null;
-    const yearlyDays = personalDays ?? defaults.find(hasSubtype)?.days;
+    const yearlyDays = (allowances.find(hasSubtype) ?? defaults.find(hasSubtype))?.days;
     if (yearlyDays === undefined && !adjustments.some(hasSubtype)) return [];
 
     function countDays(status) {
@@ -24,7 +23,6 @@ export function computeLeaveBalances({ schedule, defaults, allowances, adjustmen
     const usedDays = countDays('approved');
     return {
       subtype,
-      personalDays,
       allowedDays,
       usedDays,
       pendingDays: countDays('pending'),

@@ -1,10 +1,9 @@
 import * as z from 'zod';
-import { PUNCH_KINDS } from '../attendance/attendanceSchemas.js';
+import { monthSchema, PUNCH_KINDS } from '../attendance/attendanceSchemas.js';
 import {
   createIdListSchema,
   createLineSchema,
   createParagraphSchema,
-  dateSchema,
   instantSchema,
   pageQuerySchema,
 } from '../commonSchemas.js';
@@ -105,9 +104,4 @@ export const requestQuerySchema = pageQuerySchema.extend({
 
 export const requestDefaultsQuerySchema = z.object({ type: z.enum(REQUEST_TYPES).default('leave') });
 
-export const expenseQuerySchema = pageQuerySchema.extend({
-  month: z
-    .string()
-    .refine((month) => dateSchema.safeParse(`${month}-01`).success, 'validation.date')
-    .optional(),
-});
+export const expenseQuerySchema = pageQuerySchema.extend({ month: monthSchema.optional() });

@@ -1,3 +1,4 @@
+import { groupBy } from '@daybench/rules/groupBy';
 import { computeLeaveBalances } from '@daybench/rules/requests/leaveBalances';
 import { getDateHalfDayRange } from '@daybench/rules/requests/leaveHalfDays';
 import { toIso } from '@daybench/rules/time';
@@ -7,6 +8,8 @@ import { createAllowanceStore } from './allowanceStore.js';
 
 const MAX_YEARLY_ADJUSTMENT_COUNT = 200;
 
+const groupByUser = (rows) => groupBy(rows, (row) => row.userId);
+
 /** Yearly leave allowances. They inform requesters and approvers, and never refuse a request. */
 export function createAllowanceService({ database, clock, realtime, services }) {
   const store = createAllowanceStore(database);
@@ -15,17 +18,21 @@ export function createAllowanceService({ database, clock, realtime, services }) 
   function computeBalances(enterpriseId, userIds, year) {
     const filter = { enterpriseId, userIds, year, ...getDateHalfDayRange(`${year}-01-01`, `${year}-12-31`) };
     const defaults = store.listDefaults(filter);
-    const inputs = new Map(
-      userIds.map((userId) => [userId, { defaults, allowances: [], adjustments: [], leave: [] }]),
+    const allowances = groupByUser(store.listPersonalAllowances(filter));
+    const adjustments = groupByUser(store.listAdjustments(filter));
+    const leave = groupByUser(store.listClippedLeave(filter));
+    const getSchedule = services.workSchedules.loadSchedules(
+      enterpriseId,
+      userIds.length === 1 ? userIds[0] : undefined,
     );
-    for (const row of store.listPersonalAllowances(filter)) inputs.get(row.userId).allowances.push(row);
-    for (const row of store.listAdjustments(filter)) inputs.get(row.userId).adjustments.push(row);
-    for (const row of store.listClippedLeave(filter)) inputs.get(row.userId).leave.push(row);
 
     return userIds.flatMap((userId) =>
       computeLeaveBalances({
-        ...inputs.get(userId),
-        schedule: services.workSchedules.getSchedule(enterpriseId, userId),
+        schedule: getSchedule(userId),
+        defaults,
+        allowances: allowances.get(userId) ?? [],
+        adjustments: adjustments.get(userId) ?? [],
+        leave: leave.get(userId) ?? [],
       }).map((balance) => ({ userId, ...balance })),
     );
   }
@@ -36,7 +43,8 @@ export function createAllowanceService({ database, clock, realtime, services }) 
 
   /** The balances of all members, leavers included. Checks no access. */
   function listBalances(enterpriseId, year) {
-    return computeBalances(enterpriseId, services.members.listMemberIds(enterpriseId), year);
+    const userIds = services.members.listMemberHistory(enterpriseId).map((member) => member.userId);
+    return computeBalances(enterpriseId, userIds, year);
   }
 
   function listAllowances(user, enterpriseId, { year, ...query }) {
@@ -65,6 +73,7 @@ export function createAllowanceService({ database, clock, realtime, services }) 
       name: services.users.getUser(userId).name,
       year,
       balances: listMemberBalances(enterpriseId, userId, year),
+      allowances: store.listPersonalAllowances({ enterpriseId, userIds: [userId], year }),
       adjustments: store.listAdjustments({ enterpriseId, userIds: [userId], year }),
     };
   }

@@ -3,6 +3,8 @@ import { FieldError } from '../platform/errors.js';
 import { createApprovalStore } from './approvalStore.js';
 import { createApproverRuleStore } from './approverRuleStore.js';
 
+const MAX_SUGGESTION_COUNT = 3;
+
 /** Who approves a request: the chain that an admin set for its type, or else the requester's choice. */
 export function createApproverRuleService({ database, hooks, services }) {
   const store = createApproverRuleStore(database);
@@ -38,6 +40,16 @@ export function createApproverRuleService({ database, hooks, services }) {
   function listLastApprovers(request, type) {
     const filter = { enterpriseId: request.enterpriseId, userId: request.requesterId, type };
     return listEligibleApprovers(request, approvalStore.listLastApproverIds(filter));
+  }
+
+  /** The likely choices of a first request: the department's head, then the admins. */
+  function listSuggestedApprovers(request) {
+    const { enterpriseId, requesterId } = request;
+    const userIds = [
+      services.departments.findHeadId(enterpriseId, requesterId),
+      ...services.members.listAdminIds(enterpriseId),
+    ];
+    return listEligibleApprovers(request, userIds.filter(Boolean)).slice(0, MAX_SUGGESTION_COUNT);
   }
 
   /** Returns the `approvers` that a form shows. Only with the `approverSource` 'requester' can they be changed. */
@@ -80,6 +92,7 @@ export function createApproverRuleService({ database, hooks, services }) {
     hasRules: store.hasRules,
     listEligibleApprovers,
     assertEligibleApprovers,
+    listSuggestedApprovers,
     proposeApprovers,
     resolveApproverIds,
     listRules,

@@ -63,3 +63,11 @@ test('only an admin sets a rule', async ({ firm, alice }) => {
 test('a rule cannot name an outsider', async ({ firm, outsider }) => {
   await expect(setLeaveApprovers(firm, [outsider])).rejects.toMatchObject({ code: 'notAMember' });
 });
+
+test("a step can be the head of the requester's department", async ({ firm, alice, submitRequest }) => {
+  const carol = await firm.addMember('Carol');
+  const department = await firm.admin.post(`${firm.path}/departments`, { name: 'Design', headId: carol.id });
+  await firm.admin.patch(`${firm.path}/members/${alice.id}`, { departmentId: department.id });
+  await firm.admin.put(`${firm.path}/approver-rules/leave`, { steps: [{ kind: 'departmentHead' }] });
+  expect(listApproverIds(await submitRequest(LEAVE_INPUT))).toEqual([carol.id]);
+});

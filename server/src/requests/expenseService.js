@@ -66,6 +66,7 @@ export function createExpenseService({ database, clock, hooks, services }) {
       ...(month && getMonthPeriod(month, timeZone)),
     };
     const page = services.requestViews.expandPage(
+      enterpriseId,
       buildPage(report.selectPage(filter), limit, (row) => [row.decidedAt, row.id]),
     );
     return cursor ? page : { ...page, totals: report.listTotals(filter) };

@@ -47,7 +47,12 @@ export function createLeaveService({ database, services }) {
       services.allowances
         .listMemberBalances(request.enterpriseId, request.requesterId, year)
         .filter((balance) => balance.subtype === request.subtype)
-        .map((balance) => ({ ...balance, year, requestedDays: days })),
+        .map((balance) => ({
+          ...balance,
+          year,
+          requestedDays: days,
+          pendingDays: balance.pendingDays - days,
+        })),
     );
     if (user.id === request.requesterId) return { balances };
 

@@ -38,12 +38,12 @@ export function createReassignmentService({ database, hooks, services }) {
     if (order === request.currentStep) {
       services.requestEvents.sendNotification(user, request, { kind: 'pending', recipientIds: [approverId] });
     }
-    return services.requestEvents.publishChange(user, requestId, [step.approverId]);
+    const reassignedRequest = services.requestEvents.publishChange(user, requestId, [step.approverId]);
+    services.requestChats.syncMembers(reassignedRequest);
+    return reassignedRequest;
   }
 
-  function transferWaitingSteps({ user, enterpriseId, fromUserId, toUserId, id, reason }) {
-    if (!store.listWaitingRequests(enterpriseId, fromUserId).some((request) => request.id === id))
-      throw new ConflictError();
+  function transferWaitingSteps({ user, fromUserId, toUserId, id, reason }) {
     const { steps } = services.requestViews.requireRequest(user, id);
     for (const step of steps.filter(
       ({ approverId, decision }) => approverId === fromUserId && decision === 'waiting',

@@ -47,3 +47,11 @@ test("repeating an approval does not decide the same approver's next step", asyn
   await carol.post(`${request.path}/approve`, { step: 1 });
   await expect(carol.post(`${request.path}/approve`, { step: 1 })).rejects.toMatchObject({ status: 409 });
 });
+
+test("a leaver's waiting step is handed over", async ({ firm, bob, carol, request }) => {
+  await bob.post(`${firm.path}/leave`);
+  const handoverPath = `${firm.path}/members/${bob.id}/handover`;
+  const [{ kind, id }] = (await firm.admin.get(handoverPath)).items;
+  await firm.admin.post(handoverPath, { kind, id, toUserId: carol.id, reason: 'Bob left' });
+  expect(await listRequestIds(carol, firm, 'view=pending')).toEqual([request.id]);
+});

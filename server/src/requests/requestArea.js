@@ -8,6 +8,7 @@ import { createExpenseService } from './expenseService.js';
 import { createLeaveService } from './leaveService.js';
 import { createOvertimeService } from './overtimeService.js';
 import { createReassignmentService } from './reassignmentService.js';
+import { createRequestChatService } from './requestChatService.js';
 import { createRequestEventService } from './requestEventService.js';
 import { registerRequestRoutes } from './requestRoutes.js';
 import { createRequestService } from './requestService.js';
@@ -18,6 +19,7 @@ export function registerRequestArea(context) {
   services.requests = createRequestService(context);
   services.requestViews = createRequestViewService(context);
   services.requestEvents = createRequestEventService(context);
+  services.requestChats = createRequestChatService(context);
   services.approvals = createApprovalService(context);
   services.approverRules = createApproverRuleService(context);
   services.reassignments = createReassignmentService(context);

@@ -7,7 +7,7 @@ import {
   requestSubmissionSchema,
 } from '@daybench/rules/requests/requestSchemas';
 
-export function registerRequestRoutes(api, { expenses, requests, requestViews }) {
+export function registerRequestRoutes(api, { expenses, requestChats, requests, requestViews }) {
   api.get('/enterprises/:enterpriseId/requests', { query: requestQuerySchema }, ({ user, params, query }) =>
     requestViews.listRequests(user, params.enterpriseId, query),
   );
@@ -29,6 +29,9 @@ export function registerRequestRoutes(api, { expenses, requests, requestViews })
     requests.replaceDraft(user, params.requestId, body),
   );
   api.delete('/requests/:requestId', {}, ({ user, params }) => requests.deleteDraft(user, params.requestId));
+  api.post('/requests/:requestId/chat', {}, ({ user, params }) =>
+    requestChats.openChat(user, params.requestId),
+  );
   api.post('/requests/:requestId/reimburse', {}, ({ user, params }) =>
     expenses.markReimbursed(user, params.requestId),
   );

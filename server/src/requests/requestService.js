@@ -67,8 +67,10 @@ export function createRequestService({ database, clock, hooks, realtime, service
   /** What the form of a request of `type` starts from. */
   function getFormDefaults(user, enterpriseId, type) {
     services.members.requireMember(user, enterpriseId);
+    const request = { enterpriseId, requesterId: user.id, type };
     return {
-      ...services.approverRules.proposeApprovers({ enterpriseId, requesterId: user.id, type }),
+      ...services.approverRules.proposeApprovers(request),
+      suggestedApprovers: services.approverRules.listSuggestedApprovers(request),
       schedule: services.workSchedules.getSchedule(enterpriseId, user.id),
     };
   }

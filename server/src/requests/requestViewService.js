@@ -13,6 +13,12 @@ function getListName({ view, type }, role) {
   return type ? 'enterpriseByType' : 'enterprise';
 }
 
+/** Leave is counted on every read, because an admin can later mark a date off or working. */
+function getDuration(request, getSchedule) {
+  if (request.type === 'leave') return { days: countLeaveDays(getSchedule(request.requesterId), request) };
+  return request.type === 'overtime' ? { hours: countOvertimeHours(request) } : {};
+}
+
 /** Who may see a request, and the record that they get. */
 export function createRequestViewService({ database, services }) {
   const store = createRequestStore(database);
@@ -29,17 +35,14 @@ export function createRequestViewService({ database, services }) {
     return listPartyIds(request).includes(user.id) || (member.role === 'admin' && request.status !== 'draft');
   }
 
-  function getDuration(request) {
-    if (request.type === 'overtime') return { hours: countOvertimeHours(request) };
-    if (request.type !== 'leave') return {};
-    // Counted on every read, because an admin can later mark a date off or working.
-    const schedule = services.workSchedules.getSchedule(request.enterpriseId, request.requesterId);
-    return { days: countLeaveDays(schedule, request) };
-  }
-
-  function toListItem(request) {
+  function toListItem(request, getSchedule) {
     const files = services.files.listAttachedFiles('request', request.id);
-    return { ...request, ...getDuration(request), attachments: files.map((file) => file.id), files };
+    return {
+      ...request,
+      ...getDuration(request, getSchedule),
+      attachments: files.map((file) => file.id),
+      files,
+    };
   }
 
   /** Returns the stored request with its steps, or throws 404. */
@@ -50,7 +53,9 @@ export function createRequestViewService({ database, services }) {
   }
 
   function viewRequest(user, requestId) {
-    const request = { ...toListItem(requireRequest(user, requestId)), log: logStore.listEntries(requestId) };
+    const storedRequest = requireRequest(user, requestId);
+    const getSchedule = (userId) => services.workSchedules.getSchedule(storedRequest.enterpriseId, userId);
+    const request = { ...toListItem(storedRequest, getSchedule), log: logStore.listEntries(requestId) };
     if (request.status === 'draft') {
       const approverIds = store.listDraftApproverIds(requestId);
       return {
@@ -63,18 +68,20 @@ export function createRequestViewService({ database, services }) {
   }
 
   /** Replaces the `{ id }` rows of `page` with their requests. Checks no access. */
-  function expandPage(page) {
-    return { ...page, items: store.listRequests(page.items.map(({ id }) => id)).map(toListItem) };
+  function expandPage(enterpriseId, page) {
+    const getSchedule = services.workSchedules.loadSchedules(enterpriseId);
+    const requests = store.listRequests(page.items.map(({ id }) => id));
+    return { ...page, items: requests.map((request) => toListItem(request, getSchedule)) };
   }
 
   function listRequests(user, enterpriseId, query) {
     const { role } = services.members.requireMember(user, enterpriseId);
     const filter = { enterpriseId, userId: user.id, type: query.type ?? null };
-    return expandPage(
-      pageNewestFirst(query, (page) =>
-        listStore.selectPage(getListName(query, role), { ...filter, ...page }),
-      ),
+    const page = pageNewestFirst(query, (bounds) =>
+      listStore.selectPage(getListName(query, role), { ...filter, ...bounds }),
     );
+    const pendingCount = services.approvals.countPendingApprovals(enterpriseId, user.id);
+    return { ...expandPage(enterpriseId, page), pendingCount };
   }
 
   return { requireRequest, viewRequest, expandPage, listRequests };

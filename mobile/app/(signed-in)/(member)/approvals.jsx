@@ -1,58 +1,57 @@
-import { REQUEST_VIEWS } from '@daybench/rules/requests/requestSchemas';
-import { router } from 'expo-router';
+import { REQUEST_TYPES } from '@daybench/rules/requests/requestTypes';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RequestDetail } from '../../../src/components/requests/RequestDetail';
-import { RequestRow } from '../../../src/components/requests/RequestRow';
-import { ResourceList } from '../../../src/components/ui/ResourceList';
+import { RequestTabs } from '../../../src/components/requests/RequestTabs';
+import { ActionMenu } from '../../../src/components/ui/ActionMenu';
+import { IconAction } from '../../../src/components/ui/IconAction';
 import { Screen } from '../../../src/components/ui/Screen';
-import { SegmentedTabs } from '../../../src/components/ui/SegmentedTabs';
 import { SplitView } from '../../../src/components/ui/SplitView';
 import { useIsWide } from '../../../src/navigation/useIsWide';
-import { useRequests } from '../../../src/requests/requestResources';
+import { getNewRequestPath, getPrefilledFormPath } from '../../../src/requests/requestPaths';
+import { REQUEST_ICONS } from '../../../src/requests/requestText';
 
 export default function ApprovalCenterScreen() {
   const { t } = useTranslation();
+  const { view } = useLocalSearchParams();
   const isWide = useIsWide();
-  const [view, setView] = useState('pending');
   const [selectedId, setSelectedId] = useState(null);
-  const requests = useRequests(view);
-  const openRequest = (id) => (isWide ? setSelectedId(id) : router.push(`/requests/${id}`));
+  const [isChoosingType, setIsChoosingType] = useState(false);
+  const openTypeMenu = () => setIsChoosingType(true);
+  const typeItems = REQUEST_TYPES.map((type) => ({
+    label: t(`requestTypes.${type}`),
+    icon: REQUEST_ICONS[type],
+    onPress: () => router.push(getNewRequestPath(type)),
+  }));
 
-  const list = (
-    <>
-      <SegmentedTabs
-        options={REQUEST_VIEWS.map((value) => ({ value, label: t(`requests.views.${value}`) }))}
-        value={view}
-        onChange={setView}
-      />
-      <ResourceList
-        key={view}
-        resource={requests}
-        renderItem={(request) => (
-          <RequestRow
-            request={request}
-            isSelected={request.id === selectedId}
-            onPress={() => openRequest(request.id)}
-          />
-        )}
-        empty={{
-          icon: 'clipboard-check-outline',
-          message: t(`requests.emptyViews.${view}`),
-          actionLabel: t('requests.newLeave'),
-          onAction: view === 'submitted' ? () => router.push('/requests/new?type=leave') : undefined,
-        }}
-      />
-    </>
-  );
+  function openRequest(request) {
+    if (request.status === 'draft') router.push(getPrefilledFormPath(request));
+    else if (isWide) setSelectedId(request.id);
+    else router.push(`/requests/${request.id}`);
+  }
 
   return (
-    <Screen isFullWidth title={t('requests.center')}>
+    <Screen
+      isFullWidth
+      title={t('requests.center')}
+      actions={<IconAction isFilled icon="plus" label={t('requests.new')} onPress={openTypeMenu} />}
+    >
       <SplitView
-        list={list}
+        list={
+          <RequestTabs
+            initialView={view}
+            selectedId={selectedId}
+            onOpen={openRequest}
+            onCreate={openTypeMenu}
+          />
+        }
         detail={selectedId && <RequestDetail key={selectedId} requestId={selectedId} />}
         emptyDetail={{ icon: 'clipboard-text-outline', message: t('requests.chooseOne') }}
       />
+      {isChoosingType && (
+        <ActionMenu title={t('requests.new')} items={typeItems} onClose={() => setIsChoosingType(false)} />
+      )}
     </Screen>
   );
 }

@@ -1,14 +1,21 @@
 import { INLINE_IMAGE_TYPES } from '@daybench/rules/files/fileLimits';
 import { Image } from 'expo-image';
+import { StyleSheet } from 'react-native';
+import { useTheme } from 'react-native-paper';
 import { getFilePath } from '../../api/fileApi';
-import { RADIUS } from '../../theme/tokens';
+import { MEDIA_COLORS, RADIUS } from '../../theme/tokens';
 import { IconTile } from '../ui/IconTile';
 import { ServerImage } from './ServerImage';
 
 /** `file` is a local file with a `uri`, or a server file with an `id`. */
 export function FileThumbnail({ file, size = 48 }) {
-  const style = { width: size, height: size, borderRadius: RADIUS.control };
+  const { colors } = useTheme();
+  const style = [styles.thumbnail, { width: size, height: size, borderColor: colors.strongBorder }];
   if (!INLINE_IMAGE_TYPES.includes(file.type)) return <IconTile icon="file-document-outline" size={size} />;
   if (file.uri) return <Image source={file.uri} accessibilityLabel="" style={style} />;
   return <ServerImage path={getFilePath(file.id)} style={style} />;
 }
+
+const styles = StyleSheet.create({
+  thumbnail: { borderRadius: RADIUS.control, borderWidth: 1, backgroundColor: MEDIA_COLORS.foreground },
+});

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getFilePath } from '../../api/fileApi';
 import { useSubmit } from '../../data/useSubmit';
 import { exportServerFile } from '../../files/fileExport';
+import { ALPHA_IMAGE_TYPES } from '../../files/preparePhoto';
 import { MEDIA_COLORS, SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { IconAction } from '../ui/IconAction';
@@ -26,7 +27,7 @@ export function ImageViewer({ files, initialIndex = 0, onClose }) {
 
   return (
     <Overlay label={file.name} onClose={onClose}>
-      <View style={styles.viewer}>
+      <View style={[styles.viewer, ALPHA_IMAGE_TYPES.includes(file.type) && styles.lightBackdrop]}>
         <View style={[styles.toolbar, { backgroundColor: colors.bar, paddingTop: insets.top + SPACING.xs }]}>
           <IconAction icon="close" label={t('common.close')} onPress={onClose} />
           <AppText variant="titleSmall" numberOfLines={1} style={styles.name}>
@@ -70,6 +71,8 @@ export function ImageViewer({ files, initialIndex = 0, onClose }) {
 
 const styles = StyleSheet.create({
   viewer: { flex: 1, backgroundColor: MEDIA_COLORS.background },
+  // Dark text on a transparent image would vanish against black.
+  lightBackdrop: { backgroundColor: MEDIA_COLORS.foreground },
   toolbar: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, padding: SPACING.xs },
   name: { flex: 1 },
   image: { flex: 1, pointerEvents: 'none' },

@@ -1,22 +1,32 @@
-import { useTranslation } from 'react-i18next';
-import { useFormatter } from '../../i18n/useFormatter';
-import { describeLeavePeriod, describeRequestStatus } from '../../requests/requestText';
+import { StyleSheet } from 'react-native';
+import { describeDates, describeQuantity, describeStatus, describeType } from '../../requests/requestText';
+import { useRequestFormat } from '../../requests/useRequestFormat';
+import { SPACING } from '../../theme/tokens';
+import { AppText } from '../ui/AppText';
 import { ListRow } from '../ui/ListRow';
 import { PersonAvatar } from '../ui/PersonAvatar';
+import { Row } from '../ui/Row';
 import { StatusChip } from '../ui/StatusChip';
 
 export function RequestRow({ request, isSelected, onPress }) {
-  const { t } = useTranslation();
-  const { formatDate } = useFormatter();
+  const format = useRequestFormat();
   return (
     <ListRow
-      title={`${request.requesterName} · ${t(`leaveTypes.${request.subtype}`)}`}
-      subtitle={describeLeavePeriod(request, t, formatDate)}
+      title={`${request.requesterName} · ${describeType(request, format)}`}
+      subtitle={describeDates(request, format)}
       leading={<PersonAvatar name={request.requesterName} avatarUrl={request.requesterAvatarUrl} />}
+      trailing={null}
       isSelected={isSelected}
       onPress={onPress}
     >
-      <StatusChip {...describeRequestStatus(request, t)} />
+      <Row style={styles.footer}>
+        <StatusChip {...describeStatus(request, format)} />
+        <AppText variant="titleSmall">{describeQuantity(request, format)}</AppText>
+      </Row>
     </ListRow>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { justifyContent: 'space-between', marginTop: SPACING.xs },
+});

@@ -1,32 +1,62 @@
-import { useTranslation } from 'react-i18next';
-import { useFormatter } from '../../i18n/useFormatter';
-import { describeRequestStatus } from '../../requests/requestText';
+import { StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
+import {
+  describeQuantity,
+  describeStatus,
+  describeType,
+  listRequestFields,
+} from '../../requests/requestText';
+import { useRequestFormat } from '../../requests/useRequestFormat';
 import { AttachmentList } from '../files/AttachmentList';
+import { AppText } from '../ui/AppText';
 import { DetailItem } from '../ui/DetailItem';
 import { Panel } from '../ui/Panel';
+import { PersonAvatar } from '../ui/PersonAvatar';
+import { Row } from '../ui/Row';
 import { StatusChip } from '../ui/StatusChip';
+import { BalanceMeter } from '../allowances/BalanceMeter';
 
 export function RequestSummary({ request }) {
-  const { t } = useTranslation();
-  const { formatInstant } = useFormatter();
+  const format = useRequestFormat();
   return (
-    <Panel title={`${request.requesterName} · ${t(`leaveTypes.${request.subtype}`)}`}>
-      <StatusChip {...describeRequestStatus(request, t)} />
-      <DetailItem
-        label={t('requests.start')}
-        value={formatInstant(request.start, 'longDateTime', request.timeZone)}
-      />
-      <DetailItem
-        label={t('requests.end')}
-        value={formatInstant(request.end, 'longDateTime', request.timeZone)}
-      />
-      <DetailItem label={t('requests.duration')} value={t('common.dayCount', { count: request.days })} />
-      <DetailItem label={t('requests.reason')} value={request.reason} />
+    <Panel>
+      <Row style={styles.requester}>
+        <PersonAvatar name={request.requesterName} avatarUrl={request.requesterAvatarUrl} size={44} />
+        <View style={styles.names}>
+          <AppText role="heading" aria-level={2} variant="titleMedium">
+            {request.requesterName}
+          </AppText>
+          <AppText tone="neutral">{describeType(request, format)}</AppText>
+        </View>
+      </Row>
+      <Row style={styles.headline}>
+        <AppText variant="headlineSmall">{describeQuantity(request, format)}</AppText>
+        <StatusChip {...describeStatus(request, format)} style={styles.status} />
+      </Row>
+      <Divider />
+      {listRequestFields(request, format).map(([label, value]) => (
+        <DetailItem key={label} label={label} value={value} />
+      ))}
       {request.files.length > 0 && (
-        <DetailItem label={t('files.attachments')}>
+        <DetailItem label={format.t('files.attachments')}>
           <AttachmentList files={request.files} />
         </DetailItem>
       )}
+      {request.balances?.map((balance) => (
+        <BalanceMeter
+          key={balance.year}
+          balance={balance}
+          year={balance.year}
+          requestedDays={balance.requestedDays}
+        />
+      ))}
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({
+  requester: { gap: 12 },
+  names: { flex: 1 },
+  headline: { justifyContent: 'space-between' },
+  status: { alignSelf: 'center' },
+});

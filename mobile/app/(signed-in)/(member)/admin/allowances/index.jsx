@@ -1,0 +1,57 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AllowancePanel } from '../../../../../src/components/allowances/AllowancePanel';
+import { YearSwitcher } from '../../../../../src/components/allowances/YearSwitcher';
+import { ListRow } from '../../../../../src/components/ui/ListRow';
+import { PersonAvatar } from '../../../../../src/components/ui/PersonAvatar';
+import { ResourceList } from '../../../../../src/components/ui/ResourceList';
+import { Screen } from '../../../../../src/components/ui/Screen';
+import { SearchField } from '../../../../../src/components/ui/SearchField';
+import { getCurrentYear, useAllowances } from '../../../../../src/requests/allowanceResources';
+import { useEnterprise } from '../../../../../src/session/sessionStore';
+
+export default function AllowancesScreen() {
+  const { t } = useTranslation();
+  const enterprise = useEnterprise();
+  const [year, setYear] = useState(() => getCurrentYear(enterprise.timeZone));
+  const [searchText, setSearchText] = useState('');
+  const allowances = useAllowances(year, searchText);
+
+  function describeBalance({ subtype, remainingDays, allowedDays }) {
+    return `${t(`leaveTypes.${subtype}`)} · ${t('allowances.remaining', { remainingDays, count: allowedDays })}`;
+  }
+
+  const header = (
+    <>
+      <YearSwitcher year={year} onChange={setYear} />
+      {allowances.data && (
+        <AllowancePanel
+          title={t('allowances.defaults')}
+          userId={null}
+          year={year}
+          allowances={allowances.data.defaults}
+        />
+      )}
+      <SearchField value={searchText} onChange={setSearchText} />
+    </>
+  );
+  return (
+    <Screen title={t('allowances.title')}>
+      <ResourceList
+        resource={allowances}
+        header={header}
+        getKey={(member) => member.userId}
+        renderItem={({ userId, name, avatarUrl, balances }) => (
+          <ListRow
+            title={name}
+            subtitle={balances.map(describeBalance).join('\n') || t('allowances.none')}
+            leading={<PersonAvatar name={name} avatarUrl={avatarUrl} />}
+            onPress={() => router.push(`/admin/allowances/${userId}?year=${year}`)}
+          />
+        )}
+        empty={{ icon: 'account-search-outline', message: t('people.empty') }}
+      />
+    </Screen>
+  );
+}
