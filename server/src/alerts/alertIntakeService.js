@@ -1,11 +1,11 @@
 import { hash } from 'node:crypto';
 import { ALERT_LEVELS } from '@daybench/rules/alerts/alertSchemas';
 import { toIso } from '@daybench/rules/time';
+import { truncateText } from '@daybench/rules/truncateText';
 import { toDeviceKey } from '../devices/deviceKey.js';
 import { createId } from '../platform/ids.js';
 import { createAlertStore } from './alertStore.js';
 import { toAlertSubject } from './alertSubject.js';
-import { truncateText } from './truncateText.js';
 
 const MAX_NOTIFICATION_TEXT_LENGTH = 120;
 

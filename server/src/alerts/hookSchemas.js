@@ -1,8 +1,8 @@
 import { alertCreateSchema, MAX_ALERT_TEXT_LENGTH } from '@daybench/rules/alerts/alertSchemas';
 import { createLineSchema, createParagraphSchema, instantSchema } from '@daybench/rules/commonSchemas';
 import { MAX_DEVICE_NAME_LENGTH } from '@daybench/rules/devices/deviceSchemas';
+import { truncateText } from '@daybench/rules/truncateText';
 import * as z from 'zod';
-import { truncateText } from './truncateText.js';
 
 // Each schema turns one sender's body into reports: `{ key, isResolved, device, level, text, at }`.
 // Monitoring tools do not resend a refused alert, so their long text is truncated and a bad time is dropped.

@@ -1,5 +1,19 @@
+import { registerAlertArea } from '../alerts/alertArea.js';
 import { registerDeviceArea } from '../devices/deviceArea.js';
+import { registerRecommendationArea } from '../recommendations/recommendationArea.js';
+import { createArticleService } from './articleService.js';
+import { createHandOffService } from './handOffService.js';
+import { createHelpChatService } from './helpChatService.js';
+import { createHelpMessageService } from './helpMessageService.js';
+import { registerHelpRoutes } from './helpRoutes.js';
 
 export function registerHelpArea(context) {
+  context.services.helpArticles = createArticleService(context);
+  context.services.helpChats = createHelpChatService(context);
+  context.services.helpMessages = createHelpMessageService(context);
+  context.services.handOffs = createHandOffService(context);
+  registerHelpRoutes(context.api, context.services);
   registerDeviceArea(context);
+  registerAlertArea(context);
+  registerRecommendationArea(context);
 }

@@ -50,7 +50,7 @@ export function createRecommendationService({ database, clock, services }) {
   function countRecentTickets(enterpriseId) {
     return services.deviceTickets
       .countTicketsByDevice(enterpriseId, getInstantDaysAgo(TICKET_WINDOW_DAYS))
-      .filter(({ deviceId, device }) => deviceId || !services.helpTickets.isPlaceholderDevice(device));
+      .filter(({ deviceId, device }) => deviceId || !services.handOffs.isPlaceholderDevice(device));
   }
 
   function computeRecommendations(user, enterpriseId) {
