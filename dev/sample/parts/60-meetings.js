@@ -63,5 +63,11 @@ export async function addSampleData({ services, firm, people, now, getInstant, w
       path: `/meetings/${missedCall.id}`,
       expectedText: 'Call again',
     },
+    {
+      name: 'meeting-call',
+      person: 'lucas',
+      path: `/meetings/${workshop.id}/call`,
+      expectedText: workshop.title,
+    },
   ];
 }
