@@ -10,6 +10,7 @@ const SELECT_CHATS = `
     peer_id AS peerId, peer.avatar_url AS avatarUrl, owner_id AS ownerId, source_type AS sourceType,
     source_id AS sourceId, source_path AS sourcePath, chats.revision, is_pinned AS isPinned, is_muted AS isMuted,
     ${ACTIVE_AT} AS activeAt, coalesce(latest.sequence, 0) AS lastSequence, ${UNREAD_COUNT} AS unread,
+    joined_sequence AS joinedSequence,
     EXISTS (
       SELECT 1 FROM message_mentions
       WHERE user_id = member.user_id AND chat_id = member.chat_id AND sequence > read_sequence

@@ -38,14 +38,14 @@ export function createChatMemberService({ database, hooks, realtime, services })
   }
 
   /** Makes `memberIds` the chat's members, and announces any change to both old and new members. */
-  function setMembers(chatId, memberIds, { isDirect = false } = {}) {
+  function setMembers(chatId, memberIds, { isDirect = false, sharesHistory = false } = {}) {
     const currentIds = new Set(store.listMemberIds(chatId));
     const nextIds = new Set(memberIds);
     const addedIds = [...nextIds].filter((userId) => !currentIds.has(userId));
     const removedIds = [...currentIds].filter((userId) => !nextIds.has(userId));
     for (const userId of addedIds) {
       const peerId = isDirect ? memberIds.find((memberId) => memberId !== userId) : null;
-      store.insertMember({ chatId, userId, peerId });
+      store.insertMember({ chatId, userId, peerId, sharesHistory: Number(sharesHistory) });
     }
     for (const userId of removedIds) store.removeMember(chatId, userId);
     if (addedIds.length + removedIds.length > 0) publishChatUpdate(chatId, [...currentIds, ...addedIds]);

@@ -39,7 +39,8 @@ export function createChatMemberStore(database) {
     .pluck();
   const insertMember = database.prepare(`
     INSERT INTO chat_members (chat_id, user_id, peer_id, joined_sequence, read_sequence)
-    SELECT chat_id, :userId, :peerId, ${LAST_SEQUENCE}, ${LAST_SEQUENCE} FROM (SELECT :chatId AS chat_id) AS member`);
+    SELECT :chatId, :userId, :peerId, start_sequence, start_sequence FROM (
+      SELECT iif(:sharesHistory, 0, coalesce(max(sequence), 0)) AS start_sequence FROM messages WHERE chat_id = :chatId)`);
   const deleteMember = database.prepare(
     'DELETE FROM chat_members WHERE chat_id = :chatId AND user_id = :userId',
   );

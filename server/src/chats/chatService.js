@@ -79,7 +79,8 @@ export function createChatService({ database, clock, hooks, services }) {
       (userId) => !chat.enterpriseId || services.members.findMember(chat.enterpriseId, userId),
     );
     assertGroupSize(activeIds);
-    services.chatMembers.setMembers(chat.id, activeIds);
+    // Whoever sees a ticket sees all of its chat, so an agent who takes over can read what was agreed.
+    services.chatMembers.setMembers(chat.id, activeIds, { sharesHistory: source.sourceType === 'ticket' });
     if (title && title !== chat.title) {
       store.updateTitle(chat.id, title);
       services.chatMembers.publishChatUpdate(chat.id);

@@ -1,0 +1,72 @@
+import { MAX_VOICE_DURATION_MS } from '@daybench/rules/chats/messageSchemas';
+import {
+  RecordingPresets,
+  requestRecordingPermissionsAsync,
+  setAudioModeAsync,
+  useAudioRecorder,
+  useAudioRecorderState,
+} from 'expo-audio';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef } from 'react';
+import { createRandomId } from '../api/randomId';
+import { openAppSettings } from '../device/systemSettings';
+import { confirmAction } from '../feedback/confirmation';
+import { i18n } from '../i18n/i18n';
+import { prepareRecording } from './voiceFiles';
+
+const RECORDING_OPTIONS = { ...RecordingPresets.HIGH_QUALITY, numberOfChannels: 1, bitRate: 64_000 };
+const STATUS_INTERVAL_MS = 250;
+
+/** Resolves with whether recording is allowed, and offers the settings when it is not. */
+export async function requestMicrophone() {
+  if ((await requestRecordingPermissionsAsync()).granted) return true;
+  const question = {
+    title: i18n.t('chats.attachmentKinds.voice'),
+    message: i18n.t('chats.microphoneDenied'),
+    confirmLabel: i18n.t('common.openSettings'),
+  };
+  if (await confirmAction(question)) await openAppSettings();
+  return false;
+}
+
+// While recording is allowed, iOS plays sound through the earpiece.
+const allowRecording = (allowsRecording) => setAudioModeAsync({ allowsRecording, playsInSilentMode: true });
+
+/** Records while the component is mounted. `finishRecording()` resolves with the recording as a local file. */
+export function useVoiceCapture(onError) {
+  const recorder = useAudioRecorder(RECORDING_OPTIONS);
+  const { durationMillis } = useAudioRecorderState(recorder, STATUS_INTERVAL_MS);
+  const isRecordingRef = useRef(false);
+  const isAtLimit = durationMillis >= MAX_VOICE_DURATION_MS;
+  const reportError = useEffectEvent(onError);
+
+  // A layout effect, because its cleanup must run before expo-audio releases the recorder in a passive one.
+  useLayoutEffect(() => {
+    let isMounted = true;
+    async function startRecording() {
+      await allowRecording(true);
+      await recorder.prepareToRecordAsync();
+      recorder.record();
+      if (isMounted) isRecordingRef.current = true;
+      else await recorder.stop();
+    }
+    startRecording().catch(() => isMounted && reportError());
+    return () => {
+      isMounted = false;
+      // The recording is being discarded, so a failure to stop it has nothing to report.
+      Promise.allSettled([isRecordingRef.current && recorder.stop(), allowRecording(false)]);
+    };
+  }, [recorder]);
+
+  useEffect(() => {
+    if (isAtLimit && isRecordingRef.current) recorder.pause();
+  }, [isAtLimit, recorder]);
+
+  async function finishRecording() {
+    const durationMs = Math.min(Math.ceil(recorder.getStatus().durationMillis), MAX_VOICE_DURATION_MS);
+    isRecordingRef.current = false;
+    await recorder.stop();
+    return { key: createRandomId(), durationMs, ...(await prepareRecording(recorder.uri)) };
+  }
+
+  return { durationMs: durationMillis, finishRecording };
+}

@@ -1,0 +1,16 @@
+import { StyleSheet } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { useDayLabel } from '../../chats/useDayLabel';
+import { SPACING } from '../../theme/tokens';
+import { StatusChip } from '../ui/StatusChip';
+
+export function DaySeparator({ instant }) {
+  const { colors } = useTheme();
+  return (
+    <StatusChip label={useDayLabel(instant)} style={[styles.chip, { backgroundColor: colors.mutedPanel }]} />
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: { alignSelf: 'center', marginVertical: SPACING.sm },
+});

@@ -1,0 +1,83 @@
+import { useDeferredValue, useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
+import { SPACING } from '../../theme/tokens';
+import { LoadingState } from '../ui/LoadingState';
+
+const INITIAL_ROW_COUNT = 16;
+const MIN_VISIBLE_PX = 24;
+const PREFETCH_SCREEN_COUNT = 1.5;
+
+/**
+ * An inverted FlatList keeps stale row positions on the web once rows are added at its bottom. A reversed flex
+ * column scrolls from the bottom natively, and the browser's scroll anchoring holds the rows on screen in place.
+ */
+export function MessageScroller({ ref, rows, renderRow, onReachOlder, onReachNewer, onNewestVisibleRow }) {
+  const viewportRef = useRef(null);
+  const listRef = useRef(null);
+  // The first screenful paints before the other rows are rendered.
+  const rowLimit = useDeferredValue(Infinity, INITIAL_ROW_COUNT);
+  const pendingKeyRef = useRef(null);
+
+  function scrollToRow(key) {
+    const element = [...listRef.current.children].find((child) => child.dataset.key === key);
+    element?.scrollIntoView({ block: 'center' });
+    pendingKeyRef.current = element ? null : key;
+  }
+
+  function scrollToLatest() {
+    requestAnimationFrame(() => viewportRef.current?.scrollTo({ top: 0 }));
+  }
+
+  function reportViewport() {
+    const viewport = viewportRef.current;
+    // A screen lower in the navigation stack has no height.
+    if (viewport.clientHeight === 0 || rowLimit < rows.length) return;
+    if (pendingKeyRef.current) scrollToRow(pendingKeyRef.current);
+    const visibleBottom = viewport.getBoundingClientRect().bottom - MIN_VISIBLE_PX;
+    const elements = [...listRef.current.children].reverse();
+    const index = elements.findIndex((element) => element.getBoundingClientRect().top < visibleBottom);
+    if (index >= 0) onNewestVisibleRow(elements[index].dataset.key, index);
+
+    // scrollTop is 0 at the bottom and negative above it. Browsers do not anchor at 0.
+    if (onReachNewer && viewport.scrollTop > -1) viewport.scrollTop = -1;
+    const prefetchPx = viewport.clientHeight * PREFETCH_SCREEN_COUNT;
+    if (-viewport.scrollTop < prefetchPx) onReachNewer?.();
+    if (viewport.scrollHeight - viewport.clientHeight + viewport.scrollTop < prefetchPx) onReachOlder?.();
+  }
+
+  const reportLayout = useEffectEvent(reportViewport);
+
+  // A new observer reports once after the next layout, and then whenever the viewport is resized or shown.
+  useEffect(() => {
+    const observer = new ResizeObserver(() => viewportRef.current && reportLayout());
+    observer.observe(viewportRef.current);
+    return () => observer.disconnect();
+  }, [rows, rowLimit]);
+
+  useImperativeHandle(ref, () => ({ scrollToRow, scrollToLatest }));
+
+  return (
+    <div ref={viewportRef} data-testid="message-list" onScroll={reportViewport} style={styles.viewport}>
+      <div ref={listRef} role="list" style={styles.list}>
+        {rows
+          .slice(0, rowLimit)
+          .reverse()
+          .map((row) => (
+            <div key={row.key} data-key={row.key} role="listitem">
+              {renderRow(row)}
+            </div>
+          ))}
+      </div>
+      {onReachOlder && (
+        <div style={styles.spinner}>
+          <LoadingState />
+        </div>
+      )}
+    </div>
+  );
+}
+
+const styles = {
+  viewport: { flex: '1 1 0', display: 'flex', flexDirection: 'column-reverse', overflow: 'hidden auto' },
+  list: { paddingBlock: SPACING.sm },
+  spinner: { overflowAnchor: 'none' },
+};

@@ -1,0 +1,40 @@
+import { StyleSheet } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { useConversationContext } from '../../chats/conversationContext';
+import { useCurrentUser } from '../../session/sessionStore';
+import { RADIUS, SPACING } from '../../theme/tokens';
+import { AppText } from '../ui/AppText';
+import { Row } from '../ui/Row';
+import { Touchable } from '../ui/Touchable';
+
+export function ReactionChips({ message }) {
+  const { colors, tones } = useTheme();
+  const userId = useCurrentUser().id;
+  const { toggleReaction } = useConversationContext();
+
+  function renderChip([emoji, userIds]) {
+    const isOwn = userIds.includes(userId);
+    return (
+      <Touchable
+        key={emoji}
+        role="checkbox"
+        aria-checked={isOwn}
+        hitSlop={SPACING.sm}
+        onPress={() => toggleReaction(message, emoji)}
+        style={[
+          styles.chip,
+          { backgroundColor: tones.primary.tint, borderColor: isOwn ? colors.primary : 'transparent' },
+        ]}
+      >
+        <AppText variant="labelLarge" tone="primary">{`${emoji} ${userIds.length}`}</AppText>
+      </Touchable>
+    );
+  }
+
+  return <Row style={styles.chips}>{Object.entries(message.reactions).map(renderChip)}</Row>;
+}
+
+const styles = StyleSheet.create({
+  chips: { gap: SPACING.xs },
+  chip: { paddingHorizontal: SPACING.sm, paddingVertical: 3, borderRadius: RADIUS.pill, borderWidth: 1 },
+});
