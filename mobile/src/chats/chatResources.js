@@ -5,12 +5,13 @@ import { useEnterprise } from '../session/sessionStore';
 
 const refreshOn = ['message.new', 'message.updated', 'chat.read', 'chat.updated'];
 
-export function useChats({ filter = 'all', q = '' }) {
+export function useChats({ filter = 'all', q = '', isEnabled }) {
   const enterpriseId = useEnterprise().id;
   return useResource({
     key: ['chats', filter, q],
     load: ({ cursor }) => listChats({ enterpriseId, filter, q, cursor }),
     refreshOn,
+    isEnabled,
     isTransient: q !== '',
   });
 }

@@ -24,13 +24,12 @@ export function ChatListPane({ selectedId, onOpen, onStartChat }) {
   const [filter, setFilter] = useState('all');
   const [menuChat, setMenuChat] = useState(null);
   const q = useDebouncedValue(searchText.trim());
-  const chats = useChats(q ? { q } : { filter });
+  const chats = useChats({ filter });
   const settings = useChatSettings();
 
   useEffect(() => {
-    if (!q)
-      chats.items.slice(0, PRELOADED_CHAT_COUNT).forEach(({ id }) => conversations.preloadConversation(id));
-  }, [chats.items, conversations, q]);
+    chats.items.slice(0, PRELOADED_CHAT_COUNT).forEach(({ id }) => conversations.preloadConversation(id));
+  }, [chats.items, conversations]);
 
   const renderChat = (chat) => (
     <ChatListRow
@@ -55,12 +54,7 @@ export function ChatListPane({ selectedId, onOpen, onStartChat }) {
         <SubmitError submission={settings.submission} />
       </View>
       {q ? (
-        <SearchResults
-          query={q}
-          chats={chats.items}
-          renderChat={renderChat}
-          onOpen={(hit) => onOpen(hit.chatId, hit.sequence)}
-        />
+        <SearchResults query={q} renderChat={renderChat} onOpen={(hit) => onOpen(hit.chatId, hit.sequence)} />
       ) : (
         <ResourceList
           key={filter}

@@ -61,14 +61,19 @@ export function MessageScroller({ ref, rows, renderRow, onReachOlder, onReachNew
         {rows
           .slice(0, rowLimit)
           .reverse()
-          .map((row) => (
-            <div key={row.key} data-key={row.key} role="listitem">
+          .map((row, index) => (
+            <div
+              key={row.key}
+              data-key={row.key}
+              role="listitem"
+              style={index === 0 ? styles.unanchored : undefined}
+            >
               {renderRow(row)}
             </div>
           ))}
       </div>
       {onReachOlder && (
-        <div style={styles.spinner}>
+        <div style={styles.unanchored}>
           <LoadingState />
         </div>
       )}
@@ -79,5 +84,6 @@ export function MessageScroller({ ref, rows, renderRow, onReachOlder, onReachNew
 const styles = {
   viewport: { flex: '1 1 0', display: 'flex', flexDirection: 'column-reverse', overflow: 'hidden auto' },
   list: { paddingBlock: SPACING.sm },
-  spinner: { overflowAnchor: 'none' },
+  // For what moves when an older page arrives: the spinner, and the top row, which may lose its day separator.
+  unanchored: { overflowAnchor: 'none' },
 };
