@@ -1,5 +1,6 @@
 /** The tabs, in order. `name` is the route's file under (tabs). */
 export const DESTINATIONS = [
   { name: 'index', href: '/', icon: 'view-dashboard-outline', labelKey: 'tabs.workbench' },
+  { name: 'messages', href: '/messages', icon: 'message-text-outline', labelKey: 'tabs.messages' },
   { name: 'me', href: '/me', icon: 'account-circle-outline', labelKey: 'tabs.me' },
 ];

@@ -1,6 +1,7 @@
 import { Redirect, Stack, useGlobalSearchParams } from 'expo-router';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useMessaging } from '../../../src/chats/useMessaging';
 import { Sidebar } from '../../../src/navigation/Sidebar';
 import { useTabBadge } from '../../../src/navigation/tabStore';
 import { useIsWide } from '../../../src/navigation/useIsWide';
@@ -12,6 +13,7 @@ export const unstable_settings = { anchor: '(tabs)' };
 
 function MemberShell() {
   const isWide = useIsWide();
+  useMessaging();
   useTabBadge('index', useWorkbench().data?.pendingApprovalCount);
   return (
     <View style={styles.shell}>
