@@ -1,4 +1,4 @@
-import { Redirect } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { Platform } from 'react-native';
 import { useServerHealth } from '../../src/auth/useServerHealth';
@@ -19,6 +19,7 @@ const STEP_FORMS = {
 };
 
 export default function SignInScreen() {
+  const { inviteCode } = useLocalSearchParams();
   const token = useSessionStore((state) => state.token);
   const serverUrl = useSessionStore((state) => state.serverUrl);
   const health = useServerHealth(serverUrl);
@@ -27,6 +28,8 @@ export default function SignInScreen() {
     identifier: '',
     isReset: false,
   });
+  if (token && inviteCode)
+    return <Redirect href={{ pathname: '/enterprises/join', params: { inviteCode } }} />;
   if (token) return <Redirect href="/enterprises" />;
 
   const updateFlow = (changes) => setFlow((current) => ({ ...current, ...changes }));

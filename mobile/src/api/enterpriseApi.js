@@ -8,3 +8,5 @@ export const updateEnterprise = (enterpriseId, changes) =>
   http.patch(`/enterprises/${enterpriseId}`, changes);
 export const replaceInviteCode = (enterpriseId) => http.post(`/enterprises/${enterpriseId}/invite-code`);
 export const disableInviteCode = (enterpriseId) => http.delete(`/enterprises/${enterpriseId}/invite-code`);
+export const leaveEnterprise = (enterpriseId) => http.post(`/enterprises/${enterpriseId}/leave`);
+export const closeEnterprise = (enterpriseId) => http.delete(`/enterprises/${enterpriseId}`);

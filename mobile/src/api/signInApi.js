@@ -2,7 +2,7 @@ import { API_PREFIX } from '@daybench/rules/socketProtocol';
 import { getDeviceRegion } from '../i18n/deviceLocale';
 import { http, sendCall } from './httpClient';
 
-const addCountry = (input) => ({ ...input, country: getDeviceRegion() });
+export const addCountry = (input) => ({ ...input, country: getDeviceRegion() });
 
 export const getHealth = (serverUrl) => sendCall({ baseURL: serverUrl + API_PREFIX, url: '/health' });
 export const requestCode = (input) => http.post('/auth/code', addCountry(input));

@@ -5,6 +5,7 @@ import { personNameSchema } from '../users/userSchemas.js';
 
 export const MAX_DEPARTMENT_COUNT = 1000;
 export const MAX_DEPARTMENT_DEPTH = 10;
+export const MAX_MOVED_MEMBER_COUNT = 200;
 export const MAX_TEAM_MEMBER_COUNT = 200;
 
 export const departmentNameSchema = createLineSchema(1, 80);
@@ -19,7 +20,7 @@ export const departmentUpdateSchema = departmentCreateSchema
   .extend({ order: z.number().int().min(0).max(MAX_DEPARTMENT_COUNT) })
   .partial();
 
-export const departmentMembersSchema = z.object({ userIds: createIdListSchema(1, 200) });
+export const departmentMembersSchema = z.object({ userIds: createIdListSchema(1, MAX_MOVED_MEMBER_COUNT) });
 
 export const teamCreateSchema = z.object({
   name: createLineSchema(1, 50),

@@ -3,7 +3,7 @@ import { pageByName } from '../members/nameSearch.js';
 import { ConflictError, FieldError, NotFoundError } from '../platform/errors.js';
 import { normalizePhone } from '../platform/identifiers.js';
 import { createId } from '../platform/ids.js';
-import { findTimeZoneCountry, listPhoneForms } from '../users/phoneNumbers.js';
+import { findTimeZoneCountry, formatPhone, listPhoneForms } from '../users/phoneNumbers.js';
 import { createExternalContactStore } from './externalContactStore.js';
 
 const MAX_CONTACT_COUNT = 10_000;
@@ -20,7 +20,7 @@ export function createExternalContactService({ database, services }) {
     const contact = store.findContact(contactId);
     if (!contact) throw new NotFoundError();
     services.members.requireMember(user, contact.enterpriseId);
-    return contact;
+    return { ...contact, formattedPhone: formatPhone(contact.phone) };
   }
 
   function parsePhone({ enterpriseId, phone, country }) {

@@ -1,6 +1,7 @@
 import { NO_DEPARTMENT } from '@daybench/rules/members/memberSchemas';
 import { toIso } from '@daybench/rules/time';
 import { ConflictError, FieldError, ForbiddenError, NotFoundError } from '../platform/errors.js';
+import { formatPhone } from '../users/phoneNumbers.js';
 import { createMemberCardStore } from './memberCardStore.js';
 import { createMemberStore } from './memberStore.js';
 import { pageByName } from './nameSearch.js';
@@ -64,7 +65,7 @@ export function createMemberService({ database, clock, hooks, services }) {
     const viewer = requireMember(user, enterpriseId);
     const card = cardStore.findCard(enterpriseId, userId);
     if (!card || (card.status === 'left' && viewer.role !== 'admin')) throw new NotFoundError();
-    return card;
+    return { ...card, formattedPhone: formatPhone(card.phone) };
   }
 
   return {

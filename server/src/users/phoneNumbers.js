@@ -18,6 +18,11 @@ export function findTimeZoneCountry(timeZone) {
   return countriesByTimeZone.get(new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone);
 }
 
+/** Groups the digits of an optional E.164 number for reading. */
+export function formatPhone(phone) {
+  return phone && parsePhoneNumberFromString(phone).formatInternational();
+}
+
 /** Lists the international and national forms of an optional E.164 number: people search by either. */
 export function listPhoneForms(phone) {
   return phone ? [phone, parsePhoneNumberFromString(phone).formatNational()] : [];

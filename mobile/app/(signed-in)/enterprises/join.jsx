@@ -1,4 +1,5 @@
 import { enterpriseJoinSchema } from '@daybench/rules/enterprises/enterpriseSchemas';
+import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { joinEnterprise } from '../../../src/api/enterpriseApi';
 import { FormContent } from '../../../src/components/ui/FormContent';
@@ -10,9 +11,10 @@ import { enterNewEnterprise } from '../../../src/navigation/navigationActions';
 
 export default function JoinEnterpriseScreen() {
   const { t } = useTranslation();
+  const { inviteCode = '' } = useLocalSearchParams();
   const form = useServerForm({
     schema: enterpriseJoinSchema,
-    defaultValues: { inviteCode: '' },
+    defaultValues: { inviteCode },
     action: joinEnterprise,
     onSuccess: enterNewEnterprise,
   });

@@ -5,11 +5,11 @@ import { useServerForm } from '../../data/useServerForm';
 import { useBackButton } from '../../navigation/useBackButton';
 import { startSession } from '../../session/sessionLifecycle';
 import { ActionButton } from '../ui/ActionButton';
-import { AppText } from '../ui/AppText';
 import { FormField } from '../ui/FormField';
 import { Panel } from '../ui/Panel';
 import { PasswordField } from '../ui/PasswordField';
 import { SubmitError } from '../ui/SubmitError';
+import { CodeField } from './CodeField';
 import { ResendCodeButton } from './ResendCodeButton';
 
 export function CodeEntryForm({ flow, updateFlow }) {
@@ -26,16 +26,7 @@ export function CodeEntryForm({ flow, updateFlow }) {
 
   return (
     <Panel title={t(isReset ? 'auth.resetTitle' : 'auth.codeTitle')}>
-      <AppText tone="neutral">{t('auth.codeSent', { identifier })}</AppText>
-      <FormField
-        form={form}
-        name="code"
-        label={t('auth.code')}
-        inputMode="numeric"
-        autoComplete="one-time-code"
-        autoFocus
-        onSubmitEditing={() => form.submit()}
-      />
+      <CodeField form={form} identifier={identifier} />
       {isReset && (
         <FormField
           form={form}

@@ -1,7 +1,9 @@
 import { profileUpdateSchema } from '@daybench/rules/users/userSchemas';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { updateProfile } from '../../api/profileApi';
 import { useServerForm } from '../../data/useServerForm';
+import { useReceivedInvitations } from '../../invitations/useReceivedInvitations';
 import { signOut } from '../../session/accountActions';
 import { storeUser } from '../../session/sessionStore';
 import { ActionButton } from '../ui/ActionButton';
@@ -18,6 +20,13 @@ export function NameForm() {
     action: updateProfile,
     onSuccess: storeUser,
   });
+  const invitedName = useReceivedInvitations().items.find(({ name }) => name)?.name;
+  const { getValues, setValue } = form;
+
+  useEffect(() => {
+    if (invitedName && getValues('name') === '') setValue('name', invitedName);
+  }, [invitedName, getValues, setValue]);
+
   return (
     <BrandedPage>
       <Panel title={t('auth.welcome')}>

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { CallError } from '../../api/httpClient';
-import { getHealth } from '../../api/signInApi';
 import { serverAddressSchema } from '../../auth/serverAddress';
+import { assertDaybenchServer } from '../../auth/serverCheck';
 import { useServerForm } from '../../data/useServerForm';
 import { setServerUrl } from '../../session/sessionLifecycle';
 import { useSessionStore } from '../../session/sessionStore';
@@ -16,9 +15,7 @@ export function ServerAddressForm({ updateFlow }) {
   const closeForm = () => updateFlow({ step: 'requestCode' });
 
   async function connectToServer({ serverUrl }) {
-    const health = await getHealth(serverUrl).catch(() => null);
-    if (health?.product !== 'Daybench')
-      throw new CallError({ status: 422, message: t('auth.serverNotFound') });
+    await assertDaybenchServer(serverUrl);
     setServerUrl(serverUrl);
   }
 

@@ -1,78 +1,85 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { LinkPanel } from '../../../../src/components/profile/LinkPanel';
+import { ProfilePanel } from '../../../../src/components/profile/ProfilePanel';
+import { CountBadge } from '../../../../src/components/ui/CountBadge';
 import { ListRow } from '../../../../src/components/ui/ListRow';
 import { Panel } from '../../../../src/components/ui/Panel';
-import { PersonAvatar } from '../../../../src/components/ui/PersonAvatar';
 import { Screen } from '../../../../src/components/ui/Screen';
 import { ScrollContent } from '../../../../src/components/ui/ScrollContent';
 import { confirmAction } from '../../../../src/feedback/confirmation';
+import { isIncomingRequest } from '../../../../src/friends/friendStatus';
+import { useFriends } from '../../../../src/friends/useFriends';
 import { LANGUAGE_NAMES } from '../../../../src/i18n/i18n';
+import { useReceivedInvitations } from '../../../../src/invitations/useReceivedInvitations';
 import { signOut } from '../../../../src/session/accountActions';
 import { usePreferenceStore } from '../../../../src/session/preferenceStore';
-import { useCurrentUser, useEnterprise } from '../../../../src/session/sessionStore';
+import { useEnterprise } from '../../../../src/session/sessionStore';
+
+const renderBadge = (count) => (count > 0 ? <CountBadge count={count} /> : undefined);
 
 export default function MeScreen() {
   const { t, i18n } = useTranslation();
-  const user = useCurrentUser();
   const enterprise = useEnterprise();
   const appearance = usePreferenceStore((state) => state.appearance);
+  const invitationCount = useReceivedInvitations().items.length;
+  const requestCount = useFriends('pending').items.filter(isIncomingRequest).length;
 
   async function confirmSignOut() {
-    if (
-      await confirmAction({
-        title: t('me.signOut'),
-        message: t('me.signOutWarning'),
-        confirmLabel: t('me.signOut'),
-      })
-    )
-      signOut();
+    const question = {
+      title: t('me.signOut'),
+      message: t('me.signOutWarning'),
+      confirmLabel: t('me.signOut'),
+    };
+    if (await confirmAction(question)) signOut();
   }
+
+  const workLinks = [
+    {
+      icon: 'domain',
+      labelKey: 'enterprises.title',
+      path: '/enterprises',
+      subtitle: enterprise.name,
+      trailing: renderBadge(invitationCount),
+    },
+    enterprise.role === 'admin' && { icon: 'cog-outline', labelKey: 'admin.title', path: '/admin' },
+    { icon: 'calendar-check-outline', labelKey: 'me.attendance', path: '/attendance' },
+    { icon: 'receipt-text-outline', labelKey: 'me.orders', path: '/orders' },
+    {
+      icon: 'account-heart-outline',
+      labelKey: 'friends.title',
+      path: '/friends',
+      trailing: renderBadge(requestCount),
+    },
+  ];
+  const preferenceLinks = [
+    {
+      icon: 'translate',
+      labelKey: 'me.language',
+      path: '/settings/language',
+      value: LANGUAGE_NAMES[i18n.language],
+    },
+    {
+      icon: 'theme-light-dark',
+      labelKey: 'me.appearance',
+      path: '/settings/appearance',
+      value: t(`me.appearances.${appearance}`),
+    },
+    { icon: 'bell-outline', labelKey: 'notifications.title', path: '/settings/notifications' },
+    { icon: 'map-marker-radius-outline', labelKey: 'me.punchReminder', path: '/settings/punch-reminder' },
+  ];
+  const accountLinks = [
+    { icon: 'lock-outline', labelKey: 'auth.password', path: '/settings/password' },
+    { icon: 'devices', labelKey: 'sessions.title', path: '/settings/sessions' },
+    { icon: 'account-off-outline', labelKey: 'accountDeletion.title', path: '/delete-account' },
+  ];
 
   return (
     <Screen isTab title={t('tabs.me')}>
       <ScrollContent>
-        <Panel isList>
-          <ListRow
-            title={user.name}
-            subtitle={user.email ?? user.phone}
-            leading={<PersonAvatar name={user.name} avatarUrl={user.avatarUrl} size={56} />}
-          />
-        </Panel>
-        <Panel isList>
-          <ListRow
-            icon="domain"
-            title={t('enterprises.title')}
-            value={enterprise.name}
-            onPress={() => router.push('/enterprises')}
-          />
-          {enterprise.role === 'admin' && (
-            <ListRow icon="cog-outline" title={t('admin.title')} onPress={() => router.push('/admin')} />
-          )}
-        </Panel>
-        <Panel isList>
-          <ListRow
-            icon="translate"
-            title={t('me.language')}
-            value={LANGUAGE_NAMES[i18n.language]}
-            onPress={() => router.push('/settings/language')}
-          />
-          <ListRow
-            icon="theme-light-dark"
-            title={t('me.appearance')}
-            value={t(`me.appearances.${appearance}`)}
-            onPress={() => router.push('/settings/appearance')}
-          />
-          <ListRow
-            icon="bell-outline"
-            title={t('notifications.title')}
-            onPress={() => router.push('/settings/notifications')}
-          />
-          <ListRow
-            icon="lock-outline"
-            title={t('auth.password')}
-            onPress={() => router.push('/settings/password')}
-          />
-        </Panel>
+        <ProfilePanel />
+        <LinkPanel links={workLinks} />
+        <LinkPanel links={preferenceLinks} />
+        <LinkPanel links={accountLinks} />
         <Panel isList>
           <ListRow
             icon="logout"

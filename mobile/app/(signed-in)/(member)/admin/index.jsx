@@ -1,34 +1,47 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { ListRow } from '../../../../src/components/ui/ListRow';
-import { Panel } from '../../../../src/components/ui/Panel';
+import { LinkPanel } from '../../../../src/components/profile/LinkPanel';
 import { Screen } from '../../../../src/components/ui/Screen';
 import { ScrollContent } from '../../../../src/components/ui/ScrollContent';
+import { useServices } from '../../../../src/services/servicesContext';
 import { useEnterprise } from '../../../../src/session/sessionStore';
+
+const PEOPLE_LINKS = [
+  { icon: 'account-multiple-outline', labelKey: 'members.title', path: '/admin/members' },
+  { icon: 'account-plus-outline', labelKey: 'invite.title', path: '/admin/invite' },
+  { icon: 'file-upload-outline', labelKey: 'staffImport.title', path: '/admin/import' },
+];
+const ATTENDANCE_LINKS = [
+  { icon: 'table-account', labelKey: 'admin.links.attendance', path: '/admin/attendance' },
+  { icon: 'map-marker-radius-outline', labelKey: 'office.title', path: '/admin/office' },
+  { icon: 'clock-outline', labelKey: 'hours.title', path: '/admin/hours' },
+  { icon: 'calendar-remove-outline', labelKey: 'admin.links.calendar', path: '/admin/calendar' },
+  { icon: 'account-clock-outline', labelKey: 'admin.links.shifts', path: '/admin/shifts' },
+];
+const REQUEST_LINKS = [
+  { icon: 'account-check-outline', labelKey: 'admin.links.approvers', path: '/admin/approvers' },
+  { icon: 'beach', labelKey: 'admin.links.allowances', path: '/admin/allowances' },
+  { icon: 'cash-multiple', labelKey: 'admin.links.expenses', path: '/admin/expenses' },
+];
+const ENTERPRISE_LINKS = [
+  { icon: 'domain', labelKey: 'enterprises.details', path: '/admin/enterprise' },
+  { icon: 'wallet-outline', labelKey: 'admin.links.account', path: '/admin/account' },
+];
+const PLAN_LINK = { icon: 'star-outline', labelKey: 'plan.title', path: '/admin/plan' };
 
 export default function AdminScreen() {
   const { t } = useTranslation();
   const enterprise = useEnterprise();
+  const { billing } = useServices();
   return (
     <Screen title={t('admin.title')} subtitle={enterprise.name}>
       <ScrollContent>
-        <Panel isList>
-          <ListRow
-            icon="account-plus-outline"
-            title={t('invite.title')}
-            onPress={() => router.push('/admin/invite')}
-          />
-          <ListRow
-            icon="map-marker-radius-outline"
-            title={t('office.title')}
-            onPress={() => router.push('/admin/office')}
-          />
-          <ListRow
-            icon="clock-outline"
-            title={t('hours.title')}
-            onPress={() => router.push('/admin/hours')}
-          />
-        </Panel>
+        <LinkPanel title={t('admin.sections.people')} links={PEOPLE_LINKS} />
+        <LinkPanel title={t('admin.sections.attendance')} links={ATTENDANCE_LINKS} />
+        <LinkPanel title={t('admin.sections.requests')} links={REQUEST_LINKS} />
+        <LinkPanel
+          title={t('admin.sections.enterprise')}
+          links={[...ENTERPRISE_LINKS, billing && PLAN_LINK]}
+        />
       </ScrollContent>
     </Screen>
   );

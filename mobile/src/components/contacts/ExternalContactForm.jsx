@@ -1,0 +1,41 @@
+import { externalContactCreateSchema } from '@daybench/rules/contacts/contactSchemas';
+import { useTranslation } from 'react-i18next';
+import { createExternalContact, updateExternalContact } from '../../api/directoryApi';
+import { closeSavedForm } from '../../contacts/formCompletion';
+import { useServerForm } from '../../data/useServerForm';
+import { useEnterprise } from '../../session/sessionStore';
+import { FormContent } from '../ui/FormContent';
+import { FormField } from '../ui/FormField';
+import { Panel } from '../ui/Panel';
+
+/** Edits `contact`, or creates one without it. */
+export function ExternalContactForm({ contact }) {
+  const { t } = useTranslation();
+  const enterprise = useEnterprise();
+  const form = useServerForm({
+    schema: externalContactCreateSchema,
+    defaultValues: contact
+      ? { ...contact, phone: contact.formattedPhone }
+      : { name: '', company: '', phone: '', note: '' },
+    action: (input) =>
+      contact ? updateExternalContact(contact.id, input) : createExternalContact(enterprise.id, input),
+    onSuccess: closeSavedForm,
+  });
+
+  return (
+    <FormContent form={form} submitLabel={t('common.save')}>
+      <Panel>
+        <FormField form={form} name="name" label={t('contacts.name')} autoCapitalize="words" />
+        <FormField form={form} name="company" label={t('externalContacts.company')} />
+        <FormField form={form} name="phone" label={t('contacts.phone')} inputMode="tel" />
+        <FormField
+          form={form}
+          name="note"
+          label={t('externalContacts.note')}
+          hint={t('externalContacts.visibilityHint')}
+          multiline
+        />
+      </Panel>
+    </FormContent>
+  );
+}

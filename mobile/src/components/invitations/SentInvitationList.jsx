@@ -1,0 +1,88 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { listSentInvitations, resendInvitation, revokeInvitation } from '../../api/invitationApi';
+import { joinDetails } from '../../contacts/directoryEntries';
+import { DIRECTORY_EVENTS, useDirectorySearch } from '../../contacts/directoryResources';
+import { useSubmit } from '../../data/useSubmit';
+import { showInvitationToast } from '../../invitations/invitationToast';
+import { SPACING } from '../../theme/tokens';
+import { ActionMenu } from '../ui/ActionMenu';
+import { Icon } from '../ui/Icon';
+import { ListRow } from '../ui/ListRow';
+import { PersonAvatar } from '../ui/PersonAvatar';
+import { ResourceList } from '../ui/ResourceList';
+import { StatusChip } from '../ui/StatusChip';
+import { SubmitError } from '../ui/SubmitError';
+
+export function SentInvitationList({ searchText }) {
+  const { t } = useTranslation();
+  const [menuInvitation, setMenuInvitation] = useState(null);
+  const invitations = useDirectorySearch('sentInvitations', listSentInvitations, searchText, {
+    refreshOn: ['invitation.updated', ...DIRECTORY_EVENTS],
+  });
+  const resend = useSubmit(resendInvitation, { onSuccess: showInvitationToast });
+  const revocation = useSubmit(revokeInvitation);
+
+  function getChip({ status, mailedAt }) {
+    if (status === 'declined') return { label: t('invitations.declined'), tone: 'error' };
+    return !mailedAt && { label: t('invitations.notMailed'), tone: 'warning' };
+  }
+
+  function renderInvitation(invitation) {
+    const { name, email, phone, title, departmentName } = invitation;
+    const chip = getChip(invitation);
+    return (
+      <ListRow
+        title={name ?? email ?? phone}
+        subtitle={joinDetails(name && (email ?? phone), title, departmentName)}
+        leading={<PersonAvatar name={name} />}
+        trailing={<Icon name="dots-vertical" />}
+        onPress={() => setMenuInvitation(invitation)}
+      >
+        {chip && <StatusChip {...chip} />}
+      </ListRow>
+    );
+  }
+
+  return (
+    <>
+      <SubmitError submission={resend} style={styles.error} />
+      <SubmitError submission={revocation} style={styles.error} />
+      <ResourceList
+        resource={invitations}
+        renderItem={renderInvitation}
+        empty={{
+          icon: 'email-outline',
+          message: t(searchText ? 'contacts.noResults' : 'invitations.empty'),
+          actionLabel: t('invitations.byEmail'),
+          onAction: () => router.push('/admin/invitation'),
+        }}
+      />
+      {menuInvitation && (
+        <ActionMenu
+          title={menuInvitation.name ?? menuInvitation.email ?? menuInvitation.phone}
+          items={[
+            {
+              icon: 'email-sync-outline',
+              label: t('invitations.resend'),
+              onPress: () => resend.submit(menuInvitation.id),
+            },
+            {
+              icon: 'email-remove-outline',
+              label: t('invitations.revoke'),
+              isDestructive: true,
+              onPress: () => revocation.submit(menuInvitation.id),
+            },
+          ]}
+          onClose={() => setMenuInvitation(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  error: { marginHorizontal: SPACING.md, marginTop: SPACING.md },
+});

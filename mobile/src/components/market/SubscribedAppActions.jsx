@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { endSubscription } from '../../api/marketApi';
+import { openExternalLink } from '../../contacts/deviceActions';
+import { useConfirmedSubmit } from '../../contacts/useConfirmedSubmit';
+import { ActionButton } from '../ui/ActionButton';
+import { SubmitError } from '../ui/SubmitError';
+
+export function SubscribedAppActions({ app }) {
+  const { t } = useTranslation();
+  const ending = useConfirmedSubmit(() => endSubscription(app.requestId));
+  const question = {
+    title: t('market.end'),
+    message: t('market.endWarning', { name: app.name }),
+    confirmLabel: t('market.end'),
+  };
+  return (
+    <>
+      {app.url && (
+        <ActionButton icon="open-in-new" label={t('market.open')} onPress={() => openExternalLink(app.url)} />
+      )}
+      <SubmitError submission={ending} />
+      {app.requestId && (
+        <ActionButton
+          variant="secondary"
+          isDestructive
+          label={t('market.end')}
+          isBusy={ending.isSubmitting}
+          onPress={() => ending.confirm(question)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,25 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../ui/ActionButton';
+import { Notice } from '../ui/Notice';
+import { SubscriptionRequestDialog } from './SubscriptionRequestDialog';
+
+/** Stays enabled while a request is pending, and then says so instead of asking for a reason. */
+export function SubscriptionRequestButton({ app }) {
+  const { t } = useTranslation();
+  const [response, setResponse] = useState(null);
+  const isPending = app.status === 'pending';
+  return (
+    <>
+      {response === 'notice' && isPending && (
+        <Notice tone="warning" message={t('errors.subscriptionPending')} />
+      )}
+      <ActionButton
+        variant="secondary"
+        label={t('market.request')}
+        onPress={() => setResponse(isPending ? 'notice' : 'dialog')}
+      />
+      {response === 'dialog' && <SubscriptionRequestDialog app={app} onClose={() => setResponse(null)} />}
+    </>
+  );
+}
