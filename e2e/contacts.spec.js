@@ -37,10 +37,8 @@ test('one of 120 imported people signs in, accepts, and is in the right departme
     buffer: iconv.encode(buildCsv(rows), 'windows-1252'),
   });
   await expect(getText(adminPage, 'Chloé Numéro 0')).toBeVisible();
-  await adminPage.screenshot({ path: '/tmp/contacts-s1.png' });
   await getTab(adminPage, 'Problems').click();
   await expect(getText(adminPage, 'Row 124')).toBeVisible();
-  await adminPage.screenshot({ path: '/tmp/contacts-s2.png' });
   await getButton(adminPage, 'Invite 120 people').click();
   await expect(getText(adminPage, 'Chloé Numéro 119')).toBeVisible();
 
@@ -51,7 +49,6 @@ test('one of 120 imported people signs in, accepts, and is in the right departme
   await expect(getField(page, 'Your name')).toHaveValue('Chloé Numéro 41');
   await getButton(page, 'Continue').click();
   await getButton(page, 'Accept').waitFor();
-  await page.screenshot({ path: '/tmp/contacts-s3.png' });
   await getButton(page, 'Accept').click();
   await getTab(page, 'Contacts').click();
   await getButton(page, /Ventes/).click();
@@ -90,7 +87,6 @@ test('an admin adds a department and moves someone into it', async ({ firm, alic
   await expect(getText(page, '1 member')).toBeVisible();
   await getButton(page, alice.name).click();
   await expect(getText(page, alice.email)).toBeVisible();
-  await page.screenshot({ path: '/tmp/contacts-s4.png' });
 });
 
 test('an admin removes someone and hands over their approval step', async ({ firm, alice, bob, openApp }) => {
@@ -106,7 +102,6 @@ test('an admin removes someone and hands over their approval step', async ({ fir
   await getButton(page, 'Remove').click();
   await getButton(page, 'Hand over to').click();
   await page.getByRole('radio', { name: firm.admin.name }).click();
-  await page.screenshot({ path: '/tmp/contacts-s5.png' });
   await getButton(page, 'Hand over 1 item').click();
   await expect(getText(page, 'There is nothing to hand over.')).toBeVisible();
   expect((await alice.get(`/requests/${id}`)).steps).toMatchObject([{ approverId: firm.admin.id }]);

@@ -1,14 +1,8 @@
 import { expect, test } from './support/fixtures.js';
 import { getButton, getField, getTab, getText } from './support/locators.js';
+import { enterCode } from './support/signIn.js';
 
 const PASSWORD = 'correct horse battery';
-
-async function enterCode(page, server, email) {
-  await getField(page, 'E-mail or phone number').fill(email);
-  await getButton(page, 'Send code').click();
-  await expect(getField(page, '6-digit code')).toBeVisible();
-  await getField(page, '6-digit code').fill(server.inbox.getLastCode(email));
-}
 
 test('Acceptance check 1: New account', async ({ server, openApp }) => {
   const page = await openApp(null);

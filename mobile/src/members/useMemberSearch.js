@@ -16,7 +16,7 @@ export function useMemberSearch(enterpriseId, searchText) {
   return useResource({
     key: ['members', enterpriseId, q],
     load: ({ cursor }) => (enterpriseId ? listMembers(enterpriseId, { q, cursor }) : searchFriends(q)),
-    refreshOn: ['enterprise.updated', 'friend.updated'],
+    refreshOn: ['enterprise.updated', 'directory.updated', 'friend.updated'],
     isTransient: q !== '',
   });
 }

@@ -97,6 +97,19 @@ describe('columns and cells', () => {
     expect(await parseRows(content)).toMatchObject([{ name, email: 'a@example.fr' }]);
   });
 
+  test.each(['13800138001.0', '"13,800,138,001"', '1.3800138001E+10', '="13800138001"', "'13800138001"])(
+    'the phone number %s is read',
+    async (cell) => {
+      expect(await parseRows(`Phone\n${cell}`, { country: 'CN' })).toMatchObject([
+        { phone: '+8613800138001' },
+      ]);
+    },
+  );
+
+  test('a row of totals is not a person', async () => {
+    expect(await parseRows(`${FRENCH_LIST}Total;;639981234;;`)).toMatchObject([HELENE]);
+  });
+
   test('a mobile number is preferred to a landline', async () => {
     expect(await parseRows('Téléphone;Portable\n04 65 71 00 00;06.39.98.12.34')).toMatchObject([
       { phone: '+33639981234' },

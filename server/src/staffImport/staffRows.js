@@ -1,20 +1,8 @@
-import { normalizeEmail, normalizePhone } from '../platform/identifiers.js';
+import { cleanCell, isRoundedNumber, parseEmailCell, parsePhoneCell } from './staffCells.js';
 
 const MAX_LENGTHS = { name: 80, email: 254, phone: 80, department: 800, title: 80 };
-// What people and spreadsheets put in a cell that has no value.
-const PLACEHOLDER_PATTERN = /^([-–—/?]+|#?n\/a|null|无|無)$/i;
-// Excel saves a long number as it shows it, such as 1.38123E+10, without its last digits.
-const SCIENTIFIC_NOTATION_PATTERN = /\de\+?\d/i;
+const TOTAL_LABEL_PATTERN = /^((grand |sub|sous-)?total|[合总總小][计計])\s?[:：]?$/i;
 const REPLACEMENT_CHARACTER = '\ufffd';
-
-function cleanCell(cell = '') {
-  const text = cell
-    .normalize('NFC')
-    .replace(/\p{Cf}/gu, '')
-    .replace(/[\s\p{Cc}]+/gu, ' ')
-    .trim();
-  return PLACEHOLDER_PATTERN.test(text) ? '' : text;
-}
 
 function joinName({ name, givenName, familyName }) {
   // Beside a given name, and with no other family name, a "Name" column is the family name.
@@ -31,27 +19,27 @@ function readTexts(cells, columns) {
   return { name: joinName(texts), email, phone, department, title };
 }
 
-/** Accepts an address as a mail program copies it: 'Name <address>', or a mailto: link. */
-function parseEmail(text) {
-  return normalizeEmail((text.match(/^[^<]*<([^<>]+)>$/)?.[1] ?? text).replace(/^mailto:/i, ''));
+function isTotalRow({ cells, texts }) {
+  return !texts.email && cells.some((cell) => TOTAL_LABEL_PATTERN.test(cell.trim()));
 }
 
-function parseRow({ rowNumber, cells }, columns, country) {
-  const texts = readTexts(cells, columns);
+function parseRow({ rowNumber, texts }, country) {
   const problems = [];
   for (const [field, limit] of Object.entries(MAX_LENGTHS)) {
     if (texts[field].length <= limit) continue;
     texts[field] = texts[field].slice(0, limit);
     problems.push({ code: 'textTooLong', values: { value: texts[field].slice(0, 20), limit } });
   }
-  const isPhoneRounded = SCIENTIFIC_NOTATION_PATTERN.test(texts.phone);
-  const email = parseEmail(texts.email);
-  const phone = isPhoneRounded ? null : normalizePhone(texts.phone, country);
+  const email = parseEmailCell(texts.email);
+  const phone = parsePhoneCell(texts.phone, country);
   if (Object.values(texts).some((text) => text.includes(REPLACEMENT_CHARACTER)))
     problems.push({ code: 'unreadableText' });
   if (texts.email && !email) problems.push({ code: 'invalidEmail', values: { value: texts.email } });
   if (texts.phone && !phone)
-    problems.push({ code: isPhoneRounded ? 'roundedPhone' : 'invalidPhone', values: { value: texts.phone } });
+    problems.push({
+      code: isRoundedNumber(texts.phone) ? 'roundedPhone' : 'invalidPhone',
+      values: { value: texts.phone },
+    });
   if (!texts.email && !texts.phone) problems.push({ code: 'identifierMissing' });
   const { name, department, title } = texts;
   return {
@@ -82,7 +70,10 @@ function markDuplicates(rows) {
 
 /** Maps `{ rowNumber, cells }` records to `{ row, name, email, phone, department, title, problems }`. */
 export function parseStaffRows(records, columns, country) {
-  const rows = records.map((record) => parseRow(record, columns, country));
+  const rows = records
+    .map((record) => ({ ...record, texts: readTexts(record.cells, columns) }))
+    .filter((record) => !isTotalRow(record))
+    .map((record) => parseRow(record, country));
   markDuplicates(rows);
   return rows;
 }

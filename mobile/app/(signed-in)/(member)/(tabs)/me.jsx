@@ -42,7 +42,7 @@ export default function MeScreen() {
       trailing: renderBadge(invitationCount),
     },
     enterprise.role === 'admin' && { icon: 'cog-outline', labelKey: 'admin.title', path: '/admin' },
-    { icon: 'calendar-check-outline', labelKey: 'me.attendance', path: '/attendance' },
+    { icon: 'calendar-check-outline', labelKey: 'attendance.mine', path: '/attendance' },
     { icon: 'receipt-text-outline', labelKey: 'me.orders', path: '/orders' },
     {
       icon: 'account-heart-outline',
@@ -65,7 +65,7 @@ export default function MeScreen() {
       value: t(`me.appearances.${appearance}`),
     },
     { icon: 'bell-outline', labelKey: 'notifications.title', path: '/settings/notifications' },
-    { icon: 'map-marker-radius-outline', labelKey: 'me.punchReminder', path: '/settings/punch-reminder' },
+    { icon: 'map-marker-radius-outline', labelKey: 'punchReminder.title', path: '/settings/punch-reminder' },
   ];
   const accountLinks = [
     { icon: 'lock-outline', labelKey: 'auth.password', path: '/settings/password' },

@@ -11,11 +11,11 @@ const PEOPLE_LINKS = [
   { icon: 'file-upload-outline', labelKey: 'staffImport.title', path: '/admin/import' },
 ];
 const ATTENDANCE_LINKS = [
-  { icon: 'table-account', labelKey: 'admin.links.attendance', path: '/admin/attendance' },
+  { icon: 'table-account', labelKey: 'attendance.title', path: '/admin/attendance' },
   { icon: 'map-marker-radius-outline', labelKey: 'office.title', path: '/admin/office' },
   { icon: 'clock-outline', labelKey: 'hours.title', path: '/admin/hours' },
-  { icon: 'calendar-remove-outline', labelKey: 'admin.links.calendar', path: '/admin/calendar' },
-  { icon: 'account-clock-outline', labelKey: 'admin.links.shifts', path: '/admin/shifts' },
+  { icon: 'calendar-remove-outline', labelKey: 'workCalendar.title', path: '/admin/calendar' },
+  { icon: 'account-clock-outline', labelKey: 'shifts.title', path: '/admin/shifts' },
 ];
 const REQUEST_LINKS = [
   { icon: 'account-check-outline', labelKey: 'admin.links.approvers', path: '/admin/approvers' },
