@@ -1,6 +1,7 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { MAX_DEPARTMENT_COUNT } from '@daybench/rules/contacts/contactSchemas';
 import { FieldError } from '../platform/errors.js';
+import { getTranslator } from '../platform/translator.js';
 import { createDepartmentMatcher } from './departmentMatcher.js';
 
 const BATCH_SIZE = 50;
@@ -15,7 +16,12 @@ export function splitIntoBatches(rows) {
  * Compares the rows of a staff file with the enterprise, and saves nothing. Each returned row has a `status`:
  * 'problem', or that of `invitations.getPersonStatus`. Only 'new' rows are to be invited.
  */
-export async function planImport(services, user, enterpriseId, fileRows) {
+export async function planImport(services, { user, enterpriseId, fileRows, locale }) {
+  const translate = getTranslator(locale);
+  const describeProblem = ({ code, values }) => ({
+    code,
+    message: translate(`importProblems.${code}`, values),
+  });
   const departments = services.departments.listDepartments(enterpriseId);
   const matcher = createDepartmentMatcher(departments);
 
@@ -24,7 +30,7 @@ export async function planImport(services, user, enterpriseId, fileRows) {
     const problems = problem ? [...row.problems, problem] : row.problems;
     const status = problems.length > 0 ? 'problem' : services.invitations.getPersonStatus(enterpriseId, row);
     if (status === 'new') matcher.addPath(departmentPath);
-    return { ...row, departmentPath, problems, status };
+    return { ...row, departmentPath, problems: problems.map(describeProblem), status };
   }
 
   const rows = [];

@@ -1,6 +1,5 @@
 import { hash } from 'node:crypto';
 import { ApiError } from '../platform/errors.js';
-import { getTranslator } from '../platform/translator.js';
 import { findTimeZoneCountry } from '../users/phoneNumbers.js';
 import { planImport, splitIntoBatches } from './importPlan.js';
 import { createStaffFileReader } from './staffFileReader.js';
@@ -36,15 +35,8 @@ export function createStaffImportService({ services, write }) {
     const { timeZone } = services.enterprises.getEnterprise(enterpriseId);
     const country = query.country ?? findTimeZoneCountry(timeZone) ?? callerRegion;
     const { rows: fileRows, ...source } = await readStaffFile(content, { ...query, country });
-    const { rows, summary } = await planImport(services, user, enterpriseId, fileRows);
-    const translate = getTranslator(locale);
-    const items = rows.map(({ departmentPath, problems, ...row }) => ({
-      ...row,
-      problems: problems.map(({ code, values }) => ({
-        code,
-        message: translate(`importProblems.${code}`, values),
-      })),
-    }));
+    const { rows, summary } = await planImport(services, { user, enterpriseId, fileRows, locale });
+    const items = rows.map(({ departmentPath, ...item }) => item);
     if (query.dryRun) return { items, next: null, ...source, ...summary };
     // Committed first, so that another file under a used Idempotency-Key is refused before it saves anything.
     const firstSummary = await commit(() => summary, { contentHash: hash('sha256', content) });

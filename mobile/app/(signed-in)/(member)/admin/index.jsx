@@ -18,9 +18,9 @@ const ATTENDANCE_LINKS = [
   { icon: 'account-clock-outline', labelKey: 'shifts.title', path: '/admin/shifts' },
 ];
 const REQUEST_LINKS = [
-  { icon: 'account-check-outline', labelKey: 'admin.links.approvers', path: '/admin/approvers' },
-  { icon: 'beach', labelKey: 'admin.links.allowances', path: '/admin/allowances' },
-  { icon: 'cash-multiple', labelKey: 'admin.links.expenses', path: '/admin/expenses' },
+  { icon: 'account-check-outline', labelKey: 'requests.approvers', path: '/admin/approvers' },
+  { icon: 'beach', labelKey: 'allowances.title', path: '/admin/allowances' },
+  { icon: 'cash-multiple', labelKey: 'expenses.title', path: '/admin/expenses' },
 ];
 const ENTERPRISE_LINKS = [
   { icon: 'domain', labelKey: 'enterprises.details', path: '/admin/enterprise' },
