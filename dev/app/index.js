@@ -4,6 +4,7 @@ import { registerApp } from '@daybench/mobile/src/registerApp';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { PlaceholderVideo } from './standIns/PlaceholderVideo';
+import { createStandInBilling } from './standIns/standInBilling';
 import { createStandInLocation } from './standIns/standInLocation';
 import { createStandInMeetingClient } from './standIns/standInMeetingClient';
 import { createStandInPush } from './standIns/standInPush';
@@ -17,6 +18,7 @@ registerApp({
   routes: require.context('../../mobile/app', true, /\.jsx$/),
   services: {
     defaultServerUrl: serverUrl,
+    billing: createStandInBilling(),
     location: createStandInLocation(serverUrl),
     meetingClient: createStandInMeetingClient(PlaceholderVideo),
     push: createStandInPush(),

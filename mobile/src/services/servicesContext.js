@@ -1,4 +1,5 @@
 import { createContext, useContext } from 'react';
+import { BILLING_METHODS } from './Billing';
 import { LOCATION_SERVICE_METHODS } from './LocationService';
 import { MEETING_CLIENT_METHODS } from './MeetingClient';
 import { PUSH_SERVICE_METHODS } from './PushService';
@@ -19,7 +20,8 @@ export function useServices() {
 }
 
 export function assertServices(services) {
-  for (const [name, methods] of Object.entries(REQUIRED_METHODS)) {
+  const methodsByName = { ...REQUIRED_METHODS, ...(services.billing && { billing: BILLING_METHODS }) };
+  for (const [name, methods] of Object.entries(methodsByName)) {
     const missingMethod = methods.find((method) => typeof services[name]?.[method] !== 'function');
     if (missingMethod) throw new TypeError(`services.${name}.${missingMethod} must be a function`);
   }
