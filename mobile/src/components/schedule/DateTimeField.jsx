@@ -6,14 +6,24 @@ import { DateField } from '../ui/DateField';
 import { FieldFrame } from '../ui/FieldFrame';
 import { TimeField } from '../ui/TimeField';
 
-/** `value` is an ISO instant, shown in the viewer's time zone, or null. A first date gets `defaultTime`. */
-export function DateTimeField({ label, timeLabel, error, value, onChange, isClearable, defaultTime }) {
-  const { viewerTimeZone } = useFormatter();
-  const date = value && getZonedDate(value, viewerTimeZone);
-  const time = value ? getZonedTime(value, viewerTimeZone) : defaultTime;
+/** `value` is an ISO instant, or null. A first date gets `defaultTime`. `timeZone` defaults to the viewer's. */
+export function DateTimeField({
+  label,
+  timeLabel,
+  error,
+  value,
+  onChange,
+  isClearable,
+  defaultTime,
+  timeZone,
+}) {
+  const { viewerTimeZone, formatZoneSuffix } = useFormatter();
+  const shownTimeZone = timeZone ?? viewerTimeZone;
+  const date = value && getZonedDate(value, shownTimeZone);
+  const time = value ? getZonedTime(value, shownTimeZone) : defaultTime;
 
   function emitChange(nextDate, nextTime) {
-    onChange(nextDate && toIso(getZonedInstant(nextDate, nextTime, viewerTimeZone)));
+    onChange(nextDate && toIso(getZonedInstant(nextDate, nextTime, shownTimeZone)));
   }
 
   return (
@@ -29,7 +39,11 @@ export function DateTimeField({ label, timeLabel, error, value, onChange, isClea
         </View>
         {Boolean(value) && (
           <View style={styles.time}>
-            <TimeField label={timeLabel} value={time} onChange={(nextTime) => emitChange(date, nextTime)} />
+            <TimeField
+              label={timeLabel + formatZoneSuffix(value, shownTimeZone)}
+              value={time}
+              onChange={(nextTime) => emitChange(date, nextTime)}
+            />
           </View>
         )}
       </View>
