@@ -1,4 +1,3 @@
-import { parseDecimalInput } from '@daybench/rules/decimalInput';
 import {
   DEFAULT_GEOFENCE_RADIUS_M,
   enterpriseUpdateSchema,
@@ -6,6 +5,7 @@ import {
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
+import { parseGeofenceInput } from '../../../../src/attendance/geofenceInput';
 import { LocationProblem } from '../../../../src/components/attendance/LocationProblem';
 import { ActionButton } from '../../../../src/components/ui/ActionButton';
 import { AppText } from '../../../../src/components/ui/AppText';
@@ -35,7 +35,7 @@ export default function OfficeScreen() {
     defaultValues: {
       geofence: mapValues(geofence ?? { lat: '', lng: '', radiusM: DEFAULT_GEOFENCE_RADIUS_M }, String),
     },
-    toInput: (values) => ({ geofence: mapValues(values.geofence, parseDecimalInput) }),
+    toInput: (values) => ({ geofence: parseGeofenceInput(values.geofence) }),
   });
 
   async function fillCurrentPosition() {
