@@ -121,24 +121,8 @@ const anomalies = {
 
 const SHEET_DEFINITIONS = { summary, days, leaveByType, leaveRequests, overtime, anomalies };
 
-/** Gives each of `monthExport.people` their own overtime, balances and pending corrections. */
-function listPeopleWithRecords(monthExport) {
-  const [overtimeByUserId, balancesByUserId, correctionsByUserId] = [
-    monthExport.overtime,
-    monthExport.balances,
-    monthExport.pendingCorrections,
-  ].map((records) => groupBy(records, ({ userId }) => userId));
-  return monthExport.people.map((person) => ({
-    ...person,
-    overtime: overtimeByUserId.get(person.userId) ?? [],
-    balances: balancesByUserId.get(person.userId) ?? [],
-    pendingCorrections: correctionsByUserId.get(person.userId) ?? [],
-  }));
-}
-
-/** Returns the `sheets` of `exportWorkbook` for the server's export of a month. */
-export function buildAttendanceSheets(monthExport, t) {
-  const people = listPeopleWithRecords(monthExport);
+/** Returns the `sheets` of `exportWorkbook` for `people`, the items of the server's export of a month. */
+export function buildAttendanceSheets(people, t) {
   return Object.entries(SHEET_DEFINITIONS).map(([sheetName, { listRecords, columns }]) => ({
     name: t(`attendance.workbook.sheets.${sheetName}`),
     columns: [['name', 'text'], ['department', 'text'], ...columns].map(([headerKey, type]) => ({

@@ -63,6 +63,7 @@ export const monthSchema = z
 export const workDayQuerySchema = z.object({ at: instantSchema.optional() });
 export const boardQuerySchema = z.object({ date: dateSchema.optional() });
 export const monthQuerySchema = z.object({ month: monthSchema });
+export const exportQuerySchema = pageQuerySchema.extend({ month: monthSchema });
 export const memberMonthQuerySchema = monthQuerySchema.extend({ userId: idSchema.optional() });
 export const figureDaysQuerySchema = punchQuerySchema.extend({
   month: monthSchema,

@@ -34,9 +34,10 @@ export function createAttendanceDayService({ database, clock, services }) {
 
   /**
    * Yields `{ person, days }` for the member `filter.userId` or, without one, for every member and leaver.
+   * `people`, entries of `listMemberHistory`, narrows that to a page.
    * One person's days are built at a time, so that time and memory grow linearly with the enterprise.
    */
-  function* evaluateMembers(filter, { hasPunchDetails = false } = {}) {
+  function* evaluateMembers(filter, { people, hasPunchDetails = false } = {}) {
     const getPlans = loadPlans(filter);
     const listPunches = hasPunchDetails ? store.listMemberPunches : store.listMemberPunchTimes;
     const leaveByUserId = groupByUserId(services.leave.listApprovedLeave(filter));
@@ -45,7 +46,7 @@ export function createAttendanceDayService({ database, clock, services }) {
     const firstPunchTime = firstPunchInstant ? toEpochMs(firstPunchInstant) : Infinity;
     const now = clock.now();
 
-    for (const person of services.members.listMemberHistory(filter.enterpriseId, filter.userId)) {
+    for (const person of people ?? services.members.listMemberHistory(filter.enterpriseId, filter.userId)) {
       const { userId } = person;
       const punchesByDate = groupBy(listPunches({ ...filter, userId }), ({ workDay }) => workDay);
       const leaveRanges = leaveByUserId.get(userId) ?? [];

@@ -1,5 +1,6 @@
 import {
   boardQuerySchema,
+  exportQuerySchema,
   figureDaysQuerySchema,
   memberMonthQuerySchema,
   monthQuerySchema,
@@ -47,7 +48,7 @@ export function registerAttendanceRoutes(
   );
   api.get(
     '/enterprises/:enterpriseId/attendance/export',
-    { query: monthQuerySchema },
-    ({ user, params, query }) => attendanceSheets.exportMonth(user, params.enterpriseId, query.month),
+    { query: exportQuerySchema },
+    ({ user, params, query }) => attendanceSheets.exportMonth(user, params.enterpriseId, query),
   );
 }

@@ -50,6 +50,23 @@ test('the days behind a figure are paged by date and name', async ({ attendance,
   expect(lastPage.next).toBeNull();
 });
 
+test('the pages of the export hold the people and figures of the sheet', async ({
+  attendance,
+  firm,
+  alice,
+  bob,
+}) => {
+  await attendance.punchAt(alice, '03-01 09:06');
+  await attendance.punchAt(bob, '03-02 09:00');
+  const path = `${firm.path}/attendance/export?month=2027-03&limit=2`;
+  const firstPage = await firm.admin.get(path);
+  const lastPage = await firm.admin.get(`${path}&cursor=${firstPage.next}`);
+  const mapFigures = (people) => Object.fromEntries(people.map(({ name, figures }) => [name, figures]));
+  expect(mapFigures([...firstPage.items, ...lastPage.items])).toEqual(
+    mapFigures((await attendance.getSheet()).people),
+  );
+});
+
 describe('a day is no absence', () => {
   test("before the enterprise's first punch", async ({ attendance, firm, alice, bob }) => {
     await attendance.punchAt(bob, '03-02 21:00');

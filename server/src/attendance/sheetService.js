@@ -4,6 +4,8 @@ import { getMonthRange, listDates } from '@daybench/rules/time';
 import { buildPage, decodeCursor } from '../platform/paging.js';
 import { viewDay, viewPerson } from './attendanceViews.js';
 
+const isReportedDay = ({ status, figures }) => status !== 'notMember' || figures.overtimeHours > 0;
+
 function addToDateTotals(dateTotals, { figures }) {
   dateTotals.workingDays += figures.workingDays;
   dateTotals.presentDays += figures.presentDays;
@@ -36,8 +38,7 @@ export function createSheetService({ services }) {
       { ...filter, ...getMonthRange(month) },
       options,
     )) {
-      if (member.days.some((day) => day.status !== 'notMember' || day.figures.overtimeHours > 0))
-        yield member;
+      if (member.days.some(isReportedDay)) yield member;
     }
   }
 
@@ -71,25 +72,35 @@ export function createSheetService({ services }) {
     return { items: items.map(({ person, day }) => ({ ...viewPerson(person), ...viewDay(day) })), next };
   }
 
-  function exportMonth(user, enterpriseId, month) {
+  /** Paged by user id, so that a large enterprise's export never holds up other calls for long. */
+  function exportMonth(user, enterpriseId, { month, cursor, limit }) {
     services.members.requireAdmin(user, enterpriseId);
+    const [afterUserId] = decodeCursor(cursor, ['']);
+    const remainingPeople = services.members
+      .listMemberHistory(enterpriseId)
+      .filter(({ userId }) => userId > afterUserId)
+      .sort((first, second) => (first.userId < second.userId ? -1 : 1));
+    const { items: people, next } = buildPage(remainingPeople, limit, ({ userId }) => [userId]);
+
     const filter = { enterpriseId, ...getMonthRange(month) };
-    const people = Array.from(
-      evaluateMonth({ enterpriseId, month }, { hasPunchDetails: true }),
-      ({ person, days }) => ({
+    const overtime = services.overtime.listApprovedOvertime(filter);
+    const pendingCorrections = services.attendanceDays.listPendingCorrections(filter);
+    const balances = services.allowances.listBalances(enterpriseId, Number(month.slice(0, 4)));
+
+    function exportPerson({ person, days }) {
+      const isOwnRecord = ({ userId }) => userId === person.userId;
+      return {
         ...viewPerson(person),
         figures: sumFigures(days),
-        days: days.filter(({ status }) => status !== 'notMember').map(viewExportedDay),
+        days: days.filter(isReportedDay).map(viewExportedDay),
         leave: listLeaveTaken(days),
-      }),
-    );
-    return {
-      month,
-      people,
-      overtime: services.overtime.listApprovedOvertime(filter),
-      pendingCorrections: services.attendanceDays.listPendingCorrections(filter),
-      balances: services.allowances.listBalances(enterpriseId, Number(month.slice(0, 4))),
-    };
+        overtime: overtime.filter(isOwnRecord),
+        pendingCorrections: pendingCorrections.filter(isOwnRecord),
+        balances: balances.filter(isOwnRecord),
+      };
+    }
+    const members = evaluateMonth({ enterpriseId, month }, { people, hasPunchDetails: true });
+    return { items: Array.from(members, exportPerson), next };
   }
 
   return { viewSheet, listFigureDays, exportMonth };
