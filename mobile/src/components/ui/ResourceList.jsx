@@ -4,6 +4,7 @@ import { useTheme } from 'react-native-paper';
 import { usePullToRefresh } from '../../data/usePullToRefresh';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { EmptyState } from './EmptyState';
+import { ListCell } from './ListCell';
 import { LoadError } from './LoadError';
 import { LoadingState } from './LoadingState';
 
@@ -40,6 +41,7 @@ export function ResourceList({
         data={items}
         renderItem={renderCell}
         keyExtractor={getKey}
+        CellRendererComponent={ListCell}
         ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
         ListEmptyComponent={resource.data ? <EmptyState {...empty} /> : null}
         ListFooterComponent={

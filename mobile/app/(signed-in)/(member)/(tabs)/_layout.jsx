@@ -2,7 +2,6 @@ import { Tabs } from 'expo-router/js-tabs';
 import { BottomTabBar } from '../../../../src/navigation/BottomTabBar';
 import { DESTINATIONS } from '../../../../src/navigation/destinations';
 import { TabPage } from '../../../../src/navigation/TabPage';
-import { useTabStore } from '../../../../src/navigation/tabStore';
 import { useIsWide } from '../../../../src/navigation/useIsWide';
 import { useEnterprise } from '../../../../src/session/sessionStore';
 
@@ -13,9 +12,12 @@ export default function TabsLayout() {
     <Tabs
       tabBar={(props) => (isWide ? null : <BottomTabBar {...props} />)}
       screenOptions={{ headerShown: false }}
-      screenListeners={({ route }) => ({ focus: () => useTabStore.setState({ activeTab: route.name }) })}
       // The key resets each tab's selection and search when the enterprise changes.
-      screenLayout={({ children }) => <TabPage key={enterprise.id}>{children}</TabPage>}
+      screenLayout={({ route, children }) => (
+        <TabPage key={enterprise.id} name={route.name}>
+          {children}
+        </TabPage>
+      )}
     >
       {DESTINATIONS.map(({ name }) => (
         <Tabs.Screen key={name} name={name} />
