@@ -72,12 +72,13 @@ const expenseMapper = {
 };
 
 const correctionMapper = {
-  getDefaults: ({ schedule, now, params }) => ({
-    subtype: PUNCH_KINDS.includes(params.kind) ? params.kind : 'in',
-    start:
-      instantSchema.safeParse(params.at).data ??
-      toIso(getShiftBounds(schedule, getWorkDay(schedule, now)).start),
-  }),
+  getDefaults({ schedule, now, params }) {
+    const shiftStart = getShiftBounds(schedule, getWorkDay(schedule, now)).start;
+    return {
+      subtype: PUNCH_KINDS.includes(params.kind) ? params.kind : 'in',
+      start: instantSchema.safeParse(params.at).data ?? toIso(Math.min(shiftStart, now)),
+    };
+  },
   fromRequest: ({ subtype, start }) => ({ subtype, start }),
 };
 

@@ -1,10 +1,10 @@
 import { PUNCH_KINDS } from '@daybench/rules/attendance/attendanceSchemas';
 import { useTranslation } from 'react-i18next';
+import { DateTimeField } from '../schedule/DateTimeField';
 import { ChoiceChips } from '../ui/ChoiceChips';
 import { FormField } from '../ui/FormField';
 import { Notice } from '../ui/Notice';
 import { Panel } from '../ui/Panel';
-import { InstantField } from './InstantField';
 
 export function CorrectionFields({ form, schedule }) {
   const { t } = useTranslation();
@@ -21,8 +21,8 @@ export function CorrectionFields({ form, schedule }) {
       <FormField
         form={form}
         name="start"
-        component={InstantField}
-        dateLabel={t('requests.date')}
+        component={DateTimeField}
+        label={t('requests.date')}
         timeLabel={t('requests.time')}
         timeZone={schedule.timeZone}
       />

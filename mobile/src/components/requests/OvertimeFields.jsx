@@ -4,11 +4,11 @@ import { OVERTIME_SUBTYPES } from '@daybench/rules/requests/requestTypes';
 import { getZonedDate, toEpochMs, toIso } from '@daybench/rules/time';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { DateTimeField } from '../schedule/DateTimeField';
 import { ChoiceChips } from '../ui/ChoiceChips';
 import { FormField } from '../ui/FormField';
 import { Notice } from '../ui/Notice';
 import { Panel } from '../ui/Panel';
-import { InstantField } from './InstantField';
 import { TotalLine } from './TotalLine';
 
 export function OvertimeFields({ form, schedule }) {
@@ -31,8 +31,8 @@ export function OvertimeFields({ form, schedule }) {
       <FormField
         form={form}
         name="start"
-        component={InstantField}
-        dateLabel={t('requests.start')}
+        component={DateTimeField}
+        label={t('requests.start')}
         timeLabel={t('requests.startTime')}
         timeZone={timeZone}
         onChange={handleStartChange}
@@ -40,8 +40,8 @@ export function OvertimeFields({ form, schedule }) {
       <FormField
         form={form}
         name="end"
-        component={InstantField}
-        dateLabel={t('requests.end')}
+        component={DateTimeField}
+        label={t('requests.end')}
         timeLabel={t('requests.endTime')}
         timeZone={timeZone}
       />

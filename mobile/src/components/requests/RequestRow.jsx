@@ -19,6 +19,11 @@ export function RequestRow({ request, isSelected, onPress }) {
       isSelected={isSelected}
       onPress={onPress}
     >
+      {request.type === 'expense' && request.reason !== '' && (
+        <AppText tone="neutral" numberOfLines={1}>
+          {request.reason}
+        </AppText>
+      )}
       <Row style={styles.footer}>
         <StatusChip {...describeStatus(request, format)} />
         <AppText variant="titleSmall">{describeQuantity(request, format)}</AppText>

@@ -4,9 +4,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRequests } from '../../requests/requestResources';
 import { useEnterprise } from '../../session/sessionStore';
-import { ChoiceChips } from '../ui/ChoiceChips';
 import { ResourceList } from '../ui/ResourceList';
 import { SegmentedTabs } from '../ui/SegmentedTabs';
+import { SelectField } from '../ui/SelectField';
 import { RequestRow } from './RequestRow';
 
 /** The lists of the Approval center. An admin also has the tab of all requests, with a filter by type. */
@@ -33,7 +33,16 @@ export function RequestTabs({ initialView, selectedId, onOpen, onCreate }) {
       <ResourceList
         key={view}
         resource={requests}
-        header={view === 'all' && <ChoiceChips options={typeOptions} value={type} onChange={setType} />}
+        header={
+          view === 'all' && (
+            <SelectField
+              label={t('requests.requestType')}
+              options={typeOptions}
+              value={type}
+              onChange={setType}
+            />
+          )
+        }
         renderItem={(request) => (
           <RequestRow
             request={request}

@@ -2,9 +2,8 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AllowancePanel } from '../../../../../src/components/allowances/AllowancePanel';
+import { MemberBalancesRow } from '../../../../../src/components/allowances/MemberBalancesRow';
 import { YearSwitcher } from '../../../../../src/components/allowances/YearSwitcher';
-import { ListRow } from '../../../../../src/components/ui/ListRow';
-import { PersonAvatar } from '../../../../../src/components/ui/PersonAvatar';
 import { ResourceList } from '../../../../../src/components/ui/ResourceList';
 import { Screen } from '../../../../../src/components/ui/Screen';
 import { SearchField } from '../../../../../src/components/ui/SearchField';
@@ -17,10 +16,6 @@ export default function AllowancesScreen() {
   const [year, setYear] = useState(() => getCurrentYear(enterprise.timeZone));
   const [searchText, setSearchText] = useState('');
   const allowances = useAllowances(year, searchText);
-
-  function describeBalance({ subtype, remainingDays, allowedDays }) {
-    return `${t(`leaveTypes.${subtype}`)} · ${t('allowances.remaining', { remainingDays, count: allowedDays })}`;
-  }
 
   const header = (
     <>
@@ -42,12 +37,10 @@ export default function AllowancesScreen() {
         resource={allowances}
         header={header}
         getKey={(member) => member.userId}
-        renderItem={({ userId, name, avatarUrl, balances }) => (
-          <ListRow
-            title={name}
-            subtitle={balances.map(describeBalance).join('\n') || t('allowances.none')}
-            leading={<PersonAvatar name={name} avatarUrl={avatarUrl} />}
-            onPress={() => router.push(`/admin/allowances/${userId}?year=${year}`)}
+        renderItem={(member) => (
+          <MemberBalancesRow
+            member={member}
+            onPress={() => router.push(`/admin/allowances/${member.userId}?year=${year}`)}
           />
         )}
         empty={{ icon: 'account-search-outline', message: t('people.empty') }}
