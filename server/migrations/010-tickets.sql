@@ -20,7 +20,7 @@ CREATE TABLE tickets (
   station_id TEXT,
   device_id TEXT,
   device TEXT NOT NULL,
-  device_key TEXT NOT NULL, -- `device` in lower case
+  device_key TEXT NOT NULL, -- `device`, normalised as the device register does
   mode TEXT NOT NULL CHECK (mode IN ('remote', 'onsite')),
   status TEXT NOT NULL DEFAULT 'open',
   payment_status TEXT NOT NULL DEFAULT 'unpaid',

@@ -52,7 +52,7 @@ function defineAction(path, shape = {}) {
 /** For each action of ticketTransitions.js: the last segment of its POST route, and its body's schema. */
 export const TICKET_ACTIONS = {
   claim: defineAction('claim'),
-  assign: defineAction('assign', { agentId: idSchema, comment: optionalCommentSchema }),
+  assign: defineAction('assign', { agentId: idSchema }),
   quote: defineAction('quote', { quoteCents: centsSchema, comment: optionalCommentSchema }),
   pay: defineAction('pay', { quoteCents: centsSchema }),
   setVisit: defineAction('visit', {
@@ -64,7 +64,7 @@ export const TICKET_ACTIONS = {
   finish: defineAction('finish', { comment: optionalCommentSchema, photos: photosSchema }),
   confirm: defineAction('confirm'),
   dispute: defineAction('dispute', { reason: requiredCommentSchema }),
-  orderRework: defineAction('rework', { comment: optionalCommentSchema }),
+  orderRework: defineAction('rework', { reason: optionalCommentSchema }),
   offerSplit: defineAction('offer-split', { refundCents: centsSchema, comment: optionalCommentSchema }),
   acceptSplit: defineAction('accept-split', { refundCents: centsSchema }),
   cancel: defineAction('cancel', { reason: optionalCommentSchema }),

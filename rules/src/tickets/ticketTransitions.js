@@ -7,9 +7,10 @@ export const START_TIMEOUT_MS = 72 * HOUR_MS;
 /** The statuses of the standard process, in order. */
 export const STANDARD_STATUSES = ['open', 'quoted', 'paid', 'in_service', 'awaiting_confirm', 'closed'];
 
-const UNPAID = ['open', 'quoted'];
-const HELD = ['paid', 'in_service', 'awaiting_confirm', 'disputed'];
-const ACTIVE = [...UNPAID, ...HELD];
+const UNPAID_STATUSES = ['open', 'quoted'];
+const HELD_STATUSES = ['paid', 'in_service', 'awaiting_confirm', 'disputed'];
+export const ACTIVE_STATUSES = [...UNPAID_STATUSES, ...HELD_STATUSES];
+export const VISIT_STATUSES = [...UNPAID_STATUSES, 'paid', 'in_service'];
 
 const isOnSite = (ticket) => ticket.mode === 'onsite';
 const isStartOverdue = (ticket, now) => now >= toEpochMs(ticket.refundableAt);
@@ -22,23 +23,23 @@ const isUnrated = (ticket) => ticket.rating === null;
  * `to` keeps the status, and `when(ticket, now)` is a further condition.
  */
 const TRANSITIONS = [
-  { from: ACTIVE, action: 'claim', who: ['candidate'] },
-  { from: ACTIVE, action: 'assign', who: ['providerAdmin'] },
-  { from: UNPAID, action: 'quote', who: ['agent', 'candidate'], to: 'quoted' },
+  { from: ACTIVE_STATUSES, action: 'claim', who: ['candidate'] },
+  { from: ACTIVE_STATUSES, action: 'assign', who: ['providerAdmin'] },
+  { from: UNPAID_STATUSES, action: 'quote', who: ['agent', 'candidate'], to: 'quoted' },
   { from: ['quoted'], action: 'pay', who: ['customer'], to: 'paid' },
-  { from: [...UNPAID, 'paid', 'in_service'], action: 'setVisit', who: ['agent'], when: isOnSite },
+  { from: VISIT_STATUSES, action: 'setVisit', who: ['agent'], when: isOnSite },
   { from: ['paid'], action: 'start', who: ['agent'], to: 'in_service' },
   { from: ['in_service'], action: 'startRemoteSession', who: ['agent', 'customer', 'providerAdmin'] },
-  { from: ACTIVE, action: 'addNote', who: ['agent', 'providerAdmin'] },
+  { from: ACTIVE_STATUSES, action: 'addNote', who: ['agent', 'providerAdmin'] },
   { from: ['in_service'], action: 'finish', who: ['agent'], to: 'awaiting_confirm' },
   { from: ['awaiting_confirm', 'disputed'], action: 'confirm', who: ['customer'], to: 'closed' },
   { from: ['awaiting_confirm'], action: 'dispute', who: ['customer'], to: 'disputed' },
   { from: ['disputed'], action: 'orderRework', who: ['providerAdmin'], to: 'in_service' },
   { from: ['disputed'], action: 'offerSplit', who: ['providerAdmin'], when: isDivisible },
   { from: ['disputed'], action: 'acceptSplit', who: ['customer'], to: 'closed', when: hasSplitOffer },
-  { from: UNPAID, action: 'cancel', who: ['customer'], to: 'cancelled' },
+  { from: UNPAID_STATUSES, action: 'cancel', who: ['customer'], to: 'cancelled' },
   { from: ['paid'], action: 'cancel', who: ['customer'], to: 'cancelled', when: isStartOverdue },
-  { from: HELD, action: 'cancel', who: ['providerAdmin'], to: 'cancelled' },
+  { from: HELD_STATUSES, action: 'cancel', who: ['providerAdmin'], to: 'cancelled' },
   { from: ['closed'], action: 'rate', who: ['customer'], when: isUnrated },
 ];
 

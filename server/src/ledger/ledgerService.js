@@ -46,11 +46,11 @@ export function createLedgerService({ database, clock, services }) {
     );
   }
 
-  /** Empties the ticket's hold: `refundCents` goes back to the customer, and the rest to the provider. */
-  function settleHold(ticket, { kind, refundCents }, actorId) {
+  /** Empties the ticket's hold: `shares` gives the cents that go to the `customer` and the `provider`. */
+  function settleHold(ticket, { kind, shares }, actorId) {
     postTransaction(
       { kind, enterpriseId: ticket.enterpriseId, ticketId: ticket.id, actorId },
-      { hold: -ticket.quoteCents, customer: refundCents, provider: ticket.quoteCents - refundCents },
+      { hold: -ticket.quoteCents, ...shares },
     );
   }
 

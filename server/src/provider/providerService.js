@@ -49,7 +49,8 @@ export function createProviderService({ database, clock, realtime, services }) {
     const provider = findProvider();
     if (!provider) return { provider: null };
     const { defaultCreditLimitCents, ...publicFields } = provider;
-    return { provider: { ...(isAdmin(user.id) ? provider : publicFields), isStaffed: isStaffed() } };
+    const role = store.findStaffMember(user.id)?.role ?? null;
+    return { provider: { ...(role === 'admin' ? provider : publicFields), role, isStaffed: isStaffed() } };
   }
 
   function saveSettings(changes) {

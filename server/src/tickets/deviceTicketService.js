@@ -6,9 +6,9 @@ const DEVICE_HISTORY_LIMIT = 50;
 export function createDeviceTicketService({ database, services }) {
   const store = createDeviceTicketStore(database);
 
-  function listDeviceTickets(user, deviceId) {
+  function listDeviceTickets(user, deviceId, { enterpriseId, deviceName }) {
     return store
-      .listLatestTickets(deviceId, DEVICE_HISTORY_LIMIT)
+      .listLatestTickets(enterpriseId, { deviceId, deviceName }, DEVICE_HISTORY_LIMIT)
       .filter((ticket) => services.ticketAccess.canSeeTicket(user.id, ticket));
   }
 
@@ -17,20 +17,26 @@ export function createDeviceTicketService({ database, services }) {
     return [...new Set(activeParties.map((parties) => parties.requesterId))];
   }
 
-  /** Provider staff keep this access while they see the ticket. A requester has it only until the ticket ends. */
   function canSeeDeviceThroughTicket(user, enterpriseId, device) {
-    const isStaff = Boolean(services.provider.findStaffMember(user.id));
     return store
       .listParties(enterpriseId, device)
-      .some(
-        (parties) => (isStaff || parties.isActive) && services.ticketAccess.canSeeTicket(user.id, parties),
-      );
+      .some((parties) => services.ticketAccess.canSeeTicket(user.id, parties));
+  }
+
+  /** Whether `user`, who sees `ticket`, can open its device. A requester's access ends with the ticket. */
+  function canSeeTicketDevice(user, { enterpriseId, deviceId, endedAt }) {
+    const device = deviceId && services.devices.findDevice(enterpriseId, deviceId);
+    if (!device) return false;
+    const isAdmin = services.members.findMember(enterpriseId, user.id)?.role === 'admin';
+    const isStaff = Boolean(services.provider.findStaffMember(user.id));
+    return isAdmin || isStaff || device.ownerId === user.id || !endedAt;
   }
 
   return {
     listDeviceTickets,
     listOpenRequesterIds,
     canSeeDeviceThroughTicket,
+    canSeeTicketDevice,
     listOpenTicketDevices: store.listOpenTicketDevices,
     countTicketsByDevice: store.countTicketsByDevice,
   };

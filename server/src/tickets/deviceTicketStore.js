@@ -1,17 +1,23 @@
-import { SELECT_TICKETS, toDeviceKey } from './ticketStore.js';
+import { toDeviceKey } from '../devices/deviceKey.js';
+import { SELECT_TICKETS } from './ticketStore.js';
+
+// The unary plus keeps the planner on the index of device_id.
+const NAMES_DEVICE = `number IN (
+  SELECT number FROM tickets WHERE +enterprise_id = :enterpriseId AND device_id = :deviceId
+  UNION ALL SELECT number FROM tickets WHERE enterprise_id = :enterpriseId AND device_key = :deviceKey)`;
+
+function toDeviceFilter(enterpriseId, { deviceId = null, deviceName }) {
+  return { enterpriseId, deviceId, deviceKey: toDeviceKey(deviceName) };
+}
 
 export function createDeviceTicketStore(database) {
-  const selectByDeviceId = database.prepare(
-    `${SELECT_TICKETS} WHERE device_id = ? ORDER BY number DESC LIMIT ?`,
+  const selectLatestTickets = database.prepare(
+    `${SELECT_TICKETS} WHERE ${NAMES_DEVICE} ORDER BY number DESC LIMIT :limit`,
   );
-  const partiesQuery = `
-    SELECT enterprise_id AS enterpriseId, requester_id AS requesterId, agent_id AS agentId,
-      ended_at IS NULL AS isActive
-    FROM tickets`;
-  // The unary plus keeps the planner on the device's index.
   const selectParties = database.prepare(`
-    ${partiesQuery} WHERE +enterprise_id = :enterpriseId AND device_id = :deviceId
-    UNION ${partiesQuery} WHERE enterprise_id = :enterpriseId AND device_key = :deviceKey`);
+    SELECT DISTINCT enterprise_id AS enterpriseId, requester_id AS requesterId, agent_id AS agentId,
+      ended_at IS NULL AS isActive
+    FROM tickets WHERE ${NAMES_DEVICE}`);
   const selectOpenDevices = database.prepare(`
     SELECT DISTINCT device_id AS deviceId, device FROM tickets
     WHERE enterprise_id = ? AND requester_id = ? AND ended_at IS NULL`);
@@ -21,10 +27,10 @@ export function createDeviceTicketStore(database) {
     GROUP BY coalesce(device_id, device_key)`);
 
   return {
-    listLatestTickets: (deviceId, limit) => selectByDeviceId.all(deviceId, limit),
+    listLatestTickets: (enterpriseId, device, limit) =>
+      selectLatestTickets.all({ ...toDeviceFilter(enterpriseId, device), limit }),
     /** The distinct requester and agent pairs of the tickets that name a device by id or by name. */
-    listParties: (enterpriseId, { deviceId = null, deviceName }) =>
-      selectParties.all({ enterpriseId, deviceId, deviceKey: toDeviceKey(deviceName ?? '') }),
+    listParties: (enterpriseId, device) => selectParties.all(toDeviceFilter(enterpriseId, device)),
     listOpenTicketDevices: (enterpriseId, userId) => selectOpenDevices.all(enterpriseId, userId),
     countTicketsByDevice: (enterpriseId, since) => countByDevice.all(enterpriseId, since),
   };

@@ -1,3 +1,4 @@
+import { locateMoney } from '@daybench/rules/tickets/ticketMoney';
 import { RELEASE_DELAY_MS, RELEASE_WARNING_MS } from '@daybench/rules/tickets/ticketTransitions';
 import { toEpochMs, toIso } from '@daybench/rules/time';
 import { SYSTEM_ACTOR } from './ticketLogService.js';
@@ -6,10 +7,10 @@ import { createTicketNotifier } from './ticketNotifier.js';
 const RELEASE_JOB = 'ticket.release';
 const WARNING_JOB = 'ticket.releaseWarning';
 
-function getSettlement({ status, quoteCents, splitRefundCents }) {
-  if (status === 'cancelled') return { kind: 'refund', paymentStatus: 'refunded', refundCents: quoteCents };
-  if (splitRefundCents === null) return { kind: 'release', paymentStatus: 'released', refundCents: 0 };
-  return { kind: 'split', paymentStatus: 'split', refundCents: splitRefundCents };
+function getSettlement({ status, splitRefundCents }) {
+  if (status === 'cancelled') return { kind: 'refund', paymentStatus: 'refunded' };
+  if (splitRefundCents === null) return { kind: 'release', paymentStatus: 'released' };
+  return { kind: 'split', paymentStatus: 'split' };
 }
 
 /** How a ticket's hold ends: its settlement, and the timer of the automatic release. */
@@ -52,17 +53,17 @@ export function createEscrowService(context) {
   /** Empties the hold of a closed or cancelled ticket, if it has one. Returns the payment status. */
   function settleTicket(ticket, actor) {
     if (ticket.paymentStatus !== 'held') return ticket.paymentStatus;
-    const { quoteCents, currency } = ticket;
-    const settlement = getSettlement(ticket);
-    services.ledger.settleHold(ticket, settlement, actor.id);
+    const { kind, paymentStatus } = getSettlement(ticket);
+    const shares = { customer: 0, provider: 0, ...locateMoney({ ...ticket, paymentStatus }) };
+    services.ledger.settleHold(ticket, { kind, shares }, actor.id);
     services.ticketLog.appendEntry(ticket.id, SYSTEM_ACTOR, {
-      event: settlement.paymentStatus,
+      event: paymentStatus,
       values: {
-        refunded: { cents: settlement.refundCents, currency },
-        released: { cents: quoteCents - settlement.refundCents, currency },
+        refunded: { cents: shares.customer, currency: ticket.currency },
+        released: { cents: shares.provider, currency: ticket.currency },
       },
     });
-    return settlement.paymentStatus;
+    return paymentStatus;
   }
 
   return { releaseIfDue, resetReleaseTimer, settleTicket };

@@ -5,13 +5,13 @@ import { getRefundableAt } from './refundDeadline.js';
 
 /** The handlers of the provider's actions; see ticketActionService.js. */
 export function createProviderActions({ clock, services }) {
-  function assignAgent(ticket, { agentId, comment }) {
+  function assignAgent(ticket, { agentId }) {
     const agent = services.provider.findStaffMember(agentId);
     if (!agent) throw new FieldError('agentId', 'notAnAgent');
     if (services.ticketAccess.findSide(agentId, ticket) === 'customer')
       throw new FieldError('agentId', 'bothSides');
     if (agentId === ticket.agentId) throw new ConflictError();
-    return { event: 'assigned', values: { name: agent.name }, comment, fields: { agentId } };
+    return { event: 'assigned', values: { name: agent.name }, fields: { agentId } };
   }
 
   function setQuote(ticket, { quoteCents, comment }, user) {
@@ -62,9 +62,9 @@ export function createProviderActions({ clock, services }) {
     start: () => ({ event: 'started' }),
     addNote,
     finish: (ticket, { comment, photos }) => ({ event: 'finished', comment, photos }),
-    orderRework: (ticket, { comment }) => ({
+    orderRework: (ticket, { reason }) => ({
       event: 'reworkOrdered',
-      comment,
+      comment: reason,
       fields: { splitRefundCents: null },
     }),
     offerSplit,

@@ -1,4 +1,11 @@
-import { SELECT_TICKETS } from './ticketStore.js';
+import { FROM_TICKETS_WITH_NAMES } from './ticketStore.js';
+
+// A problem can be a whole help transcript, of which a row shows one line.
+const SELECT_SUMMARIES = `
+  SELECT tickets.id, number, enterprises.name AS enterpriseName, requesters.name AS requesterName,
+    agents.name AS agentName, device, substr(problem, 1, 200) AS problem, mode, tickets.status,
+    tickets.created_at AS createdAt, ended_at AS endedAt
+  ${FROM_TICKETS_WITH_NAMES}`;
 
 const WORK_CONDITIONS = {
   unassigned: 'agent_id IS NULL',
@@ -19,7 +26,7 @@ export function createQueueStore(database) {
   /** `numberQuery` selects ticket numbers from an index, so that only one page of rows is joined. */
   function preparePage(numberQuery, direction) {
     return database.prepare(`
-      ${SELECT_TICKETS} WHERE number IN (${numberQuery} ORDER BY 1 ${direction} LIMIT :limit + 1)
+      ${SELECT_SUMMARIES} WHERE number IN (${numberQuery} ORDER BY 1 ${direction} LIMIT :limit + 1)
       ORDER BY number ${direction}`);
   }
 

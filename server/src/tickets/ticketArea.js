@@ -6,6 +6,7 @@ import { createEscrowService } from './escrowService.js';
 import { createTicketAccessService } from './ticketAccessService.js';
 import { createTicketActionService } from './ticketActionService.js';
 import { createTicketChangeService } from './ticketChangeService.js';
+import { createTicketConversationService } from './ticketConversationService.js';
 import { registerTicketHandover } from './ticketHandover.js';
 import { createTicketLogService } from './ticketLogService.js';
 import { registerTicketRoutes } from './ticketRoutes.js';
@@ -20,6 +21,7 @@ export function registerTicketArea(context) {
   context.services.ticketLog = createTicketLogService(context);
   context.services.ticketChanges = createTicketChangeService(context);
   context.services.ticketActions = createTicketActionService(context);
+  context.services.ticketConversations = createTicketConversationService(context);
   context.services.escrow = createEscrowService(context);
   context.services.desk = createDeskService(context);
   context.services.deviceTickets = createDeviceTicketService(context);

@@ -36,7 +36,7 @@ export function createTicketChangeService(context) {
     if (ticket.status !== previous.status) Object.assign(ticket, enterStatus(ticket, actor));
     store.updateTicket(ticket);
 
-    hooks.emit('ticket.changed', { previous, ticket });
+    hooks.emit('ticket.changed', { ticket });
     notifyEvent(ticket, actor, logEntry);
     // Those who have just lost access get the event too, so that the ticket leaves their queue.
     publishUpdate(ticket, [previous, ticket].flatMap(services.ticketAccess.listViewerIds));

@@ -1,4 +1,5 @@
-import { FieldError, NotFoundError } from '../platform/errors.js';
+import { formatTicketTitle } from '@daybench/rules/tickets/ticketTitle';
+import { ConflictError, FieldError } from '../platform/errors.js';
 import { SYSTEM_ACTOR } from './ticketLogService.js';
 import { createTicketStore } from './ticketStore.js';
 
@@ -40,11 +41,11 @@ export function registerTicketHandover({ database, hooks, services }) {
   }
 
   hooks.on('handover.list', ({ enterpriseId, userId }) =>
-    listLeaverTickets(enterpriseId, userId).map(({ id, number, device }) => ({
+    listLeaverTickets(enterpriseId, userId).map((ticket) => ({
       kind: 'ticket',
-      id,
-      title: `#${number} ${device}`,
-      path: `/tickets/${id}`,
+      id: ticket.id,
+      title: formatTicketTitle(ticket),
+      path: `/tickets/${ticket.id}`,
     })),
   );
 
@@ -54,7 +55,7 @@ export function registerTicketHandover({ database, hooks, services }) {
     const ticket = listLeaverTickets(transfer.enterpriseId, transfer.fromUserId).find(
       ({ id }) => id === transfer.id,
     );
-    if (!ticket) throw new NotFoundError();
+    if (!ticket) throw new ConflictError();
     transferTicket(ticket, transfer);
   });
 

@@ -1,3 +1,5 @@
+import { formatTicketTitle } from '@daybench/rules/tickets/ticketTitle';
+
 /** Who is notified of each log event, on each side. An event without a row notifies nobody. */
 const NOTICES = {
   created: { provider: ['staff'], isMailed: true },
@@ -45,7 +47,7 @@ export function createTicketNotifier({ services }) {
         type: `ticket.${event}`,
         values: {
           ...values,
-          ticket: `#${ticket.number} ${ticket.device}`,
+          ticket: formatTicketTitle(ticket),
           customer: ticket.enterpriseName,
           actor: actor.name,
           releaseAt: { at: ticket.releaseAt, timeZone },

@@ -6,7 +6,7 @@ import {
   ticketQuerySchema,
 } from '@daybench/rules/tickets/ticketSchemas';
 
-export function registerTicketRoutes(api, { tickets, ticketActions, desk }) {
+export function registerTicketRoutes(api, { tickets, ticketActions, ticketConversations, desk }) {
   api.get('/enterprises/:enterpriseId/tickets', { query: ticketQuerySchema }, ({ user, params, query }) =>
     tickets.listTickets(user, params.enterpriseId, query),
   );
@@ -27,6 +27,12 @@ export function registerTicketRoutes(api, { tickets, ticketActions, desk }) {
       return tickets.viewTicket(user, params.ticketId, locale);
     });
   }
+  api.post('/tickets/:ticketId/chat', {}, ({ user, params }) =>
+    ticketConversations.openChat(user, params.ticketId),
+  );
+  api.post('/tickets/:ticketId/remote-session', {}, ({ user, params }) =>
+    ticketConversations.startRemoteSession(user, params.ticketId),
+  );
 
   api.get('/tickets/:ticketId/funding', { query: fundingQuerySchema }, ({ user, params, query }) =>
     desk.checkFunding(user, params.ticketId, query.quoteCents),

@@ -1,5 +1,6 @@
 import { getShortfallCents } from '@daybench/rules/ledger/shortfall';
 import { toIso } from '@daybench/rules/time';
+import { FieldError } from '../platform/errors.js';
 import { toIndexedText } from '../platform/fullTextSearch.js';
 import { createId } from '../platform/ids.js';
 import { buildPage, decodeCursor } from '../platform/paging.js';
@@ -17,6 +18,13 @@ export function createTicketService({ database, clock, services }) {
 
   function createTicket(user, enterpriseId, { photos = [], deviceId = null, stationId = null, ...input }) {
     services.members.requireMember(user, enterpriseId);
+    if (deviceId && !services.devices.findDevice(enterpriseId, deviceId)) {
+      throw new FieldError('deviceId', 'ticketDeviceUnknown');
+    }
+    if (stationId && !services.stations.findStation(stationId)) {
+      throw new FieldError('stationId', 'ticketStationUnknown');
+    }
+
     const id = createId();
     store.insertTicket({
       ...input,
@@ -52,6 +60,8 @@ export function createTicketService({ database, clock, services }) {
     return {
       ...ticket,
       viewerRoles,
+      stationName: services.stations.findStation(ticket.stationId, locale)?.name ?? null,
+      canSeeDevice: services.deviceTickets.canSeeTicketDevice(user, ticket),
       photos: files.map((file) => file.id),
       files,
       shortfallCents: isPayer

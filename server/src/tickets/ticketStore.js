@@ -1,3 +1,11 @@
+import { toDeviceKey } from '../devices/deviceKey.js';
+
+export const FROM_TICKETS_WITH_NAMES = `
+  FROM tickets
+  CROSS JOIN enterprises ON enterprises.id = enterprise_id
+  CROSS JOIN users AS requesters ON requesters.id = requester_id
+  LEFT JOIN users AS agents ON agents.id = agent_id`;
+
 export const SELECT_TICKETS = `
   SELECT tickets.id, number, enterprise_id AS enterpriseId, enterprises.name AS enterpriseName,
     requester_id AS requesterId, requesters.name AS requesterName, requesters.avatar_url AS requesterAvatarUrl,
@@ -7,10 +15,7 @@ export const SELECT_TICKETS = `
     split_refund_cents AS splitRefundCents, rating, visit_start AS visitStart, visit_end AS visitEnd,
     tickets.created_at AS createdAt, quoted_at AS quotedAt, paid_at AS paidAt, refundable_at AS refundableAt,
     release_at AS releaseAt, ended_at AS endedAt
-  FROM tickets
-  CROSS JOIN enterprises ON enterprises.id = enterprise_id
-  CROSS JOIN users AS requesters ON requesters.id = requester_id
-  LEFT JOIN users AS agents ON agents.id = agent_id`;
+  ${FROM_TICKETS_WITH_NAMES}`;
 
 const VIEW_CONDITIONS = {
   all: 'TRUE',
@@ -18,10 +23,6 @@ const VIEW_CONDITIONS = {
   mine: 'requester_id = :userId',
   mineActive: 'requester_id = :userId AND ended_at IS NULL',
 };
-
-export function toDeviceKey(deviceName) {
-  return deviceName.toLowerCase();
-}
 
 export function createTicketStore(database) {
   const insertRow = database.prepare(`
