@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@daybench/rules/time';
 
-export const STATUS_TONES = {
+const STATUS_TONES = {
   open: 'primary',
   quoted: 'warning',
   paid: 'secondary',
@@ -19,8 +19,6 @@ const PAYMENT_TONES = {
   split: 'secondary',
 };
 
-export const MODE_ICONS = { remote: 'monitor-share', onsite: 'map-marker-outline' };
-
 export function describeTicketStatus({ status }, t) {
   return { label: t(`tickets.statuses.${status}`), tone: STATUS_TONES[status] };
 }
@@ -35,7 +33,13 @@ export function formatDuration(durationMs, t) {
   const days = Math.floor(totalMs / DAY_MS);
   const hours = Math.floor((totalMs % DAY_MS) / HOUR_MS);
   const minutes = Math.floor((totalMs % HOUR_MS) / MINUTE_MS);
-  if (days > 0) return t('tickets.duration.days', { days, hours });
-  if (hours > 0) return t('tickets.duration.hours', { hours, minutes });
-  return t('tickets.duration.minutes', { minutes });
+  const parts = [];
+  if (days > 0) parts.push(t('tickets.duration.days', { days }));
+  if (hours > 0) parts.push(t('tickets.duration.hours', { hours }));
+  if (days === 0 && (minutes > 0 || hours === 0)) parts.push(t('tickets.duration.minutes', { minutes }));
+  return parts.join(' ');
+}
+
+export function formatVisit({ visitStart, visitEnd }, formatInstant) {
+  return `${formatInstant(visitStart, 'longDateTime')} – ${formatInstant(visitEnd, 'time')}`;
 }
