@@ -1,4 +1,4 @@
-import { getZonedDate, toIso } from '@daybench/rules/time';
+import { getZonedDate } from '@daybench/rules/time';
 import { loadAllPages } from '../api/allPages';
 import { listStatement } from '../api/ledgerApi';
 import { exportWorkbook } from '../exports/exportWorkbook';
