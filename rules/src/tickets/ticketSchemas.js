@@ -32,10 +32,10 @@ export const ticketCreateSchema = z
     address: createLineSchema(0, 300).nullish(),
     stationId: idSchema.nullish(),
   })
-  .refine((ticket) => ticket.mode === 'remote' || Boolean(ticket.address), {
+  .refine((ticket) => Boolean(ticket.address), {
     path: ['address'],
     error: 'validation.required',
-    // Reported together with the other fields' errors, not only once those are fixed.
+    // `when` also runs the check while other fields are invalid, so that all errors show at once.
     when: ({ value }) => value?.mode === 'onsite',
   });
 

@@ -1,9 +1,8 @@
 import { toDeviceKey } from '../devices/deviceKey.js';
 import { SELECT_TICKETS } from './ticketStore.js';
 
-// The unary plus keeps the planner on the index of device_id.
 const NAMES_DEVICE = `number IN (
-  SELECT number FROM tickets WHERE +enterprise_id = :enterpriseId AND device_id = :deviceId
+  SELECT number FROM tickets WHERE device_id = :deviceId
   UNION ALL SELECT number FROM tickets WHERE enterprise_id = :enterpriseId AND device_key = :deviceKey)`;
 
 function toDeviceFilter(enterpriseId, { deviceId = null, deviceName }) {

@@ -11,6 +11,7 @@ export function createParticipantStore(database) {
   );
   const partiesColumns =
     'tickets.enterprise_id AS enterpriseId, requester_id AS requesterId, agent_id AS agentId';
+  // The unary plus keeps the planner off the agent's index, which spans all customers.
   const selectParties = database.prepare(`
     SELECT ${partiesColumns} FROM memberships CROSS JOIN tickets USING (enterprise_id)
     WHERE memberships.user_id = :userId AND requester_id = :userId
