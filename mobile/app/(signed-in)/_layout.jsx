@@ -7,6 +7,8 @@ import { deferHref } from '../../src/navigation/navigationActions';
 import { useNotificationAlerts } from '../../src/notifications/useNotificationAlerts';
 import { useSessionStore } from '../../src/session/sessionStore';
 
+const SIGN_IN_FLOW_HREFS = ['/', '/sign-in', '/enterprises'];
+
 function SignedInStack() {
   useNotificationAlerts();
   useEventReminders();
@@ -24,7 +26,7 @@ export default function SignedInLayout() {
   const [isOpenedSignedOut] = useState(!user);
 
   useEffect(() => {
-    if (isOpenedSignedOut && !user && href !== '/' && href !== '/sign-in') deferHref(href);
+    if (isOpenedSignedOut && !user && !SIGN_IN_FLOW_HREFS.includes(href)) deferHref(href);
   }, [isOpenedSignedOut, user, href]);
 
   if (!user) return <Redirect href="/sign-in" />;
