@@ -1,5 +1,6 @@
 import { eventCreateSchema } from '@daybench/rules/events/eventSchemas';
 import { getZonedDate } from '@daybench/rules/time';
+import { SETUP_STEPS } from '@daybench/rules/workbench/workbenchSchemas';
 import { SAMPLE_TIME_ZONE } from '../sampleCompanies.js';
 
 // `time` is [working days from today, start, end].
@@ -79,9 +80,20 @@ export async function addSampleData({ services, firm, people, getInstant, writeA
     services.eventMeetings.attachMeeting(people.helene, eventIds.standUp, { mode: 'video' }),
   );
 
+  await writeAt(getInstant(-1, '17:05'), () => {
+    for (const step of SETUP_STEPS) services.setup.confirmStep(people.camille, firm.id, step);
+  });
+
   return [
+    { name: 'workbench-setup', person: 'sophie', path: '/', expectedText: 'Set up your enterprise' },
     { name: 'schedule-month', person: 'lucas', path: '/schedule', expectedText: EVENTS.review.title },
     { name: 'schedule-day', person: 'lucas', path: '/schedule?view=day', expectedText: EVENTS.review.title },
+    {
+      name: 'schedule-all-day',
+      person: 'lucas',
+      path: `/schedule?view=day&date=${getDate(12)}`,
+      expectedText: 'Lighting trade fair',
+    },
     { name: 'schedule-event-new', person: 'lucas', path: '/events/new', expectedText: 'Attendees' },
     {
       name: 'schedule-event',

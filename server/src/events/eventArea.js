@@ -1,4 +1,5 @@
 import { createAttendeeService } from './attendeeService.js';
+import { createAvailabilityService } from './availabilityService.js';
 import { createEventMeetingService } from './eventMeetingService.js';
 import { createEventNotificationService } from './eventNotificationService.js';
 import { registerEventRoutes } from './eventRoutes.js';
@@ -15,6 +16,7 @@ export function registerEventArea(context) {
   services.eventMeetings = createEventMeetingService(context);
   services.eventReminders = createReminderService(context);
   services.schedule = createScheduleService(context);
+  services.availability = createAvailabilityService(context);
   registerEventRoutes(api, services);
   registerScheduleRoutes(api, services);
 }

@@ -91,3 +91,10 @@ test('the event being edited makes nobody busy', async ({ firm, bob, createEvent
     status: 'free',
   });
 });
+
+test('an event that the caller cannot see cannot be excluded', async ({ firm, bob, createEvent }) => {
+  const { id } = await createEvent();
+  await expect(getAvailability(firm, bob, { ...EVENT_INPUT, excludedEventId: id })).rejects.toMatchObject({
+    status: 404,
+  });
+});

@@ -4,7 +4,7 @@ import {
   scheduleQuerySchema,
 } from '@daybench/rules/events/scheduleSchemas';
 
-export function registerScheduleRoutes(api, { schedule, eventReminders }) {
+export function registerScheduleRoutes(api, { schedule, availability, eventReminders }) {
   api.get('/enterprises/:enterpriseId/schedule', { query: scheduleQuerySchema }, ({ user, params, query }) =>
     schedule.listEntries(user, params.enterpriseId, query),
   );
@@ -12,7 +12,7 @@ export function registerScheduleRoutes(api, { schedule, eventReminders }) {
   api.post(
     '/enterprises/:enterpriseId/availability',
     { body: availabilitySchema, isAsync: true },
-    ({ user, params, body }) => schedule.listAvailability(user, params.enterpriseId, body),
+    ({ user, params, body }) => availability.listAvailability(user, params.enterpriseId, body),
   );
   api.get('/me/reminders', {}, ({ user }) => eventReminders.listReminders(user));
   api.put('/me/reminders/confirmation', { body: reminderConfirmationSchema }, ({ session, body }) =>

@@ -1,6 +1,6 @@
-import { getDateRange, isInDateRange, overlapsInterval } from '@daybench/rules/events/scheduleEntries';
-import { getHalfDayInterval, listWorkingHalfDays, toHalfDay } from '@daybench/rules/requests/leaveHalfDays';
-import { DAY_MS, getZonedDate, listDates, toEpochMs, toIso } from '@daybench/rules/time';
+import { getDateRange, isInDateRange } from '@daybench/rules/events/scheduleEntries';
+import { listWorkingHalfDays, toHalfDay } from '@daybench/rules/requests/leaveHalfDays';
+import { DAY_MS, listDates, toIso } from '@daybench/rules/time';
 import { createEventStore } from './eventStore.js';
 import { listOccurrences } from './occurrences.js';
 
@@ -60,6 +60,7 @@ export function createScheduleService({ database, hooks, services }) {
     });
   }
 
+  /** The meetings and visits that other areas hold for `user`. Checks no access. */
   function listAppointments(enterpriseId, user, { start, end }) {
     return hooks.emit('schedule.list', { user, enterpriseId, start: toIso(start), end: toIso(end) }).flat();
   }
@@ -95,40 +96,5 @@ export function createScheduleService({ database, hooks, services }) {
     return { items: items.sort(compareEntries), next: null };
   }
 
-  function isAway(enterpriseId, userId, interval) {
-    const workSchedule = services.workSchedules.getSchedule(enterpriseId, userId);
-    // An overnight shift that began on the previous date may still be running.
-    const firstDate = getZonedDate(interval.start - DAY_MS, workSchedule.timeZone);
-    const lastDate = getZonedDate(interval.end, workSchedule.timeZone);
-    return services.leave
-      .listApprovedLeave({ enterpriseId, userId, firstDate, lastDate })
-      .map((leave) => ({
-        start: getHalfDayInterval(workSchedule, leave.firstHalfDay).start,
-        end: getHalfDayInterval(workSchedule, leave.lastHalfDay).end,
-      }))
-      .some((absence) => overlapsInterval(absence, interval));
-  }
-
-  function getStatus(enterpriseId, userId, interval, excludedEventId) {
-    if (isAway(enterpriseId, userId, interval)) return 'away';
-    const entries = [
-      ...listEventEntries(enterpriseId, userId, interval),
-      ...listAppointments(enterpriseId, services.users.getUser(userId), interval),
-    ];
-    const isConflict = (entry) =>
-      entry.id !== excludedEventId && entry.response !== 'declined' && overlapsInterval(entry, interval);
-    return entries.some(isConflict) ? 'busy' : 'free';
-  }
-
-  /** Says whether each colleague is free, busy or away, and never why. */
-  function listAvailability(user, enterpriseId, { userIds, start, end, excludedEventId }) {
-    services.members.requireMember(user, enterpriseId);
-    const interval = { start: toEpochMs(start), end: toEpochMs(end) };
-    const items = userIds
-      .filter((userId) => services.members.findMember(enterpriseId, userId))
-      .map((userId) => ({ userId, status: getStatus(enterpriseId, userId, interval, excludedEventId) }));
-    return { items, next: null };
-  }
-
-  return { listEntries, listAvailability };
+  return { listEntries, listAppointments };
 }

@@ -57,6 +57,7 @@ export function createTaskService({ database, clock, services }) {
       status: 'todo',
       checklist: mergeChecklist(checklist, []),
       createdAt: toIso(clock.now()),
+      completedAt: null,
     });
     if (attachments.length > 0) setAttachments(user, id, attachments);
     const task = addFiles(store.findTask(id));
@@ -70,7 +71,7 @@ export function createTaskService({ database, clock, services }) {
       services.members.assertActiveMembers(previous.enterpriseId, [assigneeId], 'assigneeId');
     }
     const completedAt = status === 'done' ? (previous.completedAt ?? toIso(clock.now())) : null;
-    store.updateTask({ ...previous, ...changes, completedAt });
+    store.updateTask({ ...previous, ...changes, completedAt }, previous);
     const task = addFiles(store.findTask(previous.id));
     services.taskActivity.recordChanges(user, previous, task, reason);
     services.taskNotifications.announceChanges(user, previous, task);

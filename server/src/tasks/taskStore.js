@@ -25,9 +25,9 @@ function getSearchText({ title, description }) {
 export function createTaskStore(database) {
   const insertRow = database.prepare(`
     INSERT INTO tasks (id, enterprise_id, creator_id, assignee_id, status, sort_key, due, created_at, title,
-      description, checklist)
+      description, checklist, completed_at)
     VALUES (:id, :enterpriseId, :creatorId, :assigneeId, :status, :sortKey, :due, :createdAt, :title,
-      :description, :checklist)`);
+      :description, :checklist, :completedAt)`);
   const updateRow = database.prepare(`
     UPDATE tasks SET assignee_id = :assigneeId, status = :status, sort_key = :sortKey, due = :due,
       completed_at = :completedAt, title = :title, description = :description, checklist = :checklist
@@ -47,9 +47,10 @@ export function createTaskStore(database) {
     insertSearchText.run(BigInt(lastInsertRowid), getSearchText(task));
   }
 
-  function updateTask(task) {
+  function updateTask(task, previous) {
     updateRow.run(toTaskRow(task));
-    updateSearchText.run(getSearchText(task), task.id);
+    const hasNewText = task.title !== previous.title || task.description !== previous.description;
+    if (hasNewText) updateSearchText.run(getSearchText(task), task.id);
   }
 
   function deleteTask(taskId) {

@@ -1,10 +1,12 @@
 import { getZonedDate, getZonedInstant, getZonedTime, toIso } from '@daybench/rules/time';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../i18n/useFormatter';
-import { SPACING } from '../../theme/tokens';
+import { SIZES, SPACING } from '../../theme/tokens';
 import { DateField } from '../ui/DateField';
 import { FieldFrame } from '../ui/FieldFrame';
 import { TimeField } from '../ui/TimeField';
+
+const DATE_WIDTH = 196;
 
 /** `value` is an ISO instant, or null. A first date gets `defaultTime`. `timeZone` defaults to the viewer's. */
 export function DateTimeField({
@@ -29,7 +31,7 @@ export function DateTimeField({
   return (
     <FieldFrame error={error}>
       <View style={styles.row}>
-        <View style={styles.date}>
+        <View style={[styles.date, isClearable && styles.clearableDate]}>
           <DateField
             label={label}
             isClearable={isClearable}
@@ -53,6 +55,7 @@ export function DateTimeField({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: SPACING.sm },
-  date: { flexGrow: 3, flexBasis: 196 },
+  date: { flexGrow: 3, flexBasis: DATE_WIDTH },
+  clearableDate: { flexBasis: DATE_WIDTH + SIZES.touchTarget },
   time: { flexGrow: 1, flexBasis: 112 },
 });

@@ -11,18 +11,13 @@ import { FormField } from '../ui/FormField';
 import { Panel } from '../ui/Panel';
 import { ChecklistField } from './ChecklistField';
 
-function toFormValues({
-  title = '',
-  description = '',
-  due = null,
-  checklist = [],
-  assigneeId,
-  assigneeName,
-}) {
-  return { title, description, due, checklist, assignee: { userId: assigneeId, name: assigneeName } };
+function toFormValues(task) {
+  const { title = '', description = '', due = null, checklist = [], attachments = [] } = task;
+  const assignee = { userId: task.assigneeId, name: task.assigneeName };
+  return { title, description, due, checklist, attachments, assignee };
 }
 
-function toTaskInput({ assignee, checklist, ...values }) {
+function toTaskInput({ assignee, checklist, attachments, ...values }) {
   return {
     ...values,
     assigneeId: assignee.userId,
@@ -66,7 +61,7 @@ export function TaskForm({ task, submitLabel, saveTask, onSaved }) {
           component={ChecklistField}
           label={t('tasks.fields.checklist')}
         />
-        <AttachmentField attachments={attachments} />
+        <FormField form={form} name="attachments" component={AttachmentField} attachments={attachments} />
       </Panel>
     </FormContent>
   );

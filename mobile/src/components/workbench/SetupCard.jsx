@@ -13,9 +13,10 @@ export function SetupCard({ progress }) {
   const { t } = useTranslation();
   const enterprise = useEnterprise();
   const confirmation = useSubmit((step) => confirmSetupStep(enterprise.id, step));
-  const doneCount = SETUP_STEPS.filter((step) => progress[step]).length;
-  if (doneCount === SETUP_STEPS.length) return null;
+  const pendingSteps = SETUP_STEPS.filter((step) => !progress[step]);
+  if (pendingSteps.length === 0) return null;
 
+  const doneCount = SETUP_STEPS.length - pendingSteps.length;
   const progressText = t('workbench.setup.progress', { done: doneCount, total: SETUP_STEPS.length });
   return (
     <>
@@ -24,11 +25,11 @@ export function SetupCard({ progress }) {
         title={t('workbench.setup.title')}
         action={<StatusChip tone="primary" label={progressText} />}
       >
-        {SETUP_STEPS.map((step) => (
+        {pendingSteps.map((step) => (
           <SetupStepRow
             key={step}
             step={step}
-            isDone={progress[step]}
+
             onKeepDefault={() => confirmation.submit(step)}
           />
         ))}

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme/tokens';
 import { ActionButton } from '../ui/ActionButton';
-import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 
 const STEPS = {
@@ -13,25 +12,13 @@ const STEPS = {
   approvers: { icon: 'account-check-outline', href: '/admin/approvers' },
 };
 
-/** The row opens the step's settings. Until the step is done, it also names the default and offers to keep it. */
-export function SetupStepRow({ step, isDone, onKeepDefault }) {
+/** The row opens the step's settings. Its button keeps the default that the subtitle names. */
+export function SetupStepRow({ step, onKeepDefault }) {
   const { t } = useTranslation();
   const { icon, href } = STEPS[step];
   const title = t(`workbench.setup.${step}`);
   const defaultText = t(`workbench.setup.defaults.${step}`);
-  const openSettings = () => router.push(href);
 
-  if (isDone) {
-    return (
-      <ListRow
-        aria-label={`${title}, ${t('common.done')}`}
-        leading={<Icon name="check-circle" tone="success" size={22} />}
-        title={title}
-        tone="neutral"
-        onPress={openSettings}
-      />
-    );
-  }
   return (
     <View style={styles.row}>
       <View style={styles.link}>
@@ -41,7 +28,7 @@ export function SetupStepRow({ step, isDone, onKeepDefault }) {
           title={title}
           subtitle={defaultText}
           trailing={null}
-          onPress={openSettings}
+          onPress={() => router.push(href)}
         />
       </View>
       <ActionButton

@@ -10,6 +10,8 @@ import { ModuleTiles } from './ModuleTiles';
 import { NextTasksPanel } from './NextTasksPanel';
 import { SetupCard } from './SetupCard';
 
+const MAX_AGENDA_ROW_COUNT = 4;
+
 /** One column on a phone. A wide screen has two, and room for tomorrow and the next tasks. */
 export function WorkbenchCards({ workbench, today }) {
   const { t } = useTranslation();
@@ -18,7 +20,14 @@ export function WorkbenchCards({ workbench, today }) {
   const clockInCard = <ClockInCard attendance={attendance} />;
   const setupCard = setup && <SetupCard progress={setup} />;
   const attentionCards = <AttentionCards workbench={workbench} />;
-  const todayPanel = <AgendaPanel title={t('workbench.todaySchedule')} entries={schedule} date={today} />;
+  const todayPanel = (
+    <AgendaPanel
+      title={t('workbench.todaySchedule')}
+      entries={schedule}
+      date={today}
+      maxRowCount={MAX_AGENDA_ROW_COUNT}
+    />
+  );
 
   if (!isWide) {
     return (
@@ -37,7 +46,12 @@ export function WorkbenchCards({ workbench, today }) {
         {clockInCard}
         {setupCard}
         {todayPanel}
-        <AgendaPanel title={t('schedule.tomorrow')} entries={schedule} date={addDaysToDate(today, 1)} />
+        <AgendaPanel
+          title={t('schedule.tomorrow')}
+          entries={schedule}
+          date={addDaysToDate(today, 1)}
+          maxRowCount={MAX_AGENDA_ROW_COUNT}
+        />
       </View>
       <View style={styles.column}>
         {attentionCards}

@@ -2,7 +2,7 @@ import { TASK_SCOPES, TASK_STATUSES } from '@daybench/rules/tasks/taskSchemas';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { TaskDetail } from '../../../../src/components/tasks/TaskDetail';
 import { TaskRow } from '../../../../src/components/tasks/TaskRow';
 import { ChoiceChips } from '../../../../src/components/ui/ChoiceChips';
@@ -43,11 +43,13 @@ export default function TaskListScreen() {
   const filters = (
     <View style={styles.filters}>
       <SearchField label={t('tasks.search')} value={typedText} onChange={setTypedText} />
-      <ChoiceChips
-        options={['all', ...TASK_STATUSES].map((value) => ({ value, label: t(`tasks.statuses.${value}`) }))}
-        value={status}
-        onChange={setStatus}
-      />
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
+        <ChoiceChips
+          options={['all', ...TASK_STATUSES].map((value) => ({ value, label: t(`tasks.statuses.${value}`) }))}
+          value={status}
+          onChange={setStatus}
+        />
+      </ScrollView>
       <SubmitError submission={toggle} />
     </View>
   );
