@@ -8,10 +8,14 @@ import {
   toEpochMs,
   toIso,
 } from '@daybench/rules/time';
+import { LRUCache } from 'lru-cache';
 import { getFirstDate, listSeriesDates } from './recurrence.js';
 
 // Enough to get past the occurrences that getEarliestDate includes but that are already over.
 const LOOKAHEAD_COUNT = 5;
+
+// The time-zone conversion is most of the cost of an occurrence, and many occurrences share a date and time.
+const zonedInstants = new LRUCache({ max: 5000, memoMethod: (key) => getZonedInstant(...key.split(' ')) });
 
 /** Returns the five timing fields. An all-day event's instants are its bounds in `timeZone`. */
 export function resolveTiming({ isAllDay, start, end, startDate, endDate }, timeZone) {
@@ -38,7 +42,7 @@ function getTimingOnDate(event, date) {
       timeZone,
     );
   }
-  const start = getZonedInstant(date, getZonedTime(event.start, timeZone), timeZone);
+  const start = zonedInstants.memo(`${date} ${getZonedTime(event.start, timeZone)} ${timeZone}`);
   return resolveTiming({ isAllDay, start: toIso(start), end: toIso(start + getDurationMs(event)) }, timeZone);
 }
 

@@ -20,11 +20,16 @@ function buildListKeysSql(conditions, statuses) {
     .join(' UNION ');
 }
 
+/** Within one person's scope, matches are checked against the indexes, so that no other task's row is read. */
 function buildSearchKeysSql(conditions, statuses) {
+  const filter =
+    conditions === SCOPE_CONDITIONS.all
+      ? `${AFTER_CURSOR} AND status IN (${statuses.map((status) => `'${status}'`).join(', ')})`
+      : `+task_search.rowid IN (SELECT row_id FROM (${buildListKeysSql(conditions, statuses)}))`;
+  // The unary plus stops SQLite from running the full-text query once for each listed row.
   return `
     SELECT sort_key, row_id FROM task_search CROSS JOIN tasks ON row_id = task_search.rowid
-    WHERE task_search MATCH :matchQuery AND ${AFTER_CURSOR} AND (${conditions.join(' OR ')})
-      AND status IN (${statuses.map((status) => `'${status}'`).join(', ')})`;
+    WHERE task_search MATCH :matchQuery AND ${filter}`;
 }
 
 export function createTaskListStore(database) {
