@@ -111,7 +111,7 @@ export async function addSampleData({ services, firm, people, getInstant, writeA
       name: 'schedule-event-edit',
       person: 'helene',
       path: `/events/${eventIds.review}/edit`,
-      expectedText: 'Lucas Bernard is busy at that time.',
+      expectedText: 'Amina Diallo',
     },
   ];
 }

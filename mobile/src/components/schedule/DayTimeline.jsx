@@ -27,11 +27,14 @@ export function DayTimeline({ date, entries }) {
   const { viewerTimeZone, formatInstant } = useFormatter();
   const now = useNow();
   const scrollRef = useRef(null);
+  const hasScrolledRef = useRef(false);
   const day = getDateRange(date, date, viewerTimeZone);
   const blocks = layOutEntries(entries, day);
   const isToday = day.start <= now && now < day.end;
 
   function scrollToFocusTime() {
+    if (hasScrolledRef.current) return;
+    hasScrolledRef.current = true;
     const focusTime = isToday ? now : (blocks[0]?.start ?? day.start + DEFAULT_SCROLL_HOUR * HOUR_MS);
     scrollRef.current.scrollTo({
       y: Math.max(0, toHeight(focusTime - day.start - HOUR_MS)),
