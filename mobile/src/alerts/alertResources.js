@@ -1,4 +1,5 @@
 import { getAlert, listAlerts } from '../api/alertApi';
+import { getMonitoring } from '../api/monitoringApi';
 import { useResource } from '../data/useResource';
 
 // Owning a device or having an open ticket for it decides which alerts a member sees.
@@ -17,6 +18,10 @@ export function useAlerts(enterpriseId, level) {
     load: ({ cursor }) => listAlerts(enterpriseId, { level, cursor }),
     refreshOn: ALERT_EVENTS,
   });
+}
+
+export function useMonitoring(enterpriseId) {
+  return useResource({ key: ['monitoring'], load: () => getMonitoring(enterpriseId), refreshOn: ALERT_EVENTS });
 }
 
 export function useAlert(alertId) {

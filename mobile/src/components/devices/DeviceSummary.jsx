@@ -1,0 +1,38 @@
+import { getWarrantyStatus } from '@daybench/rules/devices/warranty';
+import { getZonedDate } from '@daybench/rules/time';
+import { useTranslation } from 'react-i18next';
+import { DEVICE_ICONS } from '../../devices/deviceIcons';
+import { useFormatter } from '../../i18n/useFormatter';
+import { useNow } from '../../session/serverClock';
+import { useEnterprise } from '../../session/sessionStore';
+import { DetailItem } from '../ui/DetailItem';
+import { Panel } from '../ui/Panel';
+import { Row } from '../ui/Row';
+import { StatusChip } from '../ui/StatusChip';
+import { IconHeading } from './IconHeading';
+
+const WARRANTY_TONES = { active: 'success', ending: 'warning', expired: 'neutral' };
+
+export function DeviceSummary({ device }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  const today = getZonedDate(useNow(), useEnterprise().timeZone);
+  const warrantyStatus = getWarrantyStatus(device, today);
+  const renderDate = (field) =>
+    device[field] && <DetailItem label={t(`devices.fields.${field}`)} value={formatDate(device[field], 'dateWithYear')} />;
+
+  return (
+    <Panel>
+      <IconHeading icon={DEVICE_ICONS[device.type]} title={device.name}>
+        {warrantyStatus && <StatusChip label={t(`devices.warranty.${warrantyStatus}`)} tone={WARRANTY_TONES[warrantyStatus]} />}
+      </IconHeading>
+      <Row minItemWidth={130}>
+        <DetailItem label={t('devices.fields.type')} value={t(`devices.types.${device.type}`)} />
+        <DetailItem label={t('devices.fields.owner')} value={device.ownerName ?? t('devices.shared')} />
+        {renderDate('purchaseDate')}
+        {renderDate('warrantyEndDate')}
+        {device.hostname && <DetailItem label={t('devices.fields.hostname')} value={device.hostname} />}
+      </Row>
+    </Panel>
+  );
+}

@@ -1,0 +1,21 @@
+import { useHelpChat } from '../../help/helpResources';
+import { ListRow } from '../ui/ListRow';
+import { PersonAvatar } from '../ui/PersonAvatar';
+import { ResourceContent } from '../ui/ResourceContent';
+import { HelpConversation } from './HelpConversation';
+
+export function HelpChatDetail({ chatId }) {
+  const resource = useHelpChat(chatId);
+  return (
+    <ResourceContent resource={resource}>
+      {(chat) => (
+        <>
+          {chat.viewerSide === 'agent' && (
+            <ListRow title={chat.userName} subtitle={chat.enterpriseName} leading={<PersonAvatar name={chat.userName} />} />
+          )}
+          <HelpConversation chat={chat} onChange={resource.setData} />
+        </>
+      )}
+    </ResourceContent>
+  );
+}
