@@ -21,7 +21,11 @@ export function useAlerts(enterpriseId, level) {
 }
 
 export function useMonitoring(enterpriseId) {
-  return useResource({ key: ['monitoring'], load: () => getMonitoring(enterpriseId), refreshOn: ALERT_EVENTS });
+  return useResource({
+    key: ['monitoring'],
+    load: () => getMonitoring(enterpriseId),
+    refreshOn: ALERT_EVENTS,
+  });
 }
 
 export function useAlert(alertId) {

@@ -8,4 +8,5 @@ export const getLatestHelpChat = (enterpriseId) => http.get(`${getListPath(enter
 export const openHelpChat = (enterpriseId) => http.post(getListPath(enterpriseId));
 export const listDeskHelpChats = (query) => http.get('/provider/help-chats', query);
 export const getHelpChat = (chatId) => http.get(`/help-chats/${chatId}`);
-export const sendHelpChatAction = (chatId, action, input) => http.post(`/help-chats/${chatId}/${action}`, input);
+export const sendHelpChatAction = (chatId, action, input) =>
+  http.post(`/help-chats/${chatId}/${action}`, input);

@@ -1,12 +1,21 @@
 import { MAX_PAGE_SIZE } from '@daybench/rules/commonSchemas';
-import { getHelpChat, getLatestHelpChat, listDeskHelpChats, listHelpArticles, listOwnHelpChats } from '../api/helpApi';
+import {
+  getHelpChat,
+  getLatestHelpChat,
+  listDeskHelpChats,
+  listHelpArticles,
+  listOwnHelpChats,
+} from '../api/helpApi';
 import { useResource } from '../data/useResource';
 import { useEnterprise } from '../session/sessionStore';
 
 const refreshOn = ['helpChat.updated'];
 
 export function useHelpArticles(category) {
-  return useResource({ key: ['helpArticles', category], load: () => listHelpArticles({ category, limit: MAX_PAGE_SIZE }) });
+  return useResource({
+    key: ['helpArticles', category],
+    load: () => listHelpArticles({ category, limit: MAX_PAGE_SIZE }),
+  });
 }
 
 export function useLatestHelpChat() {
@@ -20,9 +29,17 @@ export function useHelpChat(chatId) {
 
 export function useOwnHelpChats() {
   const enterprise = useEnterprise();
-  return useResource({ key: ['ownHelpChats'], load: ({ cursor }) => listOwnHelpChats(enterprise.id, { cursor }), refreshOn });
+  return useResource({
+    key: ['ownHelpChats'],
+    load: ({ cursor }) => listOwnHelpChats(enterprise.id, { cursor }),
+    refreshOn,
+  });
 }
 
 export function useDeskHelpChats(status) {
-  return useResource({ key: ['deskHelpChats', status], load: ({ cursor }) => listDeskHelpChats({ status, cursor }), refreshOn });
+  return useResource({
+    key: ['deskHelpChats', status],
+    load: ({ cursor }) => listDeskHelpChats({ status, cursor }),
+    refreshOn,
+  });
 }

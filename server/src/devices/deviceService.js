@@ -36,7 +36,7 @@ export function createDeviceService({ database, clock, hooks, realtime, services
   function getHistory(user, deviceId) {
     const device = viewDevice(user, deviceId);
     return {
-      tickets: services.deviceTickets.listDeviceTickets(user, deviceId),
+      tickets: services.deviceTickets.listDeviceTickets(user, deviceId, toSubject(device)),
       alerts: services.alerts.listDeviceAlerts(user, device),
     };
   }

@@ -20,7 +20,10 @@ export default function DiagnoseScreen() {
   const Step = STEPS[stepIndex];
 
   return (
-    <Screen title={t('diagnosis.title')} subtitle={t('diagnosis.progress', { step: stepIndex + 1, total: STEPS.length })}>
+    <Screen
+      title={t('diagnosis.title')}
+      subtitle={t('diagnosis.progress', { step: stepIndex + 1, total: STEPS.length })}
+    >
       <Step
         {...questionnaire}
         onChange={(changes) => setQuestionnaire({ ...questionnaire, ...changes })}

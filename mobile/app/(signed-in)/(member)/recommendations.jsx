@@ -12,7 +12,9 @@ export default function RecommendationsScreen() {
     <Screen title={t('recommendations.title')}>
       <ResourceList
         resource={recommendations}
-        renderItem={(recommendation) => <RecommendationCard key={recommendation.id} recommendation={recommendation} />}
+        renderItem={(recommendation) => (
+          <RecommendationCard key={recommendation.id} recommendation={recommendation} />
+        )}
         empty={{
           icon: 'lightbulb-on-outline',
           message: t('recommendations.empty'),

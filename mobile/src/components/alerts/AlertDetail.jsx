@@ -37,7 +37,12 @@ export function AlertDetail({ alert, onChange, onRefresh }) {
   const footer = (canResolve || canCreateTicket) && (
     <Row minItemWidth={140}>
       {canResolve && (
-        <ActionButton variant="secondary" label={t('alerts.resolve')} isBusy={resolution.isSubmitting} onPress={resolution.submit} />
+        <ActionButton
+          variant="secondary"
+          label={t('alerts.resolve')}
+          isBusy={resolution.isSubmitting}
+          onPress={resolution.submit}
+        />
       )}
       {canCreateTicket && <ActionButton label={t('help.createTicket')} onPress={createTicket} />}
     </Row>
@@ -50,7 +55,11 @@ export function AlertDetail({ alert, onChange, onRefresh }) {
       {alert.hasOpenTicket && <Notice message={t('alerts.hasOpenTicket')} />}
       {deviceId && (
         <Panel isList>
-          <ListRow icon="devices" title={t('alerts.viewDevice')} onPress={() => router.push(`/devices/${deviceId}`)} />
+          <ListRow
+            icon="devices"
+            title={t('alerts.viewDevice')}
+            onPress={() => router.push(`/devices/${deviceId}`)}
+          />
         </Panel>
       )}
     </ScrollContent>

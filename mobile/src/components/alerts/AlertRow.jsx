@@ -13,7 +13,11 @@ export function AlertRow({ alert }) {
   const { formatInstant } = useFormatter();
   const repeatSuffix = alert.repeatCount > 0 ? ` · ×${alert.repeatCount + 1}` : '';
   return (
-    <ListRow title={alert.device} leading={<IconTile {...getAlertAppearance(alert)} />} onPress={() => router.push(`/alerts/${alert.id}`)}>
+    <ListRow
+      title={alert.device}
+      leading={<IconTile {...getAlertAppearance(alert)} />}
+      onPress={() => router.push(`/alerts/${alert.id}`)}
+    >
       <AppText numberOfLines={2}>{alert.text}</AppText>
       <AppText variant="bodySmall" tone="neutral">
         {formatInstant(alert.at, 'dateTime') + repeatSuffix}

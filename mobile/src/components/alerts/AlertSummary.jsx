@@ -12,7 +12,9 @@ export function AlertSummary({ alert }) {
   const { t } = useTranslation();
   const { formatInstant, formatNumber } = useFormatter();
   const isRepeated = alert.repeatCount > 0;
-  const renderInstant = (field) => <DetailItem label={t(`alerts.fields.${field}`)} value={formatInstant(alert[field], 'dateTime')} />;
+  const renderInstant = (field) => (
+    <DetailItem label={t(`alerts.fields.${field}`)} value={formatInstant(alert[field], 'dateTime')} />
+  );
 
   return (
     <Panel>
@@ -26,7 +28,9 @@ export function AlertSummary({ alert }) {
         {renderInstant('at')}
         <DetailItem label={t('alerts.fields.source')} value={t(`alerts.sources.${alert.source}`)} />
         {isRepeated && renderInstant('lastReceivedAt')}
-        {isRepeated && <DetailItem label={t('alerts.fields.reportCount')} value={formatNumber(alert.repeatCount + 1)} />}
+        {isRepeated && (
+          <DetailItem label={t('alerts.fields.reportCount')} value={formatNumber(alert.repeatCount + 1)} />
+        )}
         {alert.resolvedAt && renderInstant('resolvedAt')}
       </Row>
     </Panel>

@@ -17,7 +17,9 @@ export function AlertTokenPanel({ enterpriseId, monitoring: { tokenCreatedAt, to
   const { t } = useTranslation();
   const { formatInstant } = useFormatter();
   const [newToken, setNewToken] = useState();
-  const change = useSubmit((changeToken) => changeToken(enterpriseId), { onSuccess: ({ token }) => setNewToken(token) });
+  const change = useSubmit((changeToken) => changeToken(enterpriseId), {
+    onSuccess: ({ token }) => setNewToken(token),
+  });
 
   async function confirmChange(confirmLabel, changeToken) {
     const question = { title: t('monitoring.token'), message: t('monitoring.changeWarning'), confirmLabel };
@@ -37,16 +39,35 @@ export function AlertTokenPanel({ enterpriseId, monitoring: { tokenCreatedAt, to
       {tokenCreatedAt ? (
         <>
           <Row minItemWidth={130}>
-            <DetailItem label={t('monitoring.createdAt')} value={formatInstant(tokenCreatedAt, 'dateWithYear')} />
-            <DetailItem label={t('monitoring.usedAt')} value={tokenUsedAt ? formatInstant(tokenUsedAt, 'dateTime') : t('monitoring.neverUsed')} />
+            <DetailItem
+              label={t('monitoring.createdAt')}
+              value={formatInstant(tokenCreatedAt, 'dateWithYear')}
+            />
+            <DetailItem
+              label={t('monitoring.usedAt')}
+              value={tokenUsedAt ? formatInstant(tokenUsedAt, 'dateTime') : t('monitoring.neverUsed')}
+            />
           </Row>
           <Row minItemWidth={130}>
-            <ActionButton variant="secondary" label={t('monitoring.replace')} onPress={() => confirmChange(t('monitoring.replace'), replaceAlertToken)} />
-            <ActionButton variant="secondary" isDestructive label={t('monitoring.revoke')} onPress={() => confirmChange(t('monitoring.revoke'), revokeAlertToken)} />
+            <ActionButton
+              variant="secondary"
+              label={t('monitoring.replace')}
+              onPress={() => confirmChange(t('monitoring.replace'), replaceAlertToken)}
+            />
+            <ActionButton
+              variant="secondary"
+              isDestructive
+              label={t('monitoring.revoke')}
+              onPress={() => confirmChange(t('monitoring.revoke'), revokeAlertToken)}
+            />
           </Row>
         </>
       ) : (
-        <ActionButton label={t('monitoring.create')} isBusy={change.isSubmitting} onPress={() => change.submit(replaceAlertToken)} />
+        <ActionButton
+          label={t('monitoring.create')}
+          isBusy={change.isSubmitting}
+          onPress={() => change.submit(replaceAlertToken)}
+        />
       )}
     </Panel>
   );

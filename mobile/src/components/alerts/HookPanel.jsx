@@ -11,7 +11,13 @@ import { CopyableValue } from './CopyableValue';
 function buildExample(source, url) {
   if (source === 'uptime-kuma') return '{ "Authorization": "Bearer TOKEN" }';
   if (source === 'plain') return '{ "device": "NAS", "level": "critical", "text": "RAID degraded" }';
-  return ['webhook_configs:', `  - url: ${url}`, '    http_config:', '      authorization:', '        credentials: TOKEN'].join('\n');
+  return [
+    'webhook_configs:',
+    `  - url: ${url}`,
+    '    http_config:',
+    '      authorization:',
+    '        credentials: TOKEN',
+  ].join('\n');
 }
 
 export function HookPanel() {

@@ -18,7 +18,14 @@ export function DeviceForm({ device, saveDevice }) {
   const canChooseOwner = device.enterpriseId === useEnterprise().id;
   const form = useServerForm({
     schema: deviceSchema,
-    defaultValues: { name, type, hostname: hostname ?? '', owner: ownerId && { userId: ownerId, name: ownerName }, purchaseDate, warrantyEndDate },
+    defaultValues: {
+      name,
+      type,
+      hostname: hostname ?? '',
+      owner: ownerId && { userId: ownerId, name: ownerName },
+      purchaseDate,
+      warrantyEndDate,
+    },
     toInput: ({ owner, ...values }) => ({ ...values, ownerId: owner?.userId }),
     action: saveDevice,
     onSuccess: () => goBack('/devices'),
@@ -38,7 +45,12 @@ export function DeviceForm({ device, saveDevice }) {
           <FormField {...getFieldProps('purchaseDate')} component={DateField} isClearable />
           <FormField {...getFieldProps('warrantyEndDate')} component={DateField} isClearable />
         </Row>
-        <FormField {...getFieldProps('hostname')} hint={t('devices.hostnameHint')} autoCapitalize="none" autoCorrect={false} />
+        <FormField
+          {...getFieldProps('hostname')}
+          hint={t('devices.hostnameHint')}
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
       </Panel>
     </FormContent>
   );

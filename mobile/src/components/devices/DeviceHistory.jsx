@@ -17,7 +17,11 @@ export function DeviceHistory({ deviceId }) {
           <Panel isList title={t('devices.tickets')}>
             {tickets.length === 0 && <ListRow title={t('devices.noTickets')} tone="neutral" />}
             {tickets.map((ticket) => (
-              <TicketRow key={ticket.id} ticket={ticket} onPress={() => router.push(`/tickets/${ticket.id}`)} />
+              <TicketRow
+                key={ticket.id}
+                ticket={ticket}
+                onPress={() => router.push(`/tickets/${ticket.id}`)}
+              />
             ))}
           </Panel>
           <Panel isList title={t('devices.alerts')}>

@@ -19,12 +19,16 @@ export function DeviceSummary({ device }) {
   const today = getZonedDate(useNow(), useEnterprise().timeZone);
   const warrantyStatus = getWarrantyStatus(device, today);
   const renderDate = (field) =>
-    device[field] && <DetailItem label={t(`devices.fields.${field}`)} value={formatDate(device[field], 'dateWithYear')} />;
+    device[field] && (
+      <DetailItem label={t(`devices.fields.${field}`)} value={formatDate(device[field], 'dateWithYear')} />
+    );
 
   return (
     <Panel>
       <IconHeading icon={DEVICE_ICONS[device.type]} title={device.name}>
-        {warrantyStatus && <StatusChip label={t(`devices.warranty.${warrantyStatus}`)} tone={WARRANTY_TONES[warrantyStatus]} />}
+        {warrantyStatus && (
+          <StatusChip label={t(`devices.warranty.${warrantyStatus}`)} tone={WARRANTY_TONES[warrantyStatus]} />
+        )}
       </IconHeading>
       <Row minItemWidth={130}>
         <DetailItem label={t('devices.fields.type')} value={t(`devices.types.${device.type}`)} />

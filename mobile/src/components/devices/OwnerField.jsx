@@ -8,7 +8,9 @@ export function OwnerField(props) {
   return (
     <View>
       <PersonField hint={t('devices.ownerHint')} {...props} />
-      {props.value && <ActionButton variant="text" label={t('devices.makeShared')} onPress={() => props.onChange(null)} />}
+      {props.value && (
+        <ActionButton variant="text" label={t('devices.makeShared')} onPress={() => props.onChange(null)} />
+      )}
     </View>
   );
 }

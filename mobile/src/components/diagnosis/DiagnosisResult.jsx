@@ -18,7 +18,8 @@ export function DiagnosisResult({ category, articles, answers, onPrevious }) {
   const { t } = useTranslation();
   const { causes, mode, isUrgent } = buildDiagnosis(articles, answers);
   const device = t(`diagnosis.categories.${category}`);
-  const createTicket = () => openTicketForm({ device, mode, problem: describeDiagnosedProblem(articles, causes, t) });
+  const createTicket = () =>
+    openTicketForm({ device, mode, problem: describeDiagnosedProblem(articles, causes, t) });
 
   return (
     <StepContent
@@ -31,12 +32,18 @@ export function DiagnosisResult({ category, articles, answers, onPrevious }) {
       <Panel isList title={t('diagnosis.causes')}>
         {causes.slice(0, MAX_SHOWN_CAUSE_COUNT).map((cause) => (
           <ListRow key={cause.id} title={cause.name} subtitle={describeCauseReason(cause, t)}>
-            <StatusChip label={t(`diagnosis.likelihoods.${cause.likelihood}`)} tone={LIKELIHOOD_TONES[cause.likelihood]} />
+            <StatusChip
+              label={t(`diagnosis.likelihoods.${cause.likelihood}`)}
+              tone={LIKELIHOOD_TONES[cause.likelihood]}
+            />
           </ListRow>
         ))}
       </Panel>
       {articles.map(({ id, title, steps }) => (
-        <Panel key={id} title={articles.length > 1 ? t('diagnosis.stepsFor', { title }) : t('diagnosis.steps')}>
+        <Panel
+          key={id}
+          title={articles.length > 1 ? t('diagnosis.stepsFor', { title }) : t('diagnosis.steps')}
+        >
           <StepList steps={steps} />
         </Panel>
       ))}

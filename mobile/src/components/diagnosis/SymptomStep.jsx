@@ -34,7 +34,9 @@ export function SymptomStep({ category, articles, onChange, onNext, onPrevious }
       mainAction={{ label: t('common.continue'), disabled: articles.length === 0, onPress: onNext }}
       onPrevious={onPrevious}
     >
-      <ResourceView resource={resource}>{({ items }) => <Panel isList>{items.map(renderSymptom)}</Panel>}</ResourceView>
+      <ResourceView resource={resource}>
+        {({ items }) => <Panel isList>{items.map(renderSymptom)}</Panel>}
+      </ResourceView>
       <Notice
         message={t('diagnosis.notListed')}
         actionLabel={t('tickets.new')}

@@ -19,8 +19,18 @@ export function BotArticle({ article, onFeedback }) {
         <>
           <AppText variant="labelLarge">{t('help.didItHelp')}</AppText>
           <Row minItemWidth={80}>
-            <ActionButton variant="secondary" icon="thumb-up-outline" label={t('help.answers.yes')} onPress={() => onFeedback(true)} />
-            <ActionButton variant="secondary" icon="thumb-down-outline" label={t('help.answers.no')} onPress={() => onFeedback(false)} />
+            <ActionButton
+              variant="secondary"
+              icon="thumb-up-outline"
+              label={t('help.answers.yes')}
+              onPress={() => onFeedback(true)}
+            />
+            <ActionButton
+              variant="secondary"
+              icon="thumb-down-outline"
+              label={t('help.answers.no')}
+              onPress={() => onFeedback(false)}
+            />
           </Row>
         </>
       )}

@@ -14,7 +14,10 @@ export function BotGreeting({ onAsk }) {
   return (
     <HelpBubble senderName={t('help.botName')}>
       <AppText variant="bodyLarge">{t('help.greeting')}</AppText>
-      {onAsk && questions.map((question) => <ReplyOption key={question} label={question} onPress={() => onAsk(question)} />)}
+      {onAsk &&
+        questions.map((question) => (
+          <ReplyOption key={question} label={question} onPress={() => onAsk(question)} />
+        ))}
       {onAsk && data && (
         <AppText variant="bodySmall" tone="neutral">
           {t(data.provider?.isStaffed ? 'help.staffedHint' : 'help.unstaffedHint')}

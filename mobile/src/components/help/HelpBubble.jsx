@@ -8,7 +8,13 @@ export function HelpBubble({ isOwn, senderName, sentAt, children }) {
   const { colors } = useTheme();
   const { formatInstant } = useFormatter();
   return (
-    <View style={[styles.bubble, isOwn && styles.own, { backgroundColor: isOwn ? colors.ownBubble : colors.otherBubble }]}>
+    <View
+      style={[
+        styles.bubble,
+        isOwn && styles.own,
+        { backgroundColor: isOwn ? colors.ownBubble : colors.otherBubble },
+      ]}
+    >
       {Boolean(senderName) && (
         <AppText variant="labelMedium" tone="secondary">
           {senderName}
@@ -25,7 +31,14 @@ export function HelpBubble({ isOwn, senderName, sentAt, children }) {
 }
 
 const styles = StyleSheet.create({
-  bubble: { alignSelf: 'flex-start', maxWidth: '86%', paddingHorizontal: 12, paddingVertical: SPACING.sm, gap: 2, borderRadius: RADIUS.bubble },
+  bubble: {
+    alignSelf: 'flex-start',
+    maxWidth: '86%',
+    paddingHorizontal: 12,
+    paddingVertical: SPACING.sm,
+    gap: 2,
+    borderRadius: RADIUS.bubble,
+  },
   own: { alignSelf: 'flex-end' },
   content: { gap: SPACING.sm },
   time: { alignSelf: 'flex-end' },

@@ -9,23 +9,38 @@ export function HelpChatButtons({ chat, actions, onRestart }) {
 
   async function confirmEnd() {
     const label = t('help.end');
-    if (await confirmAction({ title: label, message: t('help.endWarning'), confirmLabel: label })) actions.endChat();
+    if (await confirmAction({ title: label, message: t('help.endWarning'), confirmLabel: label }))
+      actions.endChat();
   }
 
   if (chat.status === 'bot') {
-    return <ActionButton variant="text" icon="face-agent" label={t('help.talkToAgent')} onPress={actions.requestAgent} />;
+    return (
+      <ActionButton
+        variant="text"
+        icon="face-agent"
+        label={t('help.talkToAgent')}
+        onPress={actions.requestAgent}
+      />
+    );
   }
   if (chat.status === 'ended') {
     return (
       <Row minItemWidth={200}>
         {onRestart && <ActionButton variant="secondary" label={t('help.restart')} onPress={onRestart} />}
-        {chat.ticketId && <ActionButton label={t('help.viewTicket')} onPress={() => router.push(`/tickets/${chat.ticketId}`)} />}
+        {chat.ticketId && (
+          <ActionButton
+            label={t('help.viewTicket')}
+            onPress={() => router.push(`/tickets/${chat.ticketId}`)}
+          />
+        )}
       </Row>
     );
   }
   return (
     <Row minItemWidth={140}>
-      {chat.viewerSide === 'user' && <ActionButton variant="text" label={t('help.createTicket')} onPress={actions.requestTicket} />}
+      {chat.viewerSide === 'user' && (
+        <ActionButton variant="text" label={t('help.createTicket')} onPress={actions.requestTicket} />
+      )}
       <ActionButton variant="text" label={t('help.end')} onPress={confirmEnd} />
     </Row>
   );

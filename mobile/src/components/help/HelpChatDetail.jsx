@@ -11,7 +11,11 @@ export function HelpChatDetail({ chatId }) {
       {(chat) => (
         <>
           {chat.viewerSide === 'agent' && (
-            <ListRow title={chat.userName} subtitle={chat.enterpriseName} leading={<PersonAvatar name={chat.userName} />} />
+            <ListRow
+              title={chat.userName}
+              subtitle={chat.enterpriseName}
+              leading={<PersonAvatar name={chat.userName} />}
+            />
           )}
           <HelpConversation chat={chat} onChange={resource.setData} />
         </>

@@ -8,14 +8,23 @@ import { Row } from '../ui/Row';
 import { StatusChip } from '../ui/StatusChip';
 
 const MAX_PREVIEW_LENGTH = 90;
-const STATUS_TONES = { bot: 'primary', queued: 'warning', agent: 'success', ticket: 'secondary', ended: 'neutral' };
+const STATUS_TONES = {
+  bot: 'primary',
+  queued: 'warning',
+  agent: 'success',
+  ticket: 'secondary',
+  ended: 'neutral',
+};
 
 /** At the provider's desk (`isAtDesk`), the row leads with who is asking. */
 export function HelpChatRow({ chat, isAtDesk, ...rowProps }) {
   const { t } = useTranslation();
   const { formatInstant } = useFormatter();
   const status = chat.ticketId ? 'ticket' : chat.status;
-  const question = truncateText(chat.question?.replace(/\s+/g, ' ') ?? t('help.noQuestion'), MAX_PREVIEW_LENGTH);
+  const question = truncateText(
+    chat.question?.replace(/\s+/g, ' ') ?? t('help.noQuestion'),
+    MAX_PREVIEW_LENGTH,
+  );
   return (
     <ListRow
       title={isAtDesk ? `${chat.userName} · ${chat.enterpriseName}` : question}
@@ -24,7 +33,10 @@ export function HelpChatRow({ chat, isAtDesk, ...rowProps }) {
       {...rowProps}
     >
       <Row>
-        <StatusChip label={t(`help.statuses.${status}`, { name: chat.agentName })} tone={STATUS_TONES[status]} />
+        <StatusChip
+          label={t(`help.statuses.${status}`, { name: chat.agentName })}
+          tone={STATUS_TONES[status]}
+        />
         <AppText variant="bodySmall" tone="neutral">
           {formatInstant(isAtDesk ? chat.handedOffAt : chat.createdAt, 'dateTime')}
         </AppText>

@@ -15,6 +15,12 @@ export function HelpEvent({ text }) {
 }
 
 const styles = StyleSheet.create({
-  event: { alignSelf: 'center', margin: SPACING.sm, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm, borderRadius: RADIUS.card },
+  event: {
+    alignSelf: 'center',
+    margin: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.card,
+  },
   text: { textAlign: 'center' },
 });

@@ -13,7 +13,10 @@ export function HelpMessageList({ chat, actions }) {
   const latestMessage = chat.messages.at(-1);
 
   function scrollToLatest() {
-    scrollRef.current?.scrollTo({ y: Math.max(0, latestOffsetRef.current - SIZES.touchTarget), animated: false });
+    scrollRef.current?.scrollTo({
+      y: Math.max(0, latestOffsetRef.current - SIZES.touchTarget),
+      animated: false,
+    });
   }
 
   function recordLatestOffset(event) {
@@ -30,7 +33,9 @@ export function HelpMessageList({ chat, actions }) {
       style={{ backgroundColor: colors.conversation }}
     >
       <View role="log" aria-live="polite" style={styles.messages}>
-        {chat.viewerSide === 'user' && <BotGreeting onAsk={latestMessage ? undefined : actions.sendMessage} />}
+        {chat.viewerSide === 'user' && (
+          <BotGreeting onAsk={latestMessage ? undefined : actions.sendMessage} />
+        )}
         {chat.messages.map((message) => (
           <View key={message.id} onLayout={message === latestMessage ? recordLatestOffset : undefined}>
             <HelpMessage

@@ -8,7 +8,11 @@ import { Touchable } from '../ui/Touchable';
 export function ReplyOption({ label, onPress }) {
   const { tones } = useTheme();
   return (
-    <Touchable disabled={!onPress} onPress={onPress} style={[styles.option, { backgroundColor: tones.primary.tint }]}>
+    <Touchable
+      disabled={!onPress}
+      onPress={onPress}
+      style={[styles.option, { backgroundColor: tones.primary.tint }]}
+    >
       <AppText variant="labelLarge" tone="primary">
         {label}
       </AppText>
@@ -17,5 +21,11 @@ export function ReplyOption({ label, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  option: { minHeight: SIZES.touchTarget, justifyContent: 'center', paddingHorizontal: 12, paddingVertical: SPACING.sm, borderRadius: RADIUS.control },
+  option: {
+    minHeight: SIZES.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: 12,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.control,
+  },
 });

@@ -35,7 +35,10 @@ export function RecommendationCard({ recommendation: { id, kind, device, deviceI
   const reason = t(`recommendations.kinds.${kind}.reason`, { ...values, date });
   const action = alertId
     ? { label: t('recommendations.viewAlert'), onPress: () => router.push(`/alerts/${alertId}`) }
-    : { label: t('help.createTicket'), onPress: () => openTicketForm({ device, deviceId, problem: `${title}\n${reason}` }) };
+    : {
+        label: t('help.createTicket'),
+        onPress: () => openTicketForm({ device, deviceId, problem: `${title}\n${reason}` }),
+      };
 
   return (
     <View role="group" aria-label={`${title}, ${device}`} style={styles.card}>
@@ -45,7 +48,12 @@ export function RecommendationCard({ recommendation: { id, kind, device, deviceI
       <AppText>{reason}</AppText>
       <SubmitError submission={dismissal} />
       <Row style={styles.actions}>
-        <ActionButton variant="text" label={t('recommendations.dismiss')} isBusy={dismissal.isSubmitting} onPress={dismissal.submit} />
+        <ActionButton
+          variant="text"
+          label={t('recommendations.dismiss')}
+          isBusy={dismissal.isSubmitting}
+          onPress={dismissal.submit}
+        />
         <ActionButton variant="secondary" {...action} />
       </Row>
     </View>

@@ -16,7 +16,9 @@ export default function MonitoringScreen() {
   const { t } = useTranslation();
   const enterprise = useEnterprise();
   const resource = useMonitoring(enterprise.id);
-  const change = useSubmit((isProviderAllowed) => updateMonitoring(enterprise.id, { isProviderAllowed }), { onSuccess: resource.setData });
+  const change = useSubmit((isProviderAllowed) => updateMonitoring(enterprise.id, { isProviderAllowed }), {
+    onSuccess: resource.setData,
+  });
 
   return (
     <Screen title={t('monitoring.title')}>

@@ -11,7 +11,9 @@ export default function AlertScreen() {
   return (
     <Screen title={t('alerts.detailTitle')}>
       <ResourceContent resource={resource}>
-        {(alert) => <AlertDetail key={alert.id} alert={alert} onChange={resource.setData} onRefresh={resource.reload} />}
+        {(alert) => (
+          <AlertDetail key={alert.id} alert={alert} onChange={resource.setData} onRefresh={resource.reload} />
+        )}
       </ResourceContent>
     </Screen>
   );

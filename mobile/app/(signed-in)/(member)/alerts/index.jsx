@@ -31,7 +31,11 @@ export default function AlertListScreen() {
   function getEmptyState() {
     if (level) return { message: t('alerts.emptyLevel') };
     if (!scope.isAdmin) return { message: t('alerts.empty') };
-    return { message: t('alerts.emptyForAdmin'), actionLabel: t('monitoring.open'), onAction: openMonitoring };
+    return {
+      message: t('alerts.emptyForAdmin'),
+      actionLabel: t('monitoring.open'),
+      onAction: openMonitoring,
+    };
   }
 
   const actions = (
@@ -49,7 +53,11 @@ export default function AlertListScreen() {
   return (
     <Screen title={t('alerts.title')} actions={actions}>
       <ScopeSelector scope={scope} />
-      <SegmentedTabs options={FILTERS.map((value) => ({ value, label: t(`alerts.levels.${value}`) }))} value={filter} onChange={setFilter} />
+      <SegmentedTabs
+        options={FILTERS.map((value) => ({ value, label: t(`alerts.levels.${value}`) }))}
+        value={filter}
+        onChange={setFilter}
+      />
       <ResourceList
         key={`${scope.enterpriseId}/${filter}`}
         resource={alerts}

@@ -27,7 +27,13 @@ export default function NewAlertScreen() {
     <Screen title={t('alerts.new')}>
       <FormContent form={form} submitLabel={t('alerts.raise')}>
         <Panel>
-          <FormField form={form} name="device" component={DeviceField} enterpriseId={enterpriseId} label={t('alerts.fields.device')} />
+          <FormField
+            form={form}
+            name="device"
+            component={DeviceField}
+            enterpriseId={enterpriseId}
+            label={t('alerts.fields.device')}
+          />
           <FormField
             form={form}
             name="level"

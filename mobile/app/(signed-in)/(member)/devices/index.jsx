@@ -17,10 +17,16 @@ export default function DeviceListScreen() {
   return (
     <Screen
       title={t('devices.title')}
-      actions={scope.canManage && <IconAction isFilled icon="plus" label={t('devices.new')} onPress={addDevice} />}
+      actions={
+        scope.canManage && <IconAction isFilled icon="plus" label={t('devices.new')} onPress={addDevice} />
+      }
     >
       <ScopeSelector scope={scope} />
-      <DeviceSearchList enterpriseId={scope.enterpriseId} empty={empty} onSelect={({ id }) => router.push(`/devices/${id}`)} />
+      <DeviceSearchList
+        enterpriseId={scope.enterpriseId}
+        empty={empty}
+        onSelect={({ id }) => router.push(`/devices/${id}`)}
+      />
     </Screen>
   );
 }

@@ -13,7 +13,10 @@ export default function NewDeviceScreen() {
   const { enterpriseId = enterprise.id } = useLocalSearchParams();
   return (
     <Screen title={t('devices.new')}>
-      <DeviceForm device={{ ...BLANK_DEVICE, enterpriseId }} saveDevice={(input) => createDevice(enterpriseId, input)} />
+      <DeviceForm
+        device={{ ...BLANK_DEVICE, enterpriseId }}
+        saveDevice={(input) => createDevice(enterpriseId, input)}
+      />
     </Screen>
   );
 }

@@ -23,7 +23,9 @@ export default function HelpChatScreen() {
   return (
     <Screen
       title={t('help.title')}
-      actions={<IconAction icon="history" label={t('help.history')} onPress={() => router.push('/help/history')} />}
+      actions={
+        <IconAction icon="history" label={t('help.history')} onPress={() => router.push('/help/history')} />
+      }
     >
       <ResourceContent resource={resource}>
         {({ chat }) => (

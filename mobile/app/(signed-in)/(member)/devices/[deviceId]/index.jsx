@@ -25,20 +25,31 @@ export default function DeviceScreen() {
 
   async function confirmDeletion() {
     const question = { title: t('devices.delete'), message: t('devices.deleteWarning') };
-    if (await confirmAction({ ...question, confirmLabel: t('common.delete'), isDestructive: true })) deletion.submit();
+    if (await confirmAction({ ...question, confirmLabel: t('common.delete'), isDestructive: true }))
+      deletion.submit();
   }
 
   const menuItems = [
-    { label: t('devices.edit'), icon: 'pencil-outline', onPress: () => router.push(`/devices/${deviceId}/edit`) },
+    {
+      label: t('devices.edit'),
+      icon: 'pencil-outline',
+      onPress: () => router.push(`/devices/${deviceId}/edit`),
+    },
     { label: t('devices.delete'), icon: 'delete-outline', isDestructive: true, onPress: confirmDeletion },
   ];
   // A ticket is raised in the selected enterprise, which for provider staff is not the device's.
   const footer = resource.data?.enterpriseId === enterprise.id && (
-    <ActionButton label={t('help.createTicket')} onPress={() => openTicketForm({ deviceId, device: resource.data.name })} />
+    <ActionButton
+      label={t('help.createTicket')}
+      onPress={() => openTicketForm({ deviceId, device: resource.data.name })}
+    />
   );
 
   return (
-    <Screen title={t('devices.detailTitle')} actions={resource.data?.canEdit && <MenuButton items={menuItems} />}>
+    <Screen
+      title={t('devices.detailTitle')}
+      actions={resource.data?.canEdit && <MenuButton items={menuItems} />}
+    >
       <ResourceContent resource={resource}>
         {(device) => (
           <ScrollContent footer={footer} onRefresh={resource.reload}>
