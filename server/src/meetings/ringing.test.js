@@ -1,4 +1,5 @@
 import { RING_TIMEOUT_MS } from '@daybench/rules/meetings/meetingRules';
+import { MINUTE_MS } from '@daybench/rules/time';
 import { expect } from 'vitest';
 import { listNotificationTexts, test } from '../../test/meetingFixtures.js';
 
@@ -51,4 +52,10 @@ test('a person added to a call is rung', async ({ firm, alice, call }) => {
   const carol = await firm.addMember('Carol');
   await alice.patch(call.path, { inviteeIds: [...call.inviteeIds, carol.id] });
   expect(await listIncomingIds(carol)).toEqual([call.id]);
+});
+
+test('a missed call that stays unseen is mailed after 10 minutes', async ({ server, alice, bob, call }) => {
+  await alice.post(`${call.path}/leave`);
+  await server.advanceTime(10 * MINUTE_MS);
+  expect(await server.listMail(bob)).toMatchObject([{ text: expect.stringContaining(call.path) }]);
 });

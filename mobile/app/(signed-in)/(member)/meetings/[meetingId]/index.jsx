@@ -6,6 +6,7 @@ import { HostActions } from '../../../../../src/components/meetings/HostActions'
 import { JoinButton } from '../../../../../src/components/meetings/JoinButton';
 import { MeetingSummary } from '../../../../../src/components/meetings/MeetingSummary';
 import { MemberRow } from '../../../../../src/components/meetings/MemberRow';
+import { SourceLink } from '../../../../../src/components/meetings/SourceLink';
 import { Panel } from '../../../../../src/components/ui/Panel';
 import { ResourceContent } from '../../../../../src/components/ui/ResourceContent';
 import { Screen } from '../../../../../src/components/ui/Screen';
@@ -33,6 +34,7 @@ export default function MeetingScreen() {
         {!isEnded && meeting.hostId === user.id && (
           <HostActions meeting={meeting} onChanged={resource.setData} />
         )}
+        {meeting.sourceType && <SourceLink sourceType={meeting.sourceType} sourceId={meeting.sourceId} />}
         <Panel isList title={t('meetings.personCount', { count: members.length })}>
           {members.map((member) => (
             <MemberRow key={member.userId} meeting={meeting} member={member} />
