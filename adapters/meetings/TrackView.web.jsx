@@ -1,9 +1,10 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 const FILL_STYLE = { position: 'absolute', inset: 0, width: '100%', height: '100%' };
 
 export function TrackView({ track, fit, isMirrored }) {
   const videoRef = useRef(null);
+  const [isPortrait, setIsPortrait] = useState(false);
 
   useEffect(() => {
     const video = videoRef.current;
@@ -13,6 +14,18 @@ export function TrackView({ track, fit, isMirrored }) {
     };
   }, [track]);
 
-  const style = { ...FILL_STYLE, objectFit: fit, transform: isMirrored ? 'scaleX(-1)' : undefined };
-  return <video ref={videoRef} aria-hidden autoPlay muted playsInline style={style} />;
+  // Covering a wide tile with a phone's portrait video would crop most of the face.
+  const objectFit = isPortrait ? 'contain' : fit;
+  const style = { ...FILL_STYLE, objectFit, transform: isMirrored ? 'scaleX(-1)' : undefined };
+  return (
+    <video
+      ref={videoRef}
+      aria-hidden
+      autoPlay
+      muted
+      playsInline
+      onResize={({ target }) => setIsPortrait(target.videoHeight > target.videoWidth)}
+      style={style}
+    />
+  );
 }

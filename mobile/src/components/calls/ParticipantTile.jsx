@@ -2,21 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { AppText } from '../ui/AppText';
-import { Icon } from '../ui/Icon';
 import { PersonAvatar } from '../ui/PersonAvatar';
+import { TileLabel } from './TileLabel';
 import { useServices } from '../../services/servicesContext';
-import { MEDIA_COLORS, RADIUS, SPACING } from '../../theme/tokens';
+import { RADIUS, SPACING } from '../../theme/tokens';
 
-const MIN_AVATAR_SIZE = 20;
+const MIN_AVATAR_SIZE = 28;
 const MAX_AVATAR_SIZE = 112;
+const MIN_NAMED_TILE_SIZE = 64;
 const MIN_CAPTIONED_TILE_SIZE = 150;
-
-const STATE_ICONS = {
-  reconnecting: { name: 'wifi-alert', tone: 'warning' },
-  muted: { name: 'microphone-off', tone: 'error' },
-  speaking: { name: 'waveform', tone: 'success' },
-  presenting: { name: 'monitor-share', tone: 'primary' },
-};
 
 function listStates({ isConnected, isSpeaking, devices }) {
   if (!isConnected) return ['reconnecting'];
@@ -56,14 +50,7 @@ export function ParticipantTile({ tile, frame }) {
       {!hasVideo && captionState && shortSide >= MIN_CAPTIONED_TILE_SIZE && (
         <AppText tone="neutral">{t(`call.tileStates.${captionState}`)}</AppText>
       )}
-      <View style={styles.nameTag}>
-        {states.map((state) => (
-          <Icon key={state} size={14} {...STATE_ICONS[state]} />
-        ))}
-        <AppText variant="labelMedium" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.name}>
-          {label}
-        </AppText>
-      </View>
+      <TileLabel name={shortSide >= MIN_NAMED_TILE_SIZE ? label : null} states={states} />
       {states.includes('speaking') && (
         <View style={[StyleSheet.absoluteFill, styles.outline, { borderColor: colors.success }]} />
       )}
@@ -80,19 +67,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
     overflow: 'hidden',
   },
-  nameTag: {
-    position: 'absolute',
-    left: 6,
-    bottom: 6,
-    maxWidth: '88%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.xs,
-    paddingHorizontal: SPACING.sm,
-    paddingVertical: 3,
-    borderRadius: RADIUS.pill,
-    backgroundColor: MEDIA_COLORS.scrim,
-  },
-  name: { flexShrink: 1, color: MEDIA_COLORS.foreground },
   outline: { borderWidth: 3, borderRadius: RADIUS.card },
 });

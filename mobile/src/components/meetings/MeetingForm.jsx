@@ -6,6 +6,7 @@ import {
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { PeopleField } from '../people/PeopleField';
+import { DateTimeField } from '../schedule/DateTimeField';
 import { ChoiceChips } from '../ui/ChoiceChips';
 import { DetailItem } from '../ui/DetailItem';
 import { FormContent } from '../ui/FormContent';
@@ -16,7 +17,6 @@ import { useServerForm } from '../../data/useServerForm';
 import { toMeetingInput } from '../../meetings/meetingFormValues';
 import { useCurrentUser } from '../../session/sessionStore';
 import { CapacityNotice } from './CapacityNotice';
-import { StartField } from './StartField';
 
 const DURATIONS_MIN = [15, 30, 45, 60, 90, 120, 180, 240];
 
@@ -67,7 +67,13 @@ export function MeetingForm({ enterpriseId, defaultValues, isNew, onSave, onSave
         )}
         {timing === 'later' && (
           <>
-            <FormField form={form} name="start" component={StartField} />
+            <FormField
+              form={form}
+              name="start"
+              component={DateTimeField}
+              label={t('meetings.date')}
+              timeLabel={t('meetings.startTime')}
+            />
             <FormField
               form={form}
               name="durationMin"
