@@ -20,6 +20,13 @@ const test = baseTest.extend({
     });
     await Promise.all(daemons.map((daemon) => daemon.stop()));
   },
+  janus: [async ({ runDaemon }, provide) => provide(await runDaemon(startJanus)), { auto: true }],
+  callPages: async ({ firm, alice, bob, openApp }, provide) => {
+    const call = await startCall(firm, alice, [bob]);
+    const pages = [await openCall(openApp, alice, call), await openCall(openApp, bob, call)];
+    await expectMediaFlow(pages, 1);
+    await provide(pages);
+  },
 });
 
 test.use({ serverOptions: { environment: JANUS_ENVIRONMENT } });
@@ -29,10 +36,8 @@ test('three browsers meet through Janus, with no media between them', async ({
   alice,
   bob,
   openApp,
-  runDaemon,
 }) => {
   test.slow();
-  await runDaemon(startJanus);
   const pages = await runThreePersonMeeting({ firm, alice, bob, openApp });
   for (const page of pages) {
     const connections = await listConnections(page);
@@ -40,37 +45,18 @@ test('three browsers meet through Janus, with no media between them', async ({
   }
 });
 
-test('a call reports the loss of Janus, and resumes on Retry', async ({
-  firm,
-  alice,
-  bob,
-  openApp,
-  runDaemon,
-}) => {
-  const janus = await runDaemon(startJanus);
-  const call = await startCall(firm, alice, [bob]);
-  const pages = [await openCall(openApp, alice, call), await openCall(openApp, bob, call)];
-  await expectMediaFlow(pages, 1);
+test('a call reports the loss of Janus, and resumes on Retry', async ({ janus, callPages, runDaemon }) => {
   await janus.stop();
-  for (const page of pages) await expect(page.getByText('Sound and picture could not connect')).toBeVisible();
+  for (const page of callPages)
+    await expect(page.getByText('Sound and picture could not connect')).toBeVisible();
   await runDaemon(startJanus);
-  for (const page of pages) await getButton(page, 'Retry').click();
-  await expectMediaFlow(pages, 1);
+  for (const page of callPages) await getButton(page, 'Retry').click();
+  await expectMediaFlow(callPages, 1);
 });
 
-test('a participant who reloads is received again through Janus', async ({
-  firm,
-  alice,
-  bob,
-  openApp,
-  runDaemon,
-}) => {
-  await runDaemon(startJanus);
-  const call = await startCall(firm, alice, [bob]);
-  const pages = [await openCall(openApp, alice, call), await openCall(openApp, bob, call)];
-  await expectMediaFlow(pages, 1);
-  await pages[0].reload();
-  await expectMediaFlow(pages, 1);
+test('a participant who reloads is received again through Janus', async ({ callPages }) => {
+  await callPages[0].reload();
+  await expectMediaFlow(callPages, 1);
 });
 
 test.describe('with TURN_URL', () => {
@@ -84,7 +70,6 @@ test.describe('with TURN_URL', () => {
     openApp,
     runDaemon,
   }) => {
-    await runDaemon(startJanus);
     await runDaemon(startCoturn);
     // coturn checks the expiry of credentials against the system's clock.
     await server.setTime(Date.now());
