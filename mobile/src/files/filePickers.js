@@ -20,7 +20,7 @@ async function readAssets(pickerResult, maxCount) {
     if (assets.length > maxCount) showErrorToast(i18n.t('files.tooMany', { count: maxCount }));
     return assets.slice(0, maxCount);
   } catch {
-    showErrorToast(i18n.t('attachments.pickerFailed'));
+    showErrorToast(i18n.t('files.pickerFailed'));
     return [];
   }
 }

@@ -20,6 +20,8 @@ export function createAllowanceService({ database, clock, realtime, services }) 
     const defaults = store.listDefaults(filter);
     const allowances = groupByUser(store.listPersonalAllowances(filter));
     const adjustments = groupByUser(store.listAdjustments(filter));
+    if (defaults.length === 0 && allowances.size === 0 && adjustments.size === 0) return [];
+
     const leave = groupByUser(store.listClippedLeave(filter));
     const getSchedule = services.workSchedules.loadSchedules(
       enterpriseId,

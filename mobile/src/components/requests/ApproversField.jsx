@@ -12,7 +12,7 @@ import { PersonAvatar } from '../ui/PersonAvatar';
 import { Row } from '../ui/Row';
 
 /** `defaults` come from useRequestDefaults, and say whether the requester picks the approvers. */
-export function ApproversField({ defaults, value, error, onChange }) {
+export function ApproversField({ defaults, label, value, error, onChange }) {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const { approverSource, approvers, suggestedApprovers } = defaults;
@@ -20,7 +20,7 @@ export function ApproversField({ defaults, value, error, onChange }) {
   if (approverSource === 'onlyMember') return <Notice message={t('requests.onlyMemberHint')} />;
   if (approverSource === 'rule') {
     return (
-      <FieldFrame label={t('requests.approvers')} hint={t('requests.fixedApproversHint')} error={error}>
+      <FieldFrame label={label} hint={t('requests.fixedApproversHint')} error={error}>
         {approvers.map(({ userId, name, avatarUrl }, index) => (
           <Row key={userId} style={styles.approver}>
             <PersonAvatar name={name} avatarUrl={avatarUrl} size={32} />
@@ -34,7 +34,7 @@ export function ApproversField({ defaults, value, error, onChange }) {
     <View>
       <PeopleField
         isOrdered
-        label={t('requests.approvers')}
+        label={label}
         hint={t('requests.approversHint')}
         addLabel={t('requests.chooseApprovers')}
         maxCount={MAX_APPROVER_COUNT}

@@ -18,11 +18,11 @@ export function OvertimeFields({ form, schedule }) {
   const errorKey = findPeriodErrorKey({ type: 'overtime', start, end });
   const subtypeOptions = OVERTIME_SUBTYPES.map((value) => ({ value, label: t(`overtimeTypes.${value}`) }));
 
-  /** A new start date keeps the duration, and proposes the subtype of that date. */
+  /** A new start date keeps a valid duration, and proposes the subtype of that date. */
   function handleStartChange(newStart) {
     form.clearErrors('end');
     if (getZonedDate(newStart, timeZone) === getZonedDate(start, timeZone)) return;
-    form.setValue('end', toIso(toEpochMs(end) + toEpochMs(newStart) - toEpochMs(start)));
+    if (!errorKey) form.setValue('end', toIso(toEpochMs(end) + toEpochMs(newStart) - toEpochMs(start)));
     form.setValue('subtype', getDefaultOvertimeSubtype(schedule, newStart));
   }
 

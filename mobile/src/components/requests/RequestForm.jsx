@@ -51,7 +51,13 @@ export function RequestForm({ type, defaults, params, onSaved, onDeleted }) {
         />
       </Panel>
       <Panel>
-        <FormField form={form} name="approverIds" component={ApproversField} defaults={defaults} />
+        <FormField
+          form={form}
+          name="approverIds"
+          component={ApproversField}
+          label={t('requests.approvers')}
+          defaults={defaults}
+        />
       </Panel>
       {defaults.source?.status === 'draft' && (
         <DeleteDraftButton requestId={defaults.source.id} onDeleted={handleDeletion} />
