@@ -14,7 +14,7 @@ import { useSubmit } from './useSubmit';
 export function useServerForm({ schema, defaultValues, toInput = (values) => values, action, onSuccess }) {
   const { t } = useTranslation();
   const form = useForm({ defaultValues });
-  const [mountedFieldNames] = useState(() => new Set());
+  const [mountedFieldLabels] = useState(() => new Map());
 
   /** `options` is the argument of `submit`, for a form with more than one submit button. */
   function validateAndSend(options) {
@@ -28,9 +28,12 @@ export function useServerForm({ schema, defaultValues, toInput = (values) => val
   /** Shows each error on its field, and returns the message for the form as a whole. */
   function showFieldErrors(error) {
     const entries = Object.entries(error.fields ?? {});
-    for (const [path, message] of entries) if (mountedFieldNames.has(path)) form.setError(path, { message });
+    for (const [path, message] of entries) if (mountedFieldLabels.has(path)) form.setError(path, { message });
     if (entries.length === 0) return error.message;
-    return entries.find(([path]) => !mountedFieldNames.has(path))?.[1] ?? t('errors.invalid');
+    // The labels are listed because a marked field may be scrolled out of view.
+    const labels = [...new Set(entries.map(([path]) => mountedFieldLabels.get(path)).filter(Boolean))];
+    const summary = [t('errors.invalid'), labels.join(' · ')].filter(Boolean).join('\n');
+    return entries.find(([path]) => !mountedFieldLabels.has(path))?.[1] ?? summary;
   }
 
   function handleSuccess(result, options) {
@@ -41,5 +44,5 @@ export function useServerForm({ schema, defaultValues, toInput = (values) => val
 
   const submission = useSubmit(validateAndSend, { onSuccess: handleSuccess, describeError: showFieldErrors });
   const { control, getValues, setValue, clearErrors, reset, subscribe } = form;
-  return { ...submission, control, getValues, setValue, clearErrors, reset, subscribe, mountedFieldNames };
+  return { ...submission, control, getValues, setValue, clearErrors, reset, subscribe, mountedFieldLabels };
 }

@@ -8,14 +8,14 @@ import { TextField } from './TextField';
  */
 export function FormField({ form, name, component: Component = TextField, onChange, ...props }) {
   const { field, fieldState } = useController({ control: form.control, name });
-  const { mountedFieldNames } = form;
+  const { mountedFieldLabels } = form;
 
   useEffect(() => {
-    mountedFieldNames.add(name);
+    mountedFieldLabels.set(name, props.label);
     return () => {
-      mountedFieldNames.delete(name);
+      mountedFieldLabels.delete(name);
     };
-  }, [mountedFieldNames, name]);
+  }, [mountedFieldLabels, name, props.label]);
 
   function handleChange(value) {
     field.onChange(value);
