@@ -83,6 +83,6 @@ export function MonthlySheet({ month, onMonthChange, onSelectDate }) {
 
 const styles = StyleSheet.create({
   toolbar: { justifyContent: 'space-between' },
-  switcher: { flexGrow: 1, flexBasis: 200, maxWidth: 300 },
+  switcher: { flexGrow: 1, flexBasis: 170, maxWidth: 300 },
   panels: { gap: SPACING.md },
 });
