@@ -1,25 +1,18 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { formatWeekday } from '../../attendance/weekdayNames';
-import { useFormatter } from '../../i18n/useFormatter';
-import { ChoiceChips } from '../ui/ChoiceChips';
 import { FormField } from '../ui/FormField';
 import { Notice } from '../ui/Notice';
 import { Row } from '../ui/Row';
 import { SwitchField } from '../ui/SwitchField';
 import { TimeField } from '../ui/TimeField';
+import { WeekdaysField } from './WeekdaysField';
 
 const SUGGESTED_BREAK = { breakStart: '12:30', breakEnd: '13:30' };
 
 /** The fields of `shiftSchema`. */
 export function ShiftFields({ form }) {
   const { t } = useTranslation();
-  const { formatDate } = useFormatter();
   const { workStart, workEnd, breakStart } = useWatch({ control: form.control });
-  const weekdayOptions = [1, 2, 3, 4, 5, 6, 7].map((value) => ({
-    value,
-    label: formatWeekday(value, formatDate),
-  }));
 
   function toggleBreak(hasBreak) {
     for (const [name, time] of Object.entries(SUGGESTED_BREAK))
@@ -33,14 +26,7 @@ export function ShiftFields({ form }) {
         <FormField form={form} name="workEnd" component={TimeField} label={t('hours.end')} />
       </Row>
       {workEnd < workStart && <Notice icon="weather-night" message={t('hours.overnight')} />}
-      <FormField
-        form={form}
-        name="weekdays"
-        component={ChoiceChips}
-        isMultiple
-        label={t('hours.weekdays')}
-        options={weekdayOptions}
-      />
+      <FormField form={form} name="weekdays" component={WeekdaysField} label={t('hours.weekdays')} />
       <SwitchField
         label={t('hours.hasBreak')}
         hint={t('hours.breakHint')}
