@@ -65,7 +65,9 @@ test('an invite link takes a new person through sign-in into the enterprise', as
     permissions: ['clipboard-read', 'clipboard-write'],
   });
   await getButton(adminPage, 'Copy link').click();
-  const page = await openApp(null, { path: await adminPage.evaluate(() => navigator.clipboard.readText()) });
+  const link = await adminPage.evaluate(() => navigator.clipboard.readText());
+  expect(new URL(link).searchParams.get('server')).toBe(server.url);
+  const page = await openApp(null, { path: link });
   await signInWithCode(page, server, 'new@example.com');
   await getField(page, 'Your name').fill('Nina New');
   await getButton(page, 'Continue').click();

@@ -1,23 +1,21 @@
-import { createURL, parse as parseURL } from 'expo-linking';
+import { createURL } from 'expo-linking';
 import { Platform } from 'react-native';
 
-const APP_SCHEME = 'daybench';
-const INVITE_LINK_PATTERN = /^(https?|daybench|exp):\/\/([^?#]*\/)?join\?/;
+const INVITE_LINK_PATTERN = /^(?:https?|daybench):\/\/(?:[^?#]*\/)?join\?([^#]*)/;
 
 /** Returns the invite link that opens in a `browser`, and the one that opens the phone `app`. */
 export function buildInviteLinks(serverUrl, inviteCode) {
-  const queryParams = { server: serverUrl, code: inviteCode };
-  const query = new URLSearchParams(queryParams);
-  // createURL gives the link to the build that is running.
-  const ownLink = createURL('join', { queryParams });
+  const query = new URLSearchParams({ server: serverUrl, code: inviteCode });
+  // The link to the running build. On the web, createURL would encode its own `queryParams` twice.
+  const ownLink = `${createURL('join')}?${query}`;
   return Platform.OS === 'web'
-    ? { browser: ownLink, app: `${APP_SCHEME}://join?${query}` }
+    ? { browser: ownLink, app: `daybench://join?${query}` }
     : { browser: `${serverUrl}/join?${query}`, app: ownLink };
 }
 
 /** Returns the `{ server, code }` of either kind of invite link, or null for any other text. */
 export function parseInviteLink(text) {
-  if (!INVITE_LINK_PATTERN.test(text)) return null;
-  const { server, code } = parseURL(text).queryParams;
-  return server && code ? { server, code } : null;
+  const query = new URLSearchParams(text.match(INVITE_LINK_PATTERN)?.[1]);
+  const params = { server: query.get('server'), code: query.get('code') };
+  return params.server && params.code ? params : null;
 }

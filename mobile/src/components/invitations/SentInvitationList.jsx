@@ -9,6 +9,7 @@ import { useSubmit } from '../../data/useSubmit';
 import { showInvitationToast } from '../../invitations/invitationToast';
 import { SPACING } from '../../theme/tokens';
 import { ActionMenu } from '../ui/ActionMenu';
+import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { PersonAvatar } from '../ui/PersonAvatar';
@@ -32,15 +33,17 @@ export function SentInvitationList({ searchText }) {
 
   function renderInvitation(invitation) {
     const { name, email, phone, title, departmentName } = invitation;
+    const position = joinDetails(title, departmentName);
     const chip = getChip(invitation);
     return (
       <ListRow
         title={name ?? email ?? phone}
-        subtitle={joinDetails(name && (email ?? phone), title, departmentName)}
+        subtitle={name && (email ?? phone)}
         leading={<PersonAvatar name={name} />}
         trailing={<Icon name="dots-vertical" />}
         onPress={() => setMenuInvitation(invitation)}
       >
+        {Boolean(position) && <AppText tone="neutral">{position}</AppText>}
         {chip && <StatusChip {...chip} />}
       </ListRow>
     );
