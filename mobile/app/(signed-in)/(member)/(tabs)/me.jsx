@@ -43,7 +43,7 @@ export default function MeScreen() {
     },
     enterprise.role === 'admin' && { icon: 'cog-outline', labelKey: 'admin.title', path: '/admin' },
     { icon: 'calendar-check-outline', labelKey: 'attendance.mine', path: '/attendance' },
-    { icon: 'receipt-text-outline', labelKey: 'me.orders', path: '/orders' },
+    { icon: 'receipt-text-outline', labelKey: 'orders.title', path: '/orders' },
     {
       icon: 'account-heart-outline',
       labelKey: 'friends.title',

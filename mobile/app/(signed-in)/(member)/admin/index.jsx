@@ -24,7 +24,7 @@ const REQUEST_LINKS = [
 ];
 const ENTERPRISE_LINKS = [
   { icon: 'domain', labelKey: 'enterprises.details', path: '/admin/enterprise' },
-  { icon: 'wallet-outline', labelKey: 'admin.links.account', path: '/admin/account' },
+  { icon: 'wallet-outline', labelKey: 'ledger.companyAccount', path: '/admin/account' },
 ];
 const PLAN_LINK = { icon: 'star-outline', labelKey: 'plan.title', path: '/admin/plan' };
 
