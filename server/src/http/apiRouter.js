@@ -27,6 +27,7 @@ export function createApiRouter(context) {
   const idempotency = createIdempotencyService(context);
   const router = Router();
   const routes = [];
+  const commitWrappers = new Map();
 
   router.use((request, response, next) => {
     response.setHeader('Cache-Control', 'no-store');
@@ -34,19 +35,21 @@ export function createApiRouter(context) {
     next();
   });
 
-  function createCall(options, request, response) {
+  function createCall(routeName, options, request, response) {
     const session = options.isPublic ? null : services.sessions.authenticateCall(getBearerToken(request));
     const key = request.headers['idempotency-key'];
     const isIdempotent = request.method === 'POST' && key && session && !options.hasSecret;
 
     /** `payload` identifies the call under its Idempotency-Key. A multipart route passes its own. */
     function commit(operation, payload = request.body ?? {}) {
-      if (!isIdempotent) return write(operation);
+      const wrapper = commitWrappers.get(routeName);
+      const runOperation = wrapper ? () => wrapper(call, operation) : operation;
+      if (!isIdempotent) return write(runOperation);
       const scope = { userId: session.user.id, route: request.originalUrl, key };
-      return write(() => idempotency.runOnce(scope, payload, operation));
+      return write(() => idempotency.runOnce(scope, payload, runOperation));
     }
 
-    return {
+    const call = {
       session,
       user: session?.user,
       params: options.params ? parseInput(options.params, request.params) : request.params,
@@ -59,17 +62,19 @@ export function createApiRouter(context) {
       response,
       commit,
     };
+    return call;
   }
 
   function addRoute(method, path, options, handler) {
     routes.push({ method: method.toUpperCase(), path, options });
+    const routeName = `${method.toUpperCase()} ${path}`;
     const bodyParsers = method === 'get' ? [] : [json({ limit: options.maxBodySize ?? MAX_JSON_BODY_SIZE })];
     const runsInsideWrite = method !== 'get' && !options.isAsync;
 
     router[method](path, ...bodyParsers, async (request, response) => {
       // No call may observe state that an overdue job is about to change.
       if (jobs.hasDueJobs()) await jobs.runDueJobs();
-      const call = createCall(options, request, response);
+      const call = createCall(routeName, options, request, response);
       const result = await (runsInsideWrite ? call.commit(() => handler(call)) : handler(call));
       if (!response.headersSent) response.status(options.status ?? 200).json(result ?? {});
     });
@@ -78,6 +83,8 @@ export function createApiRouter(context) {
   return {
     router,
     routes,
+    /** Runs the commits of `routeName` ('METHOD path') as `wrapper(call, operation)`, except on a replay. */
+    wrapCommits: (routeName, wrapper) => commitWrappers.set(routeName, wrapper),
     get: (...route) => addRoute('get', ...route),
     post: (...route) => addRoute('post', ...route),
     put: (...route) => addRoute('put', ...route),
