@@ -50,8 +50,10 @@ export async function addSampleData({ services, firm, people, now, getInstant, w
     return services.devices.createDevice(camille, firm.id, input);
   }
 
+  const { token } = await writeAt(getInstant(-25, '10:30'), () =>
+    services.monitoring.replaceToken(camille, firm.id),
+  );
   const [nas, accessPoint] = await writeAt(getInstant(-25, '11:00'), () => {
-    services.monitoring.replaceToken(camille, firm.id);
     services.monitoring.updateSettings(camille, firm.id, { isProviderAllowed: true });
     return DEVICES.map(createDevice);
   });
@@ -59,7 +61,7 @@ export async function addSampleData({ services, firm, people, now, getInstant, w
   let lastAlertId;
   for (const [hoursAgo, { source, ...report }] of REPORTS) {
     lastAlertId = await writeAt(now - hoursAgo * HOUR_MS, () =>
-      services.alertIntake.recordReport(firm.id, source, report),
+      services.alertIntake.recordReport(services.monitoring.authenticateHook(token), source, report),
     );
   }
 

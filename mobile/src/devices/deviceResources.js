@@ -2,6 +2,7 @@ import { ALERT_EVENTS } from '../alerts/alertResources';
 import { getDevice, getDeviceHistory, listDevices } from '../api/deviceApi';
 import { useDebouncedValue } from '../data/useDebouncedValue';
 import { useResource } from '../data/useResource';
+import { useCurrentUser, useEnterprise } from '../session/sessionStore';
 
 const refreshOn = ['device.updated', 'monitoring.updated', 'enterprise.updated'];
 
@@ -13,6 +14,14 @@ export function useDevices(enterpriseId, searchText) {
     refreshOn,
     isTransient: q !== '',
   });
+}
+
+/** Returns the user's device of `type`, provided that they own exactly one. */
+export function useOwnDevice(type) {
+  const user = useCurrentUser();
+  const { items } = useDevices(useEnterprise().id, '');
+  const ownDevices = items.filter((device) => device.ownerId === user.id && device.type === type);
+  return ownDevices.length === 1 ? ownDevices[0] : undefined;
 }
 
 export function useDevice(deviceId, { needsFreshData } = {}) {

@@ -1,4 +1,3 @@
-import { LOCALES } from '@daybench/rules/locales';
 import { MINUTE_MS, toIso } from '@daybench/rules/time';
 import { ForbiddenError } from '../platform/errors.js';
 import { getTranslator } from '../platform/translator.js';
@@ -6,9 +5,6 @@ import { buildTranscript } from './transcript.js';
 
 const QUEUE_TIMEOUT_MS = 10 * MINUTE_MS;
 const TIMEOUT_JOB = 'helpChat.queueTimeout';
-
-/** A ticket needs a device, and a conversation names none. */
-const getPlaceholderDevice = (locale) => getTranslator(locale)('helpTranscript.device');
 
 /** Takes a conversation from the bot to the provider: to its desk, or as a ticket. */
 export function createHandOffService({ clock, jobs, services }) {
@@ -29,7 +25,8 @@ export function createHandOffService({ clock, jobs, services }) {
   function openTicket(chat, kind) {
     const requester = services.users.getUser(chat.userId);
     const ticket = services.tickets.createTicket(requester, chat.enterpriseId, {
-      device: getPlaceholderDevice(requester.locale),
+      // A ticket needs a device, and a conversation names none.
+      device: getTranslator(requester.locale)('helpTranscript.device'),
       problem: buildTranscript(helpChats.listMessages(chat.id, requester.locale), requester.locale),
       mode: 'remote',
     });
@@ -66,9 +63,5 @@ export function createHandOffService({ clock, jobs, services }) {
     openTicket(handedOffChat, 'ticketOpened');
   }
 
-  return {
-    requestAgent,
-    requestTicket,
-    isPlaceholderDevice: (name) => LOCALES.some((locale) => getPlaceholderDevice(locale) === name),
-  };
+  return { requestAgent, requestTicket };
 }

@@ -12,6 +12,7 @@ const MIN_SCORE = 8;
 const CONFIDENT_COVERAGE = 0.6;
 const CONFIDENT_SCORE_RATIO = 1.3;
 const MIN_CHOICE_SCORE_RATIO = 0.25;
+const MIN_ALTERNATIVE_SCORE_RATIO = 0.5;
 
 const TYPO_CANDIDATE_PATTERN = /^[a-z]{4,20}$/;
 const EDITS_PER_CHARACTER = 0.18;
@@ -91,7 +92,8 @@ export function createHelpBot(articles) {
     if (!best || (best.score < MIN_SCORE && best.coverage < 1)) return { kind: 'unknown', articleIds: [] };
     const isConfident =
       best.coverage >= CONFIDENT_COVERAGE && best.score >= (runnerUp?.score ?? 0) * CONFIDENT_SCORE_RATIO;
-    const choices = matches.filter(({ score }) => score >= best.score * MIN_CHOICE_SCORE_RATIO);
+    const minScoreRatio = isConfident ? MIN_ALTERNATIVE_SCORE_RATIO : MIN_CHOICE_SCORE_RATIO;
+    const choices = matches.filter(({ score }) => score >= best.score * minScoreRatio);
     return {
       kind: isConfident ? 'article' : 'choices',
       articleIds: choices.slice(0, MAX_CHOICE_COUNT).map(({ id }) => id),

@@ -1,11 +1,13 @@
-import { toIso } from '@daybench/rules/time';
+import { DAY_MS, toIso } from '@daybench/rules/time';
 import { ConflictError, ForbiddenError, NotFoundError } from '../platform/errors.js';
 import { createId } from '../platform/ids.js';
 import { buildPage, decodeCursor, MAX_SORT_KEY, pageNewestFirst } from '../platform/paging.js';
 import { createHelpChatStore } from './helpChatStore.js';
 
+const IDLE_JOB = 'helpChat.idleTimeout';
+
 /** Help conversations and who may see them. The status goes from bot through queued and agent to ended. */
-export function createHelpChatService({ database, clock, hooks, realtime, services }) {
+export function createHelpChatService({ database, clock, hooks, jobs, realtime, services }) {
   const store = createHelpChatStore(database);
 
   hooks.on('member.left', ({ enterpriseId, userId }) => {
@@ -13,11 +15,16 @@ export function createHelpChatService({ database, clock, hooks, realtime, servic
     if (chat) closeChat(chat);
   });
 
+  // Otherwise old questions to the bot would end up in the transcript of a later problem.
+  jobs.defineJob(IDLE_JOB, (chatId) => closeChat(store.findChat(chatId)));
+
   /** Stores the state of `chat` with its new `messages`, and tells everyone who may see it. */
   function saveChat(chat, messages) {
     store.updateChat(chat);
     for (const message of messages)
       store.insertMessage({ ...message, chatId: chat.id, sentAt: toIso(clock.now()) });
+    if (chat.status === 'bot') jobs.scheduleJob(IDLE_JOB, chat.id, clock.now() + DAY_MS);
+    else jobs.cancelJob(IDLE_JOB, chat.id);
     const staffIds = chat.handedOffAt ? services.provider.listStaffIds() : [];
     const userIds = services.members.findMember(chat.enterpriseId, chat.userId) ? [chat.userId] : [];
     realtime.publishEvent([...userIds, ...staffIds], 'helpChat.updated', { id: chat.id });

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@daybench/rules/time';
+import { DAY_MS, MINUTE_MS } from '@daybench/rules/time';
 import { describe, expect } from 'vitest';
 import { test as baseTest } from '../../test/ticketFixtures.js';
 
@@ -44,6 +44,11 @@ describe('the bot', () => {
     expect((await alice.post(`${firm.path}/help-chats`)).messages).toHaveLength(2);
     await alice.post(`${chatPath}/feedback`, { isHelpful: true });
     expect((await alice.post(`${firm.path}/help-chats`)).messages).toEqual([]);
+  });
+
+  test('ends a conversation after a day without a message', async ({ server, alice, chatPath }) => {
+    await server.advanceTime(DAY_MS);
+    expect(await alice.get(chatPath)).toMatchObject({ status: 'ended', ticketId: null });
   });
 
   test('answers from a catalog that the operator has replaced', async ({ server, alice, chatPath }) => {

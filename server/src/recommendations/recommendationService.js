@@ -13,33 +13,12 @@ import { toDeviceKey } from '../devices/deviceKey.js';
 import { NotFoundError } from '../platform/errors.js';
 import { buildPage, decodeCursor } from '../platform/paging.js';
 import { createDismissalStore } from './dismissalStore.js';
+import { mergeTicketCounts } from './ticketCounts.js';
 
 /** The same finding gets the same id at each computation, and ids sort by urgency. */
 function getRecommendationId({ kind, alertId, deviceId, device }) {
   const subjectHash = hash('sha256', alertId ?? deviceId ?? toDeviceKey(device)).slice(0, 32);
   return `${RECOMMENDATION_KINDS.indexOf(kind)}-${subjectHash}`;
-}
-
-/** Adds up the tickets that picked a device and those that typed its name. */
-function mergeTicketCounts(ticketCounts, devices) {
-  const devicesByIdOrKey = new Map(
-    devices.flatMap((device) => [
-      [device.id, device],
-      [toDeviceKey(device.name), device],
-    ]),
-  );
-  const totalsByKey = new Map();
-  for (const { deviceId, device: typedName, count } of ticketCounts) {
-    const registeredDevice = devicesByIdOrKey.get(deviceId ?? toDeviceKey(typedName));
-    const device = registeredDevice?.name ?? typedName;
-    const key = toDeviceKey(device);
-    totalsByKey.set(key, {
-      device,
-      deviceId: registeredDevice?.id ?? null,
-      count: count + (totalsByKey.get(key)?.count ?? 0),
-    });
-  }
-  return [...totalsByKey.values()];
 }
 
 /** Recommendations are computed at each read, from the records that the reader may see. */
@@ -48,9 +27,7 @@ export function createRecommendationService({ database, clock, services }) {
   const getInstantDaysAgo = (dayCount) => toIso(clock.now() - dayCount * DAY_MS);
 
   function countRecentTickets(enterpriseId) {
-    return services.deviceTickets
-      .countTicketsByDevice(enterpriseId, getInstantDaysAgo(TICKET_WINDOW_DAYS))
-      .filter(({ deviceId, device }) => deviceId || !services.handOffs.isPlaceholderDevice(device));
+    return services.deviceTickets.countTicketsByDevice(enterpriseId, getInstantDaysAgo(TICKET_WINDOW_DAYS));
   }
 
   function computeRecommendations(user, enterpriseId) {

@@ -40,6 +40,14 @@ test('tickets from help chats are not counted as one device', async ({
   expect(await listRecommendations()).toEqual([]);
 });
 
+test('tickets that name only a type of device are not counted as one device', async ({
+  createTicket,
+  listRecommendations,
+}) => {
+  for (let index = 0; index < 3; index += 1) await createTicket('open', { device: 'Ordinateur' });
+  expect(await listRecommendations()).toEqual([]);
+});
+
 test('three alerts on a device are recurring', async ({ sendHook, listRecommendations }) => {
   for (const text of ['Disk 1', 'Disk 2', 'Fan']) await sendHook({ ...DISK_ALERT, text });
   expect(await listRecommendations()).toMatchObject([

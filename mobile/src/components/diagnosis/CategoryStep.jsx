@@ -20,7 +20,7 @@ export function CategoryStep({ category: previousCategory, onChange, onNext }) {
         {HELP_CATEGORIES.map((category) => (
           <ListRow
             key={category}
-            title={t(`diagnosis.categories.${category}`)}
+            title={t(`helpCategories.${category}`)}
             leading={<IconTile icon={DEVICE_ICONS[category]} />}
             onPress={() => selectCategory(category)}
           />

@@ -1,5 +1,6 @@
 import { buildDiagnosis } from '@daybench/rules/help/diagnosis';
 import { useTranslation } from 'react-i18next';
+import { useOwnDevice } from '../../devices/deviceResources';
 import { describeCauseReason, describeDiagnosedProblem } from '../../help/diagnosisText';
 import { openTicketForm } from '../../help/openTicketForm';
 import { StepList } from '../help/StepList';
@@ -17,9 +18,15 @@ const LIKELIHOOD_TONES = { likely: 'success', possible: 'primary', unlikely: 'ne
 export function DiagnosisResult({ category, articles, answers, onPrevious }) {
   const { t } = useTranslation();
   const { causes, mode, isUrgent } = buildDiagnosis(articles, answers);
-  const device = t(`diagnosis.categories.${category}`);
+  const ownDevice = useOwnDevice(category);
+  const device = ownDevice?.name ?? t(`helpCategories.${category}`);
   const createTicket = () =>
-    openTicketForm({ device, mode, problem: describeDiagnosedProblem(articles, causes, t) });
+    openTicketForm({
+      device,
+      deviceId: ownDevice?.id,
+      mode,
+      problem: describeDiagnosedProblem(articles, causes, t),
+    });
 
   return (
     <StepContent

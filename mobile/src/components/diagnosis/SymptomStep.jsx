@@ -40,7 +40,7 @@ export function SymptomStep({ category, articles, onChange, onNext, onPrevious }
       <Notice
         message={t('diagnosis.notListed')}
         actionLabel={t('tickets.new')}
-        onAction={() => openTicketForm({ device: t(`diagnosis.categories.${category}`) })}
+        onAction={() => openTicketForm({ device: t(`helpCategories.${category}`) })}
       />
     </StepContent>
   );

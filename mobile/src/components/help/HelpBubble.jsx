@@ -1,12 +1,16 @@
+import { getZonedDate } from '@daybench/rules/time';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useFormatter } from '../../i18n/useFormatter';
+import { getNow } from '../../session/serverClock';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 
 export function HelpBubble({ isOwn, senderName, sentAt, children }) {
   const { colors } = useTheme();
-  const { formatInstant } = useFormatter();
+  const { formatInstant, viewerTimeZone } = useFormatter();
+  const isToday = (instant) =>
+    getZonedDate(instant, viewerTimeZone) === getZonedDate(getNow(), viewerTimeZone);
   return (
     <View
       style={[
@@ -16,14 +20,14 @@ export function HelpBubble({ isOwn, senderName, sentAt, children }) {
       ]}
     >
       {Boolean(senderName) && (
-        <AppText variant="labelMedium" tone="secondary">
+        <AppText variant="labelMedium" tone={isOwn ? 'neutral' : 'secondary'}>
           {senderName}
         </AppText>
       )}
       <View style={styles.content}>{children}</View>
       {sentAt && (
         <AppText variant="bodySmall" tone="neutral" style={styles.time}>
-          {formatInstant(sentAt, 'time')}
+          {formatInstant(sentAt, isToday(sentAt) ? 'time' : 'dateTime')}
         </AppText>
       )}
     </View>
