@@ -50,8 +50,8 @@ CREATE INDEX tickets_by_closing_time ON tickets (ended_at) WHERE status = 'close
 CREATE INDEX active_tickets_by_enterprise ON tickets (enterprise_id) WHERE ended_at IS NULL;
 CREATE INDEX active_tickets_by_agent ON tickets (agent_id) WHERE ended_at IS NULL;
 CREATE INDEX active_tickets_by_status ON tickets (status, agent_id) WHERE ended_at IS NULL;
-CREATE INDEX waiting_tickets ON tickets (number) WHERE status IN ('quoted', 'awaiting_confirm');
-CREATE INDEX disputed_tickets ON tickets (number) WHERE status = 'disputed';
+CREATE INDEX waiting_tickets ON tickets (number, agent_id) WHERE status IN ('quoted', 'awaiting_confirm');
+CREATE INDEX disputed_tickets ON tickets (number, agent_id) WHERE status = 'disputed';
 CREATE INDEX visits_by_requester ON tickets (requester_id, visit_end) WHERE visit_end IS NOT NULL;
 CREATE INDEX visits_by_agent ON tickets (agent_id, visit_end) WHERE visit_end IS NOT NULL;
 
