@@ -1,3 +1,4 @@
+const MAX_REPORTED_ISSUE_COUNT = 200;
 const TRANSLATION_KEY_PATTERN = /^\w+(\.\w+)+$/;
 
 function describeMinimum({ origin, minimum, input }) {
@@ -27,7 +28,8 @@ export function validateInput(schema, input) {
   const result = schema.safeParse(input, { reportInput: true });
   if (result.success) return { data: result.data };
   const fieldErrors = {};
-  for (const issue of result.error.issues) fieldErrors[issue.path.join('.')] ??= describeIssue(issue);
+  for (const issue of result.error.issues.slice(0, MAX_REPORTED_ISSUE_COUNT))
+    fieldErrors[issue.path.join('.')] ??= describeIssue(issue);
   return { fieldErrors };
 }
 

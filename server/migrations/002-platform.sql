@@ -68,12 +68,18 @@ CREATE TABLE file_links (
 ) STRICT, WITHOUT ROWID;
 CREATE INDEX file_links_by_file ON file_links (file_id);
 
--- A running total, so that the quota check does not scan the files table.
+-- Running totals, so that the quota check does not scan the files table.
 CREATE TABLE storage_usage (used_bytes INTEGER NOT NULL) STRICT;
 INSERT INTO storage_usage VALUES (0);
+CREATE TABLE owner_storage_usage (owner_id TEXT PRIMARY KEY, used_bytes INTEGER NOT NULL) STRICT, WITHOUT ROWID;
+
+-- A file takes at least one disk block of 4,096 bytes.
 CREATE TRIGGER files_add_usage AFTER INSERT ON files BEGIN
-  UPDATE storage_usage SET used_bytes = used_bytes + new.size;
+  UPDATE storage_usage SET used_bytes = used_bytes + max(new.size, 4096);
+  INSERT INTO owner_storage_usage VALUES (new.owner_id, max(new.size, 4096))
+  ON CONFLICT DO UPDATE SET used_bytes = used_bytes + excluded.used_bytes;
 END;
 CREATE TRIGGER files_subtract_usage AFTER DELETE ON files BEGIN
-  UPDATE storage_usage SET used_bytes = used_bytes - old.size;
+  UPDATE storage_usage SET used_bytes = used_bytes - max(old.size, 4096);
+  UPDATE owner_storage_usage SET used_bytes = used_bytes - max(old.size, 4096) WHERE owner_id = old.owner_id;
 END;

@@ -1,6 +1,7 @@
 import { requestCreateSchema } from '@daybench/rules/requests/requestSchemas';
 import { getZonedDate } from '@daybench/rules/time';
 import { drawReceipt } from '../drawReceipt.js';
+import { uploadFile } from '../uploadFile.js';
 import { SAMPLE_TIME_ZONE } from '../sampleCompanies.js';
 
 const createItem = (category, amountCents, description) => ({ category, amountCents, description });
@@ -110,14 +111,11 @@ async function addExpenses(sample) {
   const visitItems = [createItem('meals', 8620, 'Lunch for three'), createItem('travel', 2400, 'Taxi')];
   await submitApproved(wei, -1, toExpense('Supplier visit', ...visitItems), now);
 
-  const readUpload = async () => ({
-    name: 'receipt.jpg',
-    content: await drawReceipt('Voyages Bellecour', TRIP_ITEMS),
-  });
-  const receipt = await services.uploads.storeUpload(amina, readUpload, context.write);
+  const receipt = await drawReceipt('Voyages Bellecour', TRIP_ITEMS);
+  const receiptId = await uploadFile(context, amina, 'receipt.jpg', receipt);
   const pendingExpense = await submit(amina, -1, {
     ...toExpense('Trade fair in Paris', ...TRIP_ITEMS),
-    attachments: [receipt.id],
+    attachments: [receiptId],
   });
   const draftItems = [
     createItem('supplies', 1890, 'Foam board'),

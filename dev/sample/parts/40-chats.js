@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { HOUR_MS, MINUTE_MS, toEpochMs } from '@daybench/rules/time';
+import { uploadFile } from '../uploadFile.js';
 
 const IMAGE_URL = new URL('../files/pendant-lamps.jpg', import.meta.url);
 const PRICE_LIST = 'reference,quantity,unit_price\nPL-240,12,86.00\nPL-360,6,124.00\n';
@@ -34,15 +35,12 @@ const DIRECT_CHATS = [
 ];
 
 export async function addSampleData({ context, services, firm, people, now, getInstant, writeAt }) {
-  async function uploadFile(user, name, content) {
-    return (await services.uploads.storeUpload(user, async () => ({ name, content }), context.write)).id;
-  }
-
   async function buildAttachment(user, { hasImage, hasFile }) {
-    if (hasFile) return { fileId: await uploadFile(user, 'price-list.csv', Buffer.from(PRICE_LIST)) };
+    if (hasFile)
+      return { fileId: await uploadFile(context, user, 'price-list.csv', Buffer.from(PRICE_LIST)) };
     if (!hasImage) return undefined;
     return {
-      fileId: await uploadFile(user, 'entrance.jpg', await readFile(IMAGE_URL)),
+      fileId: await uploadFile(context, user, 'entrance.jpg', await readFile(IMAGE_URL)),
       width: 800,
       height: 480,
     };

@@ -6,6 +6,7 @@ import {
   passwordSignInSchema,
 } from '@daybench/rules/auth/authSchemas';
 import { pageQuerySchema } from '@daybench/rules/commonSchemas';
+import { getClientAddress } from '../http/clientAddress.js';
 import { toCredentials } from './credentials.js';
 
 export function registerAuthRoutes(api, { auth, codes, sessions }) {
@@ -39,7 +40,7 @@ export function registerAuthRoutes(api, { auth, codes, sessions }) {
   api.delete('/me/sessions/:sessionId', {}, ({ user, params }) =>
     sessions.endSession(user.id, params.sessionId),
   );
-  api.put('/me/password', { isAsync: true, body: passwordChangeSchema }, ({ session, body }) =>
-    auth.changePassword(session, body),
+  api.put('/me/password', { isAsync: true, body: passwordChangeSchema }, ({ session, body, request }) =>
+    auth.changePassword(session, body, getClientAddress(request)),
   );
 }

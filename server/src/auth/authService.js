@@ -1,6 +1,7 @@
 import { MINUTE_MS, SECOND_MS } from '@daybench/rules/time';
 import { FieldError, ForbiddenError } from '../platform/errors.js';
 import { createRateLimiter } from '../platform/rateLimiter.js';
+import { createAccountLimiter } from './accountLimiter.js';
 import { hashPassword, verifyPassword } from './passwordHash.js';
 import { createPasswordStore } from './passwordStore.js';
 
@@ -8,9 +9,11 @@ const CODE_PURPOSE = 'signIn';
 
 export function createAuthService({ database, clock, hooks, services, settings, write }) {
   const store = createPasswordStore(database);
-  const accountLimiter = createRateLimiter(clock, { capacity: 10, refillIntervalMs: 5 * MINUTE_MS });
+  const accountLimiter = createAccountLimiter(clock, { capacity: 10, refillIntervalMs: 5 * MINUTE_MS });
   // Generous, because a whole office shares one address.
   const addressLimiter = createRateLimiter(clock, { capacity: 600, refillIntervalMs: SECOND_MS });
+  // Hashing occupies the thread pool that sign-ins and files also need.
+  const changeLimiter = createRateLimiter(clock, { capacity: 20, refillIntervalMs: MINUTE_MS });
 
   hooks.on('user.deleted', ({ userId }) => store.deletePasswordHash(userId));
 
@@ -44,10 +47,10 @@ export function createAuthService({ database, clock, hooks, services, settings, 
   }
 
   /** Only failures count towards the limit of `accountKey`. */
-  async function checkPassword(accountKey, password, passwordHash) {
-    accountLimiter.consumeToken(accountKey);
+  async function checkPassword({ accountKey, clientAddress }, password, passwordHash) {
+    accountLimiter.consumeToken(accountKey, clientAddress);
     const isCorrect = await verifyPassword(password, passwordHash);
-    if (isCorrect) accountLimiter.refundToken(accountKey);
+    if (isCorrect) accountLimiter.refundToken(accountKey, clientAddress);
     return isCorrect;
   }
 
@@ -55,7 +58,11 @@ export function createAuthService({ database, clock, hooks, services, settings, 
     addressLimiter.consumeToken(clientAddress);
     const user = services.users.findUserByIdentifier(identifier);
     const passwordHash = user ? store.findPasswordHash(user.id) : null;
-    const isCorrect = await checkPassword(identifier.value, password, passwordHash);
+    const isCorrect = await checkPassword(
+      { accountKey: identifier.value, clientAddress },
+      password,
+      passwordHash,
+    );
     return write(() => {
       // The password may have been reset while its hash was being computed.
       if (!isCorrect || store.findPasswordHash(user.id) !== passwordHash) {
@@ -76,10 +83,14 @@ export function createAuthService({ database, clock, hooks, services, settings, 
     });
   }
 
-  async function changePassword(session, { currentPassword = '', password }) {
+  async function changePassword(session, { currentPassword = '', password }, clientAddress) {
     const userId = session.user.id;
+    changeLimiter.consumeToken(userId);
     const currentHash = store.findPasswordHash(userId);
-    if (currentHash && !(await checkPassword(userId, currentPassword, currentHash))) {
+    if (
+      currentHash &&
+      !(await checkPassword({ accountKey: userId, clientAddress }, currentPassword, currentHash))
+    ) {
       throw new FieldError('currentPassword', 'wrongPassword');
     }
     const passwordHash = await hashPassword(password);

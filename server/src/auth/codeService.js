@@ -5,18 +5,37 @@ import { ApiError, FieldError } from '../platform/errors.js';
 import { createRateLimiter } from '../platform/rateLimiter.js';
 import { loadServerSecret } from '../platform/serverSecret.js';
 import { getTranslator } from '../platform/translator.js';
+import { createAccountLimiter } from './accountLimiter.js';
 import { createCodeStore } from './codeStore.js';
 
 const CODE_LIFETIME_MS = 10 * MINUTE_MS;
 const MAX_FAILED_ATTEMPTS = 5;
+// What one client address may send. An office of 120 fits in each burst, and an SMS costs the operator money.
+const ADDRESS_LIMITS = {
+  email: { capacity: 400, refillIntervalMs: 10 * SECOND_MS },
+  phone: { capacity: 200, refillIntervalMs: 10 * MINUTE_MS },
+};
+const SERVER_LIMIT_MULTIPLE = 5;
+
+function createChannelLimiters(clock, { capacity, refillIntervalMs }) {
+  return {
+    address: createRateLimiter(clock, { capacity, refillIntervalMs }),
+    server: createRateLimiter(clock, {
+      capacity: capacity * SERVER_LIMIT_MULTIPLE,
+      refillIntervalMs: refillIntervalMs / SERVER_LIMIT_MULTIPLE,
+    }),
+  };
+}
 
 /** One-time codes that prove control of an e-mail address or a phone number. */
 export function createCodeService({ database, clock, jobs, logger, mailer, smsSender, settings, write }) {
   const store = createCodeStore(database);
   const secret = loadServerSecret(settings.dataDirectory);
-  const identifierLimiter = createRateLimiter(clock, { capacity: 10, refillIntervalMs: HOUR_MS });
-  const addressLimiter = createRateLimiter(clock, { capacity: 400, refillIntervalMs: 10 * SECOND_MS });
-  const channelLimiter = createRateLimiter(clock, { capacity: 2000, refillIntervalMs: 2 * SECOND_MS });
+  const identifierLimiter = createAccountLimiter(clock, { capacity: 10, refillIntervalMs: HOUR_MS });
+  const channelLimiters = {
+    email: createChannelLimiters(clock, ADDRESS_LIMITS.email),
+    phone: createChannelLimiters(clock, ADDRESS_LIMITS.phone),
+  };
 
   jobs.defineRecurringJob('codes.purge', HOUR_MS, () =>
     store.deleteCodesBefore(clock.now() - CODE_LIFETIME_MS),
@@ -52,9 +71,9 @@ export function createCodeService({ database, clock, jobs, logger, mailer, smsSe
     const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
     await write(() => {
       assertResendAllowed(identifier, purpose);
-      addressLimiter.consumeToken(clientAddress);
-      identifierLimiter.consumeToken(identifier.value);
-      channelLimiter.consumeToken(identifier.kind);
+      channelLimiters[identifier.kind].address.consumeToken(clientAddress);
+      identifierLimiter.consumeToken(identifier.value, clientAddress);
+      channelLimiters[identifier.kind].server.consumeToken(identifier.kind);
       const codeHash = hashCode(identifier, code);
       store.saveCode({ identifier: identifier.value, purpose, codeHash, createdAt: clock.now() });
     });
@@ -63,7 +82,7 @@ export function createCodeService({ database, clock, jobs, logger, mailer, smsSe
       await deliverCode(identifier, code, locale);
     } catch (error) {
       logger.error({ channel: identifier.kind, reason: error.message }, 'One-time code delivery failed');
-      identifierLimiter.refundToken(identifier.value);
+      identifierLimiter.refundToken(identifier.value, clientAddress);
       await write(() => store.deleteCode(identifier.value, purpose));
       throw new ApiError(503, 'codeNotDelivered');
     }

@@ -1,3 +1,4 @@
+import { getClientAddress } from '../http/clientAddress.js';
 import { getRequestRegion } from '../http/requestLocale.js';
 import { parseIdentifier } from '../platform/identifiers.js';
 import { getDeviceName } from './deviceName.js';
@@ -8,7 +9,7 @@ export function toCredentials({ body, locale, request }) {
     ...body,
     identifier: parseIdentifier(body.identifier, body.country ?? getRequestRegion(request)),
     locale,
-    clientAddress: request.ip,
+    clientAddress: getClientAddress(request),
     deviceName: getDeviceName(request.headers['user-agent']),
   };
 }

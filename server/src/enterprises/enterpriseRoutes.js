@@ -4,6 +4,7 @@ import {
   enterpriseJoinSchema,
   enterpriseUpdateSchema,
 } from '@daybench/rules/enterprises/enterpriseSchemas';
+import { getClientAddress } from '../http/clientAddress.js';
 
 export function registerEnterpriseRoutes(api, { enterprises }) {
   api.get('/enterprises', { query: pageQuerySchema }, ({ user, query }) =>
@@ -13,7 +14,7 @@ export function registerEnterpriseRoutes(api, { enterprises }) {
     enterprises.createEnterprise(user, body),
   );
   api.post('/enterprises/join', { body: enterpriseJoinSchema }, ({ user, body, request }) =>
-    enterprises.joinEnterprise(user, body.inviteCode, request.ip),
+    enterprises.joinEnterprise(user, body.inviteCode, getClientAddress(request)),
   );
   api.get('/enterprises/:enterpriseId', {}, ({ user, params }) =>
     enterprises.viewEnterprise(user, params.enterpriseId),

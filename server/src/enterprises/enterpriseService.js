@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { INVITE_CODE_LENGTH } from '@daybench/rules/enterprises/enterpriseSchemas';
-import { MINUTE_MS, toIso } from '@daybench/rules/time';
+import { HOUR_MS, MINUTE_MS, toIso } from '@daybench/rules/time';
 import { ConflictError, FieldError } from '../platform/errors.js';
 import { createId } from '../platform/ids.js';
 import { pageNewestFirst } from '../platform/paging.js';
@@ -12,6 +12,7 @@ const INVITE_CODE_ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
 
 export function createEnterpriseService({ database, clock, hooks, realtime, services }) {
   const store = createEnterpriseStore(database);
+  const creationLimiter = createRateLimiter(clock, { capacity: 200, refillIntervalMs: HOUR_MS });
   const userGuessLimiter = createRateLimiter(clock, { capacity: 10, refillIntervalMs: 5 * MINUTE_MS });
   const addressGuessLimiter = createRateLimiter(clock, { capacity: 200, refillIntervalMs: MINUTE_MS });
 
@@ -52,6 +53,7 @@ export function createEnterpriseService({ database, clock, hooks, realtime, serv
   }
 
   function createEnterprise(user, input) {
+    creationLimiter.consumeToken(user.id);
     const id = createId();
     store.insertEnterprise({ ...input, id, inviteCode: generateInviteCode(), createdAt: toIso(clock.now()) });
     services.workSchedules.createDefaultHours(id);

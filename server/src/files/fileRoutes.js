@@ -1,6 +1,6 @@
 import { promisify } from 'node:util';
 import { INLINE_IMAGE_TYPES, MAX_FILE_BYTES } from '@daybench/rules/files/fileLimits';
-import { readMultipartFile } from '../http/multipartFile.js';
+import { saveMultipartFile } from '../http/multipartFile.js';
 
 const INLINE_TYPES = [...INLINE_IMAGE_TYPES, 'application/pdf'];
 
@@ -19,8 +19,12 @@ async function sendFile(response, file, directory) {
 }
 
 export function registerFileRoutes(api, { files, uploads }) {
-  api.post('/files', { isAsync: true, status: 201 }, ({ user, request, response, commit }) =>
-    uploads.storeUpload(user, () => readMultipartFile(request, response, MAX_FILE_BYTES), commit),
+  api.post('/files', { isAsync: true, status: 201 }, (call) =>
+    uploads.storeUpload(
+      call.user,
+      (filePath) => saveMultipartFile(call, filePath, MAX_FILE_BYTES),
+      call.commit,
+    ),
   );
   api.get('/files/:fileId', {}, ({ user, params, response }) =>
     sendFile(response, files.viewFile(user, params.fileId), uploads.directory),

@@ -4,7 +4,6 @@ export function createFileStore(database) {
     VALUES (:id, :ownerId, :name, :type, :size, :now)`);
   const selectFile = database.prepare('SELECT id, name, type, size FROM files WHERE id = ?');
   const selectOwnerId = database.prepare('SELECT owner_id FROM files WHERE id = ?').pluck();
-  const selectUsedBytes = database.prepare('SELECT used_bytes FROM storage_usage').pluck();
   const selectLinks = database.prepare(`
     SELECT record_type AS recordType, record_id AS recordId FROM file_links WHERE file_id = ?`);
   const selectAttached = database.prepare(`
@@ -32,7 +31,6 @@ export function createFileStore(database) {
     insertFile: (file) => insertFile.run(file),
     findFile: (id) => selectFile.get(id),
     findOwnerId: (id) => selectOwnerId.get(id),
-    getUsedBytes: () => selectUsedBytes.get(),
     listLinks: (fileId) => selectLinks.all(fileId),
     listAttachedFiles: (recordType, recordId) => selectAttached.all(recordType, recordId),
     replaceLinks,

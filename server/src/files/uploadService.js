@@ -1,24 +1,19 @@
-import { hash } from 'node:crypto';
 import { mkdirSync } from 'node:fs';
-import { rm, writeFile } from 'node:fs/promises';
+import { rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { DAY_MS, HOUR_MS } from '@daybench/rules/time';
 import { getDataPaths } from '../platform/dataPaths.js';
 import { syncToDisk } from '../platform/diskSync.js';
-import { ApiError } from '../platform/errors.js';
 import { createId } from '../platform/ids.js';
 import { prepareFileContent } from './fileContent.js';
 import { createFileStore } from './fileStore.js';
 
 const UNATTACHED_RETENTION_MS = 7 * DAY_MS;
-// An upload is held in memory until it is stored, so their number is bounded.
-const MAX_ACTIVE_UPLOADS_PER_USER = 10;
 
 /** Puts uploads on disk within the storage quota, and deletes those that no record holds. */
-export function createUploadService({ database, afterCommit, clock, jobs, logger, settings }) {
+export function createUploadService({ database, afterCommit, clock, jobs, logger, services, settings }) {
   const store = createFileStore(database);
   const directory = getDataPaths(settings.dataDirectory).files;
-  const activeUploads = new Set();
   mkdirSync(directory, { recursive: true });
 
   jobs.defineRecurringJob('files.purge', HOUR_MS, () => {
@@ -30,27 +25,26 @@ export function createUploadService({ database, afterCommit, clock, jobs, logger
     return rm(path.join(directory, fileId), { force: true }).catch((error) => logger.error(error));
   }
 
-  async function writeContent(fileId, content) {
-    await writeFile(path.join(directory, fileId), content, { flush: true });
+  async function moveContent(filePath, fileId) {
+    await syncToDisk(filePath);
+    await rename(filePath, path.join(directory, fileId));
     await syncToDisk(directory);
   }
 
   function insertFile(user, file) {
-    if (store.getUsedBytes() + file.size > settings.storageQuotaBytes)
-      throw new ApiError(413, 'storageQuotaReached');
+    services.quota.assertFileFits(user.id, file.size);
     store.insertFile({ ...file, ownerId: user.id, now: clock.now() });
     return file;
   }
 
   async function saveUpload(user, upload, commit) {
-    const { name, type, content } = await prepareFileContent(upload);
-    const file = { id: createId(), name, type, size: content.length };
+    const file = { id: createId(), ...(await prepareFileContent(upload)) };
     let storedFile;
     try {
-      await writeContent(file.id, content);
+      await moveContent(upload.filePath, file.id);
       storedFile = await commit(() => insertFile(user, file), {
-        name,
-        contentHash: hash('sha256', upload.content),
+        name: file.name,
+        contentHash: upload.contentHash,
       });
       return storedFile;
     } finally {
@@ -59,18 +53,9 @@ export function createUploadService({ database, afterCommit, clock, jobs, logger
     }
   }
 
-  /** `readUpload()` resolves with `{ name, content }`. Returns `{ id, name, type, size }`. */
-  async function storeUpload(user, readUpload, commit) {
-    if ([...activeUploads].filter(({ userId }) => userId === user.id).length >= MAX_ACTIVE_UPLOADS_PER_USER) {
-      throw new ApiError(429, 'tooManyUploads', { retryAfterSeconds: 5 });
-    }
-    const activeUpload = { userId: user.id };
-    activeUploads.add(activeUpload);
-    try {
-      return await saveUpload(user, await readUpload(), commit);
-    } finally {
-      activeUploads.delete(activeUpload);
-    }
+  /** `receiveFile(filePath)` writes the upload and resolves with its name. Returns `{ id, name, type, size }`. */
+  function storeUpload(user, receiveFile, commit) {
+    return services.spool.spoolUpload(user, receiveFile, (upload) => saveUpload(user, upload, commit));
   }
 
   return { directory, storeUpload };

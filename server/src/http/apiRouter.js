@@ -1,9 +1,8 @@
-import { json, Router } from 'express';
+import { Router } from 'express';
 import { createIdempotencyService } from '../idempotency/idempotencyService.js';
 import { parseInput } from '../platform/errors.js';
+import { createBodyParserFactory } from './jsonBody.js';
 import { getRequestLocale } from './requestLocale.js';
-
-const MAX_JSON_BODY_SIZE = '256kb';
 
 export function getBearerToken(request) {
   return request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1] ?? '';
@@ -20,12 +19,13 @@ export function getBearerToken(request) {
  * - `isPublic`: needs no session.
  * - `isAsync`: the handler runs outside `write`, and calls `commit(operation)` for its changes.
  * - `hasSecret`: the body or the answer holds a secret, so no idempotency record is stored.
- * - `maxBodySize`: replaces MAX_JSON_BODY_SIZE.
+ * - `maxBodyBytes`: replaces the default limit on the JSON body.
  */
 export function createApiRouter(context) {
   const { clock, jobs, services, write } = context;
   const idempotency = createIdempotencyService(context);
   const router = Router();
+  const createBodyParser = createBodyParserFactory();
   const routes = [];
   const commitWrappers = new Map();
 
@@ -44,9 +44,10 @@ export function createApiRouter(context) {
     function commit(operation, payload = request.body ?? {}) {
       const wrapper = commitWrappers.get(routeName);
       const runOperation = wrapper ? () => wrapper(call, operation) : operation;
-      if (!isIdempotent) return write(runOperation);
+      if (!session) return write(runOperation);
       const scope = { userId: session.user.id, route: request.originalUrl, key };
-      return write(() => idempotency.runOnce(scope, payload, runOperation));
+      const runOnce = isIdempotent ? () => idempotency.runOnce(scope, payload, runOperation) : runOperation;
+      return write(() => services.quota.runWithGrowthLimit(scope.userId, runOnce));
     }
 
     const call = {
@@ -68,10 +69,11 @@ export function createApiRouter(context) {
   function addRoute(method, path, options, handler) {
     routes.push({ method: method.toUpperCase(), path, options });
     const routeName = `${method.toUpperCase()} ${path}`;
-    const bodyParsers = method === 'get' ? [] : [json({ limit: options.maxBodySize ?? MAX_JSON_BODY_SIZE })];
+    const parseBody = method === 'get' ? null : createBodyParser(options.maxBodyBytes);
     const runsInsideWrite = method !== 'get' && !options.isAsync;
 
-    router[method](path, ...bodyParsers, async (request, response) => {
+    router[method](path, async (request, response) => {
+      if (parseBody) await parseBody(request, response);
       // No call may observe state that an overdue job is about to change.
       if (jobs.hasDueJobs()) await jobs.runDueJobs();
       const call = createCall(routeName, options, request, response);

@@ -1,25 +1,31 @@
+import path from 'node:path';
 import { promisify } from 'node:util';
-import multer from 'multer';
+import multer, { diskStorage } from 'multer';
 import { ApiError, FieldError } from '../platform/errors.js';
 
 const MULTIPART_OVERHEAD_BYTES = 64 * 1024;
+const DISK_SYSTEM_CALLS = ['open', 'write'];
 
-/** Reads the multipart field `file` into `{ name, content }`. Throws 413 when it is over `maxBytes`. */
-export async function readMultipartFile(request, response, maxBytes) {
+/** Streams the multipart field `file` to `filePath`, and resolves with its name. Throws 413 past `maxBytes`. */
+export async function saveMultipartFile({ request, response }, filePath, maxBytes) {
   const createSizeError = () =>
     new ApiError(413, 'fileTooLarge', { values: { limit: maxBytes / 1024 / 1024 } });
   if (Number(request.headers['content-length']) > maxBytes + MULTIPART_OVERHEAD_BYTES)
     throw createSizeError();
 
+  const storage = diskStorage({
+    destination: path.dirname(filePath),
+    filename: (partRequest, part, done) => done(null, path.basename(filePath)),
+  });
   const limits = { fileSize: maxBytes, files: 1, fields: 10, fieldSize: 1024 };
-  const parseBody = promisify(multer({ limits, defParamCharset: 'utf8' }).single('file'));
+  const parseBody = promisify(multer({ storage, limits, defParamCharset: 'utf8' }).single('file'));
   try {
     await parseBody(request, response);
   } catch (error) {
+    if (DISK_SYSTEM_CALLS.includes(error.syscall)) throw error;
     throw error.code === 'LIMIT_FILE_SIZE' ? createSizeError() : new ApiError(400, 'unreadable');
   }
   if (!request.file?.size) throw new FieldError('file', 'fileMissing');
   // React Native percent-encodes a part's filename, so the app sends the real one in the field `name`.
-  const name = typeof request.body.name === 'string' ? request.body.name : request.file.originalname;
-  return { name, content: request.file.buffer };
+  return typeof request.body.name === 'string' ? request.body.name : request.file.originalname;
 }

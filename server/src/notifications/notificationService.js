@@ -1,8 +1,9 @@
 import { MAIL_CATEGORIES } from '@daybench/rules/notifications/notificationSchemas';
-import { toIso } from '@daybench/rules/time';
+import { MINUTE_MS, toIso } from '@daybench/rules/time';
 import { NotFoundError } from '../platform/errors.js';
 import { createId } from '../platform/ids.js';
 import { pageNewestFirst } from '../platform/paging.js';
+import { createRateLimiter } from '../platform/rateLimiter.js';
 import { getTranslator } from '../platform/translator.js';
 import { createNotificationStore } from './notificationStore.js';
 
@@ -13,6 +14,8 @@ function renderNotification({ id, enterpriseId, type, values, path, createdAt, r
 
 export function createNotificationService({ database, clock, hooks, realtime, services, settings }) {
   const store = createNotificationStore(database);
+  // Less than a third of a recipient's hourly limit, so that a stranger cannot displace their other mail.
+  const outsiderMailLimiter = createRateLimiter(clock, { capacity: 20, refillIntervalMs: 6 * MINUTE_MS });
 
   hooks.on('member.left', ({ enterpriseId, userId }) => store.deleteForMember(enterpriseId, userId));
   hooks.on('user.deleted', ({ userId }) => store.deleteForUser(userId));
@@ -39,10 +42,12 @@ export function createNotificationService({ database, clock, hooks, realtime, se
    * Call inside `write`. Gives each of `userIds` an inbox entry, a socket event and, with `mailCategory`, a
    * mail. The text is `notifications.<type>` with `values`, and `path` is the app route that the entry opens.
    * With `enterpriseId`, only that enterprise's active members are notified, and opening switches to it.
-   * `isUrgent` makes even a foreground app raise a system notification.
+   * `isUrgent` makes even a foreground app raise a system notification. `outsiderId` is the user who caused the
+   * notice from another enterprise, and whose mail is limited.
    */
   function notifyUsers(notice) {
-    const { enterpriseId = null, type, values = {}, path, isUrgent = false } = notice;
+    const { enterpriseId = null, type, values = {}, path, isUrgent = false, outsiderId } = notice;
+    const isMailed = notice.mailCategory && (!outsiderId || outsiderMailLimiter.tryConsumeToken(outsiderId));
     const createdAt = toIso(clock.now());
     for (const recipient of listRecipients(notice)) {
       const notification = { id: createId(), enterpriseId, type, values, path, createdAt, readAt: null };
@@ -51,7 +56,7 @@ export function createNotificationService({ database, clock, hooks, realtime, se
         ...renderNotification(notification, recipient.locale),
         isUrgent,
       });
-      if (notice.mailCategory) enqueueNotificationMail(recipient, notice);
+      if (isMailed) enqueueNotificationMail(recipient, notice);
     }
   }
 

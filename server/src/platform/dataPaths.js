@@ -5,6 +5,7 @@ export function getDataPaths(directory) {
   return {
     database: path.join(directory, 'daybench.sqlite'),
     files: path.join(directory, 'files'),
+    spool: path.join(directory, 'spool'),
     backups: path.join(directory, 'backups'),
   };
 }

@@ -18,15 +18,23 @@ export function createRateLimiter(clock, { capacity, refillIntervalMs }) {
     return bucket;
   }
 
-  /** Throws a 429 when the bucket of `key` is empty. */
-  function consumeToken(key) {
+  /** Returns false when the bucket of `key` is empty. */
+  function tryConsumeToken(key) {
     const bucket = refillBucket(key);
-    if (bucket.tokenCount < 1) {
-      const retryAfterSeconds = Math.ceil(((1 - bucket.tokenCount) * refillIntervalMs) / 1000);
+    if (bucket.tokenCount < 1) return false;
+    bucket.tokenCount -= 1;
+    return true;
+  }
+
+  /** Throws a 429 when the bucket of `key` holds fewer than `count` tokens. */
+  function consumeToken(key, count = 1) {
+    const bucket = refillBucket(key);
+    if (bucket.tokenCount < count) {
+      const retryAfterSeconds = Math.ceil(((count - bucket.tokenCount) * refillIntervalMs) / 1000);
       const values = { minutes: Math.ceil(retryAfterSeconds / 60) };
       throw new ApiError(429, 'tooManyAttempts', { retryAfterSeconds, values });
     }
-    bucket.tokenCount -= 1;
+    bucket.tokenCount -= count;
   }
 
   /** Returns a consumed token, for limits that count only some outcomes. */
@@ -34,5 +42,5 @@ export function createRateLimiter(clock, { capacity, refillIntervalMs }) {
     refillBucket(key).tokenCount += 1;
   }
 
-  return { consumeToken, refundToken };
+  return { consumeToken, tryConsumeToken, refundToken };
 }

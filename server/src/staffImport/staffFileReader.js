@@ -2,14 +2,15 @@ import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
 import { SECOND_MS } from '@daybench/rules/time';
 import { ApiError } from '../platform/errors.js';
+import { createSerialQueue } from '../platform/serialQueue.js';
 
 const WORKER_URL = new URL('./staffFileWorker.js', import.meta.url);
 const RESOURCE_LIMITS = { maxOldGenerationSizeMb: 128, maxYoungGenerationSizeMb: 16 };
 const TIMEOUT_MS = 30 * SECOND_MS;
 
-async function parseInWorker(content, options) {
+async function parseInWorker(filePath, options) {
   const worker = new Worker(WORKER_URL, {
-    workerData: { content, options },
+    workerData: { filePath, options },
     resourceLimits: RESOURCE_LIMITS,
   });
   try {
@@ -27,16 +28,10 @@ async function parseInWorker(content, options) {
 }
 
 /**
- * Returns `readStaffFile(content, options)`, which runs parseStaffFile in a new worker thread: parsing then blocks
+ * Returns `readStaffFile(filePath, options)`, which runs parseStaffFile in a new worker thread: parsing then blocks
  * no other call, and its memory is freed afterwards. Files are read one at a time, which bounds that memory.
  */
 export function createStaffFileReader() {
-  let lastRead = Promise.resolve();
-
-  return function readStaffFile(content, options) {
-    const read = lastRead.then(() => parseInWorker(content, options));
-    // Resolves with nothing, so that the queue does not keep the rows of the last file.
-    lastRead = Promise.allSettled([read]).then(() => {});
-    return read;
-  };
+  const runSerially = createSerialQueue();
+  return (filePath, options) => runSerially(() => parseInWorker(filePath, options));
 }

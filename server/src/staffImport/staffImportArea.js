@@ -1,5 +1,5 @@
 import { importQuerySchema, MAX_IMPORT_FILE_BYTES } from '@daybench/rules/invitations/invitationSchemas';
-import { readMultipartFile } from '../http/multipartFile.js';
+import { saveMultipartFile } from '../http/multipartFile.js';
 import { getRequestRegion } from '../http/requestLocale.js';
 import { createStaffImportService } from './staffImportService.js';
 
@@ -14,7 +14,7 @@ export function registerStaffImportArea(context) {
         locale,
         commit,
         callerRegion: getRequestRegion(request),
-        readUpload: () => readMultipartFile(request, response, MAX_IMPORT_FILE_BYTES),
+        receiveFile: (filePath) => saveMultipartFile({ request, response }, filePath, MAX_IMPORT_FILE_BYTES),
       }),
   );
 }

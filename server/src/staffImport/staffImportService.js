@@ -1,15 +1,9 @@
-import { hash } from 'node:crypto';
-import { ApiError } from '../platform/errors.js';
 import { findTimeZoneCountry } from '../users/phoneNumbers.js';
 import { planImport, splitIntoBatches } from './importPlan.js';
 import { createStaffFileReader } from './staffFileReader.js';
 
-// An upload is held in memory until it has been read.
-const MAX_ACTIVE_IMPORTS_PER_USER = 4;
-
 export function createStaffImportService({ services, write }) {
   const readStaffFile = createStaffFileReader();
-  const activeImports = new Set();
 
   /** Checks again what the plan found, because other writes run between batches. */
   function saveBatch(user, enterpriseId, rows) {
@@ -30,27 +24,29 @@ export function createStaffImportService({ services, write }) {
     await write(() => services.directory.publishDirectoryUpdate(enterpriseId));
   }
 
-  async function runImport(user, enterpriseId, { query, locale, commit, callerRegion, readUpload }) {
-    const { content } = await readUpload();
+  async function runImport(
+    user,
+    enterpriseId,
+    { filePath, contentHash },
+    { query, locale, commit, callerRegion },
+  ) {
     const { timeZone } = services.enterprises.getEnterprise(enterpriseId);
     const country = query.country ?? findTimeZoneCountry(timeZone) ?? callerRegion;
-    const { rows: fileRows, ...source } = await readStaffFile(content, { ...query, country });
+    const { rows: fileRows, ...source } = await readStaffFile(filePath, { ...query, country });
     const { rows, summary } = await planImport(services, { user, enterpriseId, fileRows, locale });
     const items = rows.map(({ departmentPath, ...item }) => item);
     if (query.dryRun) return { items, next: null, ...source, ...summary };
     // Committed first, so that another file under a used Idempotency-Key is refused before it saves anything.
-    const firstSummary = await commit(() => summary, { contentHash: hash('sha256', content) });
+    const firstSummary = await commit(() => summary, { contentHash });
     await saveRows(user, enterpriseId, rows);
     return { items, next: null, ...source, ...firstSummary };
   }
 
-  async function importStaff(user, enterpriseId, call) {
+  function importStaff(user, enterpriseId, call) {
     services.members.requireAdmin(user, enterpriseId);
-    if ([...activeImports].filter(({ userId }) => userId === user.id).length >= MAX_ACTIVE_IMPORTS_PER_USER)
-      throw new ApiError(429, 'tooManyUploads', { retryAfterSeconds: 5 });
-    const activeImport = { userId: user.id };
-    activeImports.add(activeImport);
-    return runImport(user, enterpriseId, call).finally(() => activeImports.delete(activeImport));
+    return services.spool.spoolUpload(user, call.receiveFile, (upload) =>
+      runImport(user, enterpriseId, upload, call),
+    );
   }
 
   return { importStaff };

@@ -1,0 +1,11 @@
+/** Returns `runSerially(operation)`, which starts each operation once the previous one has settled. */
+export function createSerialQueue() {
+  let lastRun = Promise.resolve();
+
+  return function runSerially(operation) {
+    const run = lastRun.then(operation);
+    // Resolves with nothing, so that the queue does not retain the last result.
+    lastRun = Promise.allSettled([run]).then(() => {});
+    return run;
+  };
+}
