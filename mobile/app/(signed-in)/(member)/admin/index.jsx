@@ -25,6 +25,7 @@ const REQUEST_LINKS = [
 const ENTERPRISE_LINKS = [
   { icon: 'domain', labelKey: 'enterprises.details', path: '/admin/enterprise' },
   { icon: 'wallet-outline', labelKey: 'ledger.companyAccount', path: '/admin/account' },
+  { icon: 'connection', labelKey: 'monitoring.title', path: '/admin/monitoring' },
 ];
 const PLAN_LINK = { icon: 'star-outline', labelKey: 'plan.title', path: '/admin/plan' };
 
