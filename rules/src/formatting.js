@@ -30,10 +30,12 @@ function toIntlLocale(locale) {
 
 /** `style` is a key of DATE_TIME_STYLES. An undefined `timeZone` selects the runtime's own. */
 export function formatInstant(instant, { locale, style, timeZone }) {
-  return getFormatter(
+  const text = getFormatter(
     `${locale}|${style}|${timeZone}`,
     () => new Intl.DateTimeFormat(toIntlLocale(locale), { ...DATE_TIME_STYLES[style], timeZone }),
   ).format(new Date(instant));
+  // French writes the first of a month as an ordinal, which Intl does not. Hours and minutes have two digits.
+  return locale === 'fr' ? text.replace(/\b1(?=\s)/, '1er') : text;
 }
 
 /** Formats a 'YYYY-MM-DD' date, which has the same value in every time zone. */
