@@ -18,6 +18,10 @@ export function createNotificationStore(database) {
   const markAllRead = database.prepare(
     'UPDATE notifications SET read_at = ? WHERE user_id = ? AND read_at IS NULL',
   );
+  // The path of an event's occurrence continues with a query string.
+  const markRecordRead = database.prepare(`
+    UPDATE notifications INDEXED BY notifications_unread SET read_at = :readAt
+    WHERE user_id = :userId AND read_at IS NULL AND instr(path || '?', :path || '?') = 1`);
   const deleteForMember = database.prepare(
     'DELETE FROM notifications WHERE enterprise_id = ? AND user_id = ?',
   );
@@ -43,6 +47,7 @@ export function createNotificationStore(database) {
     hasUnread: (userId, path) => Boolean(selectUnreadByPath.get(userId, path)),
     markRead: (userId, id, readAt) => markRead.run(readAt, userId, id).changes > 0,
     markAllRead: (userId, readAt) => markAllRead.run(readAt, userId),
+    markRecordRead: (userId, path, readAt) => markRecordRead.run({ userId, path, readAt }).changes > 0,
     deleteForMember: (enterpriseId, userId) => deleteForMember.run(enterpriseId, userId),
     deleteForUser: (userId) => userDeletions.forEach((statement) => statement.run(userId)),
     listMutedCategories: (userId) => selectMuted.all(userId),
