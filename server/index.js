@@ -5,9 +5,20 @@ import { createSmtpMailer } from './src/mail/smtpMailer.js';
 import { loadSettings } from './src/platform/settings.js';
 import { startServer } from './src/startServer.js';
 
+const MAX_LOG_BUFFER_BYTES = 16 * 1024 * 1024;
+
+function createLogDestination() {
+  const destination = pino.destination({ sync: false, maxLength: MAX_LOG_BUFFER_BYTES });
+  // Standard output may be a file on a full disk. Unhandled, its write error would end the process.
+  destination.on('error', () => {});
+  // Only a write that fits in the buffer retries the buffered lines.
+  destination.on('drop', () => destination.write(''));
+  return destination;
+}
+
 async function runServer() {
   const settings = loadSettings();
-  const logger = pino({ level: settings.logLevel }, pino.destination({ sync: false }));
+  const logger = pino({ level: settings.logLevel }, createLogDestination());
   const server = await startServer({
     settings,
     logger,

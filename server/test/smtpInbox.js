@@ -1,16 +1,21 @@
 import { once } from 'node:events';
 import { buffer } from 'node:stream/consumers';
+import { setTimeout as sleep } from 'node:timers/promises';
 import PostalMime from 'postal-mime';
 import { SMTPServer } from 'smtp-server';
 
-/** A real SMTP server on loopback. It collects `{ to, subject, text }`, and refuses mail while `isDown`. */
+/**
+ * A real SMTP server on loopback. It collects `{ to, subject, text }`, confirms each mail after
+ * `replyDelayMs`, and refuses mail while `isDown`.
+ */
 export async function startSmtpInbox() {
-  const inbox = { messages: [], isDown: false };
+  const inbox = { messages: [], isDown: false, replyDelayMs: 0 };
 
   async function receiveMessage(stream, session) {
     const { subject, text } = await PostalMime.parse(await buffer(stream));
     if (inbox.isDown) throw new Error('Mailbox unavailable');
     inbox.messages.push({ to: session.envelope.rcptTo[0].address, subject, text });
+    if (inbox.replyDelayMs > 0) await sleep(inbox.replyDelayMs);
   }
 
   const smtpServer = new SMTPServer({

@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@daybench/rules/time';
+import { isDiskFullError } from '../platform/errors.js';
 import { createJobStore } from './jobStore.js';
 
 const BATCH_SIZE = 100;
@@ -43,6 +44,7 @@ export function createJobService({ database, clock, hooks, logger, write }) {
         handlersByType.get(type)(key, JSON.parse(job.payload));
       });
     } catch (error) {
+      if (isDiskFullError(error)) throw error;
       logger.error(error, `Job failed: type=${type} key=${key}`);
       await write(() => store.postponeJob(type, key, clock.now() + RETRY_DELAY_MS));
     }
@@ -59,10 +61,13 @@ export function createJobService({ database, clock, hooks, logger, write }) {
     }
   }
 
+  /** Never rejects, so that reads work while nothing can be committed. The jobs then stay due. */
   function runDueJobs() {
-    activeRun ??= drainDueJobs().finally(() => {
-      activeRun = null;
-    });
+    activeRun ??= drainDueJobs()
+      .catch((error) => logger.error({ code: error.code }, `Due jobs were not committed: ${error.message}`))
+      .finally(() => {
+        activeRun = null;
+      });
     return activeRun;
   }
 

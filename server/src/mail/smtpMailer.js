@@ -1,18 +1,21 @@
 import { createTransport } from 'nodemailer';
+import { awaitWithTimeout } from './timeout.js';
 
-const TIMEOUT_MS = 10_000;
+// Shorter than the app's timeout for a call, so that a user who waits for a code gets the server's error.
+const DEFAULT_TIMEOUT_MS = 10_000;
 
 export function createSmtpMailer({ smtpUrl, mailFrom }) {
-  const transport = createTransport({
-    url: smtpUrl,
-    connectionTimeout: TIMEOUT_MS,
-    greetingTimeout: TIMEOUT_MS,
-    socketTimeout: TIMEOUT_MS,
-  });
-
   return {
-    async send({ to, subject, text }) {
-      await transport.sendMail({ from: mailFrom, to: { name: '', address: to }, subject, text });
+    /** `timeoutMs` limits the whole SMTP session. Nodemailer's own timeouts apply to each step. */
+    async send({ to, subject, text }, { timeoutMs = DEFAULT_TIMEOUT_MS } = {}) {
+      const transport = createTransport({
+        url: smtpUrl,
+        connectionTimeout: DEFAULT_TIMEOUT_MS,
+        greetingTimeout: timeoutMs,
+        socketTimeout: timeoutMs,
+      });
+      const message = { from: mailFrom, to: { name: '', address: to }, subject, text };
+      await awaitWithTimeout(transport.sendMail(message), timeoutMs);
     },
   };
 }

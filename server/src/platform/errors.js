@@ -1,6 +1,9 @@
 import { translateFieldErrors, validateInput } from '@daybench/rules/validation';
 import { getTranslator } from './translator.js';
 
+// SQLITE_IOERR_SHMSIZE: the index of the write-ahead log could not grow.
+const DISK_FULL_CODES = ['SQLITE_FULL', 'SQLITE_IOERR_SHMSIZE', 'ENOSPC'];
+
 /** An expected refusal. Its message is the translation `errors.<code>`, interpolated with `values`. */
 export class ApiError extends Error {
   constructor(status, code, { values, fieldErrors, retryAfterSeconds } = {}) {
@@ -45,6 +48,10 @@ export function parseInput(schema, input) {
   return data;
 }
 
+export function isDiskFullError(error) {
+  return DISK_FULL_CODES.includes(error.code);
+}
+
 /** Maps any thrown value to an ApiError, and logs it when it is unexpected. */
 export function toApiError(error, logger) {
   if (error instanceof ApiError) return error;
@@ -53,8 +60,7 @@ export function toApiError(error, logger) {
   if (error.status === 404) return new NotFoundError();
   if (error.status >= 400 && error.status < 500) return new ApiError(400, 'unreadable');
   logger.error(error);
-  const isDiskFull = error.code === 'SQLITE_FULL' || error.code === 'ENOSPC';
-  return isDiskFull ? new ApiError(503, 'diskFull') : new ApiError(500, 'internal');
+  return isDiskFullError(error) ? new ApiError(503, 'diskFull') : new ApiError(500, 'internal');
 }
 
 export function serializeError(error, locale) {
