@@ -3,9 +3,8 @@ import { planWorkDay } from '@daybench/rules/attendance/workDaySummary';
 import { getWorkDay } from '@daybench/rules/attendance/workSchedule';
 import { groupBy } from '@daybench/rules/groupBy';
 import { addDaysToDate, listDates, toEpochMs } from '@daybench/rules/time';
+import { iterateInTimeSlices } from '../platform/timeSlices.js';
 import { createPunchStore } from './punchStore.js';
-
-const groupByUserId = (records) => groupBy(records, ({ userId }) => userId);
 
 function toMembership({ joinedAt, leftAt }) {
   return { start: toEpochMs(joinedAt), end: leftAt ? toEpochMs(leftAt) : Infinity };
@@ -19,45 +18,45 @@ function sumHoursOnDate(overtime, date) {
 export function createAttendanceDayService({ database, clock, services }) {
   const store = createPunchStore(database);
 
-  /** Returns a function from a user id to the plans of the dates, which are built once for each schedule. */
+  /** Returns a function from a user id to the plans of the dates, which people with the same hours share. */
   function loadPlans({ enterpriseId, userId: onlyUserId, firstDate, lastDate }) {
     const getSchedule = services.workSchedules.loadSchedules(enterpriseId, onlyUserId);
     const dates = listDates(firstDate, lastDate);
-    const plansBySchedule = new WeakMap();
+    const plansByPeriods = new Map();
     return (userId) => {
       const schedule = getSchedule(userId);
-      const plans = plansBySchedule.get(schedule) ?? dates.map((date) => planWorkDay(schedule, date));
-      plansBySchedule.set(schedule, plans);
+      const periodsKey = JSON.stringify(schedule.periods);
+      const plans = plansByPeriods.get(periodsKey) ?? dates.map((date) => planWorkDay(schedule, date));
+      plansByPeriods.set(periodsKey, plans);
       return plans;
     };
   }
 
   /**
-   * Yields `{ person, days }` for the member `filter.userId` or, without one, for every member and leaver.
+   * Yields `{ person, days, overtime }` for the member `filter.userId` or, without one, for every member and leaver.
    * `people`, entries of `listMemberHistory`, narrows that to a page.
-   * One person's days are built at a time, so that time and memory grow linearly with the enterprise.
+   * One person's days are built at a time, and other calls run in between, so a large enterprise delays nobody.
    */
-  function* evaluateMembers(filter, { people, hasPunchDetails = false } = {}) {
+  async function* evaluateMembers(filter, { people, hasPunchDetails = false } = {}) {
     const getPlans = loadPlans(filter);
     const listPunches = hasPunchDetails ? store.listMemberPunches : store.listMemberPunchTimes;
-    const leaveByUserId = groupByUserId(services.leave.listApprovedLeave(filter));
-    const overtimeByUserId = groupByUserId(services.overtime.listApprovedOvertime(filter));
     const firstPunchInstant = store.findFirstPunchInstant(filter.enterpriseId);
     const firstPunchTime = firstPunchInstant ? toEpochMs(firstPunchInstant) : Infinity;
     const now = clock.now();
+    const members = people ?? services.members.listMemberHistory(filter.enterpriseId, filter.userId);
 
-    for (const person of people ?? services.members.listMemberHistory(filter.enterpriseId, filter.userId)) {
-      const { userId } = person;
-      const punchesByDate = groupBy(listPunches({ ...filter, userId }), ({ workDay }) => workDay);
-      const leaveRanges = leaveByUserId.get(userId) ?? [];
-      const overtime = overtimeByUserId.get(userId) ?? [];
+    for await (const person of iterateInTimeSlices(members)) {
+      const personFilter = { ...filter, userId: person.userId };
+      const punchesByDate = groupBy(listPunches(personFilter), ({ workDay }) => workDay);
+      const leaveRanges = services.leave.listApprovedLeave(personFilter);
+      const overtime = services.overtime.listApprovedOvertime(personFilter);
       const memberships = person.periods.map(toMembership);
-      const days = getPlans(userId).map((plan) => {
+      const days = getPlans(person.userId).map((plan) => {
         const punches = punchesByDate.get(plan.date) ?? [];
         const overtimeHours = sumHoursOnDate(overtime, plan.date);
         return evaluateDay({ plan, punches, leaveRanges, overtimeHours, memberships, firstPunchTime, now });
       });
-      yield { person, days };
+      yield { person, days, overtime };
     }
   }
 

@@ -4,7 +4,7 @@ import { viewDay, viewPerson } from './attendanceViews.js';
 
 export function createBoardService({ clock, services }) {
   /** Everyone's work day `date`. Without one, each member's current work day: on a night shift, that may be yesterday. */
-  function viewBoard(user, enterpriseId, date) {
+  async function viewBoard(user, enterpriseId, date) {
     services.members.requireAdmin(user, enterpriseId);
     const today = services.workSchedules.getCurrentDate(enterpriseId);
     const filter = {
@@ -13,7 +13,7 @@ export function createBoardService({ clock, services }) {
       lastDate: date ?? addDaysToDate(today, 1),
     };
     const people = [];
-    for (const { person, days } of services.attendanceDays.evaluateMembers(filter)) {
+    for await (const { person, days } of services.attendanceDays.evaluateMembers(filter)) {
       const day = days.find(({ isOver }) => !isOver) ?? days.at(-1);
       const isListed = date ? day.status !== 'notMember' : person.status === 'active';
       if (isListed)

@@ -12,10 +12,11 @@ export function createMemberAttendanceService({ services }) {
     return { ...day, pendingCorrections: services.attendanceDays.listPendingCorrections(filter) };
   }
 
-  function viewMonth(user, enterpriseId, query) {
+  async function viewMonth(user, enterpriseId, query) {
     const userId = services.punches.resolveVisibleUserId(user, enterpriseId, query.userId ?? user.id);
     const filter = { enterpriseId, userId, ...getMonthRange(query.month) };
-    const [member] = services.attendanceDays.evaluateMembers(filter, { hasPunchDetails: true });
+    const members = services.attendanceDays.evaluateMembers(filter, { hasPunchDetails: true });
+    const { value: member } = await members.next();
     if (!member) throw new NotFoundError();
     const pendingCorrections = services.attendanceDays.listPendingCorrections(filter);
     return {

@@ -33,8 +33,8 @@ function viewExportedDay(day) {
 /** The monthly sheet, the days behind its figures, and its export. All three come from the same evaluation. */
 export function createSheetService({ services }) {
   /** Skips people who were no member in `month` and have nothing recorded in it. */
-  function* evaluateMonth({ month, ...filter }, options) {
-    for (const member of services.attendanceDays.evaluateMembers(
+  async function* evaluateMonth({ month, ...filter }, options) {
+    for await (const member of services.attendanceDays.evaluateMembers(
       { ...filter, ...getMonthRange(month) },
       options,
     )) {
@@ -42,13 +42,13 @@ export function createSheetService({ services }) {
     }
   }
 
-  function viewSheet(user, enterpriseId, month) {
+  async function viewSheet(user, enterpriseId, month) {
     services.members.requireAdmin(user, enterpriseId);
     const { firstDate, lastDate } = getMonthRange(month);
     const emptyTotals = { workingDays: 0, presentDays: 0, leaveDays: 0, absentDays: 0 };
     const dates = listDates(firstDate, lastDate).map((date) => ({ date, ...emptyTotals }));
     const people = [];
-    for (const { person, days } of evaluateMonth({ enterpriseId, month })) {
+    for await (const { person, days } of evaluateMonth({ enterpriseId, month })) {
       const isExempt = days.some(({ plan }) => plan.isExempt);
       people.push({ ...viewPerson(person), isExempt, figures: sumFigures(days) });
       days.forEach((day, index) => addToDateTotals(dates[index], day));
@@ -57,11 +57,11 @@ export function createSheetService({ services }) {
   }
 
   /** Lists the days that add to `figure`, by date. An admin gets everyone's, or those of `query.userId`. */
-  function listFigureDays(user, enterpriseId, { month, figure, cursor, limit, ...query }) {
+  async function listFigureDays(user, enterpriseId, { month, figure, cursor, limit, ...query }) {
     const userId = services.punches.resolveVisibleUserId(user, enterpriseId, query.userId);
     const [afterSortKey] = decodeCursor(cursor, ['']);
     const rows = [];
-    for (const { person, days } of evaluateMonth({ enterpriseId, userId, month })) {
+    for await (const { person, days } of evaluateMonth({ enterpriseId, userId, month })) {
       for (const day of days.filter(({ figures }) => figures[figure] > 0)) {
         const sortKey = `${day.plan.date} ${person.name} ${person.userId}`;
         if (sortKey > afterSortKey) rows.push({ sortKey, person, day });
@@ -72,8 +72,8 @@ export function createSheetService({ services }) {
     return { items: items.map(({ person, day }) => ({ ...viewPerson(person), ...viewDay(day) })), next };
   }
 
-  /** Paged by user id, so that a large enterprise's export never holds up other calls for long. */
-  function exportMonth(user, enterpriseId, { month, cursor, limit }) {
+  /** Paged by user id, which bounds the size of each answer. */
+  async function exportMonth(user, enterpriseId, { month, cursor, limit }) {
     services.members.requireAdmin(user, enterpriseId);
     const [afterUserId] = decodeCursor(cursor, ['']);
     const remainingPeople = services.members
@@ -83,24 +83,26 @@ export function createSheetService({ services }) {
     const { items: people, next } = buildPage(remainingPeople, limit, ({ userId }) => [userId]);
 
     const filter = { enterpriseId, ...getMonthRange(month) };
-    const overtime = services.overtime.listApprovedOvertime(filter);
     const pendingCorrections = services.attendanceDays.listPendingCorrections(filter);
-    const balances = services.allowances.listBalances(enterpriseId, Number(month.slice(0, 4)));
+    const userIds = people.map(({ userId }) => userId);
+    const balances = services.allowances.computeBalances(enterpriseId, userIds, Number(month.slice(0, 4)));
 
-    function exportPerson({ person, days }) {
+    function exportPerson({ person, days, overtime }) {
       const isOwnRecord = ({ userId }) => userId === person.userId;
       return {
         ...viewPerson(person),
         figures: sumFigures(days),
         days: days.filter(isReportedDay).map(viewExportedDay),
         leave: listLeaveTaken(days),
-        overtime: overtime.filter(isOwnRecord),
+        overtime,
         pendingCorrections: pendingCorrections.filter(isOwnRecord),
         balances: balances.filter(isOwnRecord),
       };
     }
     const members = evaluateMonth({ enterpriseId, month }, { people, hasPunchDetails: true });
-    return { items: Array.from(members, exportPerson), next };
+    const items = [];
+    for await (const member of members) items.push(exportPerson(member));
+    return { items, next };
   }
 
   return { viewSheet, listFigureDays, exportMonth };

@@ -1,9 +1,9 @@
+import { closeSync, fsyncSync, openSync } from 'node:fs';
 import Database from 'better-sqlite3';
 
 // The SQL of backup and restore, which open database files by path instead of sharing the server's connection.
 
-// SQLite restarts an incremental backup at every write from another connection, so all pages go in one step.
-const ALL_PAGES = 0x7fffffff;
+const PAGES_PER_STEP = 1000;
 
 async function runWithDatabase(databasePath, operation) {
   const database = new Database(databasePath, { fileMustExist: true, timeout: 1000 });
@@ -14,9 +14,23 @@ async function runWithDatabase(databasePath, operation) {
   }
 }
 
+/** Flushes each step, because one flush of the whole copy would delay the server's commits to the same disk. */
+async function copyPages(database, targetPath) {
+  // Without a read transaction that holds one snapshot, SQLite restarts the backup at each write of the server.
+  database.exec('BEGIN; SELECT 1 FROM sqlite_schema');
+  const targetDescriptor = openSync(targetPath, 'a');
+
+  function flushStep() {
+    fsyncSync(targetDescriptor);
+    return PAGES_PER_STEP;
+  }
+
+  await database.backup(targetPath, { progress: flushStep }).finally(() => closeSync(targetDescriptor));
+}
+
 /** Writes a consistent single-file copy of a database that may be in use. */
 export async function copyDatabase(sourcePath, targetPath) {
-  await runWithDatabase(sourcePath, (database) => database.backup(targetPath, { progress: () => ALL_PAGES }));
+  await runWithDatabase(sourcePath, (database) => copyPages(database, targetPath));
   await runWithDatabase(targetPath, (database) => database.pragma('journal_mode = DELETE'));
 }
 

@@ -14,7 +14,7 @@ const groupByUser = (rows) => groupBy(rows, (row) => row.userId);
 export function createAllowanceService({ database, clock, realtime, services }) {
   const store = createAllowanceStore(database);
 
-  /** Returns `{ userId, ...balance }` for each balance of `userIds`; see computeLeaveBalances. */
+  /** Returns `{ userId, ...balance }` for each balance of `userIds`; see computeLeaveBalances. Checks no access. */
   function computeBalances(enterpriseId, userIds, year) {
     const filter = { enterpriseId, userIds, year, ...getDateHalfDayRange(`${year}-01-01`, `${year}-12-31`) };
     const defaults = store.listDefaults(filter);
@@ -41,12 +41,6 @@ export function createAllowanceService({ database, clock, realtime, services }) 
 
   function listMemberBalances(enterpriseId, userId, year) {
     return computeBalances(enterpriseId, [userId], year);
-  }
-
-  /** The balances of all members, leavers included. Checks no access. */
-  function listBalances(enterpriseId, year) {
-    const userIds = services.members.listMemberHistory(enterpriseId).map((member) => member.userId);
-    return computeBalances(enterpriseId, userIds, year);
   }
 
   function listAllowances(user, enterpriseId, { year, ...query }) {
@@ -109,7 +103,7 @@ export function createAllowanceService({ database, clock, realtime, services }) 
 
   return {
     listMemberBalances,
-    listBalances,
+    computeBalances,
     listAllowances,
     viewMemberAllowances,
     saveAllowance,

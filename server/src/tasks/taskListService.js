@@ -2,7 +2,6 @@ import { TASK_STATUSES } from '@daybench/rules/tasks/taskSchemas';
 import { toMatchQuery } from '../platform/fullTextSearch.js';
 import { buildPage, decodeCursor } from '../platform/paging.js';
 import { createTaskListStore } from './taskListStore.js';
-import { parseTaskRow } from './taskStore.js';
 
 function listStatuses(statusFilter) {
   if (statusFilter === 'open') return ['todo', 'doing'];
@@ -12,7 +11,8 @@ function listStatuses(statusFilter) {
 export function createTaskListService({ database, clock, services }) {
   const store = createTaskListStore(database);
 
-  function listTasks(user, enterpriseId, { scope, status, q = '', cursor, limit }) {
+  /** Returns the page as JSON text. */
+  function listTasksAsJson(user, enterpriseId, { scope, status, q = '', cursor, limit }) {
     const { role } = services.members.requireMember(user, enterpriseId);
     const [afterSortKey, afterRowId] = decodeCursor(cursor, [0, 0]);
     const rows = store.listTaskRows({
@@ -25,12 +25,13 @@ export function createTaskListService({ database, clock, services }) {
       afterRowId,
       limit,
     });
-    const { items, next } = buildPage(rows, limit, (row) => [row.sortKey, row.rowId]);
-    return { items: items.map(parseTaskRow), next };
+    const { items, next } = buildPage(rows, limit, (row) => row.slice(1));
+    return `{"items":[${items.map(([taskJson]) => taskJson).join(',')}],"next":${JSON.stringify(next)}}`;
   }
 
   return {
-    listTasks,
+    listTasksAsJson,
+    listTasks: (user, enterpriseId, query) => JSON.parse(listTasksAsJson(user, enterpriseId, query)),
     // These three read the open tasks assigned to `userId`, and check no access.
     countOpenTasks: (enterpriseId, userId) =>
       store.countOpenTasks({ enterpriseId, userId, now: clock.now() }),

@@ -1,4 +1,4 @@
-import { TASK_COLUMNS, TASK_JOINS } from './taskStore.js';
+import { TASK_JOINS, TASK_JSON } from './taskStore.js';
 
 // A task is in a scope when any of its conditions holds.
 const SCOPE_CONDITIONS = {
@@ -41,17 +41,17 @@ export function createTaskListStore(database) {
     SELECT id, title, due ${FROM_OPEN_TASKS} AND sort_key >= :start AND sort_key < :end
     ORDER BY sort_key LIMIT :limit`);
 
-  /** `scope` is a key of SCOPE_CONDITIONS, and `statuses` are values of TASK_STATUSES. */
+  /** Lists `[taskJson, sortKey, rowId]`. `scope` is a key of SCOPE_CONDITIONS; `statuses` are TASK_STATUSES. */
   function listTaskRows({ scope, statuses, ...parameters }) {
     const buildKeysSql = parameters.matchQuery ? buildSearchKeysSql : buildListKeysSql;
     const keysSql = buildKeysSql(SCOPE_CONDITIONS[scope], statuses);
     if (!pageStatements.has(keysSql)) {
       const statement = database.prepare(`
-        SELECT ${TASK_COLUMNS}, page.sort_key AS sortKey, page.row_id AS rowId
+        SELECT ${TASK_JSON}, page.sort_key, page.row_id
         FROM (${keysSql} ORDER BY sort_key, row_id LIMIT :limit + 1) AS page
         CROSS JOIN tasks ON tasks.row_id = page.row_id ${TASK_JOINS}
         ORDER BY page.sort_key, page.row_id`);
-      pageStatements.set(keysSql, statement);
+      pageStatements.set(keysSql, statement.raw());
     }
     return pageStatements.get(keysSql).all(parameters);
   }

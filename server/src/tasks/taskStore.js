@@ -1,18 +1,14 @@
 import { toIndexedText } from '../platform/fullTextSearch.js';
 import { getTaskSortKey } from './taskOrder.js';
 
-export const TASK_COLUMNS = `
-  tasks.id, enterprise_id AS enterpriseId, title, description, due, status, checklist,
-  creator_id AS creatorId, creator.name AS creatorName,
-  assignee_id AS assigneeId, assignee.name AS assigneeName, assignee.avatar_url AS assigneeAvatarUrl,
-  tasks.created_at AS createdAt, completed_at AS completedAt`;
+// SQLite builds JSON text several times faster than the driver builds row objects.
+export const TASK_JSON = `json_object(
+  'id', tasks.id, 'enterpriseId', enterprise_id, 'title', title, 'description', description, 'due', due,
+  'status', status, 'checklist', json(checklist), 'creatorId', creator_id, 'creatorName', creator.name,
+  'assigneeId', assignee_id, 'assigneeName', assignee.name, 'assigneeAvatarUrl', assignee.avatar_url,
+  'createdAt', tasks.created_at, 'completedAt', completed_at)`;
 export const TASK_JOINS = `
   JOIN users AS creator ON creator.id = creator_id JOIN users AS assignee ON assignee.id = assignee_id`;
-
-export function parseTaskRow({ sortKey, rowId, ...task }) {
-  task.checklist = JSON.parse(task.checklist);
-  return task;
-}
 
 function toTaskRow(task) {
   return { ...task, sortKey: getTaskSortKey(task), checklist: JSON.stringify(task.checklist) };
@@ -33,7 +29,7 @@ export function createTaskStore(database) {
       completed_at = :completedAt, title = :title, description = :description, checklist = :checklist
     WHERE id = :id`);
   const deleteRow = database.prepare('DELETE FROM tasks WHERE id = ?');
-  const selectRow = database.prepare(`SELECT ${TASK_COLUMNS} FROM tasks ${TASK_JOINS} WHERE tasks.id = ?`);
+  const selectRow = database.prepare(`SELECT ${TASK_JSON} AS json FROM tasks ${TASK_JOINS} WHERE tasks.id = ?`);
   const insertSearchText = database.prepare('INSERT INTO task_search (rowid, text) VALUES (?, ?)');
   const updateSearchText = database.prepare(
     'UPDATE task_search SET text = ? WHERE rowid = (SELECT row_id FROM tasks WHERE id = ?)',
@@ -60,7 +56,7 @@ export function createTaskStore(database) {
 
   function findTask(taskId) {
     const row = selectRow.get(taskId);
-    return row && parseTaskRow(row);
+    return row && JSON.parse(row.json);
   }
 
   return { insertTask, updateTask, deleteTask, findTask };
