@@ -18,6 +18,7 @@ const ALLOWED_SCANS = {
   'FROM sessions WHERE last_used_at <= ?': 'an hourly job',
   'FROM users WHERE account_deleted_at IS NULL LIMIT 1': 'stops at the first account',
   'FROM enterprises WHERE closed_at IS NULL ORDER BY id': "the operator's list of all enterprises",
+  'SELECT id FROM enterprises WHERE coalesce(( SELECT balance_cents': 'runs when the provider closes',
 };
 
 const prepareSpy = vi.spyOn(Database.prototype, 'prepare');
