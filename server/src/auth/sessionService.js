@@ -13,10 +13,15 @@ const LAST_USED_RESOLUTION_MS = 5 * MINUTE_MS;
 
 const hashToken = (token) => hash('sha256', token, 'base64url');
 
-export function createSessionService({ database, afterCommit, clock, jobs, logger, realtime, write }) {
+export function createSessionService({ database, afterCommit, clock, hooks, jobs, logger, realtime, write }) {
   const store = createSessionStore(database);
   const callLimiter = createRateLimiter(clock, { capacity: 5000, refillIntervalMs: 2 });
+  // Advances whenever the session row that a socket holds may have become outdated.
+  let revision = 0;
 
+  hooks.on('user.updated', () => {
+    revision += 1;
+  });
   jobs.defineRecurringJob('sessions.purge', HOUR_MS, () => {
     for (const { id, userId } of store.listIdleSessions(clock.now() - IDLE_TIMEOUT_MS))
       endSession(userId, id);
@@ -36,15 +41,31 @@ export function createSessionService({ database, afterCommit, clock, jobs, logge
   }
 
   /** Admits one HTTP call or socket frame. Returns `{ id, user: { id, name, locale } }`, or throws 401 or 429. */
-  function authenticateCall(token) {
+  function admitSession(session) {
     const now = clock.now();
-    const session = store.findSession(hashToken(token));
     if (!session || now - session.lastUsedAt >= IDLE_TIMEOUT_MS) throw new ApiError(401, 'unauthenticated');
     callLimiter.consumeToken(session.userId);
     if (now - session.lastUsedAt >= LAST_USED_RESOLUTION_MS) {
       write(() => store.updateLastUsedAt(session.id, now)).catch((error) => logger.error(error));
     }
     return { id: session.id, user: { id: session.userId, name: session.name, locale: session.locale } };
+  }
+
+  function authenticateCall(token) {
+    return admitSession(store.findSession(hashToken(token)));
+  }
+
+  /** Returns `authenticateFrame()` for one socket, which reads the session again only if it may have changed. */
+  function createFrameAuthenticator(token) {
+    let session;
+    let loadedRevision;
+    return function authenticateFrame() {
+      const isCurrent =
+        loadedRevision === revision && clock.now() - session?.lastUsedAt < LAST_USED_RESOLUTION_MS;
+      if (!isCurrent) session = store.findSession(hashToken(token));
+      loadedRevision = revision;
+      return admitSession(session);
+    };
   }
 
   function listSessions(currentSession, query) {
@@ -63,6 +84,7 @@ export function createSessionService({ database, afterCommit, clock, jobs, logge
 
   function endSession(userId, sessionId) {
     if (!store.deleteSession(userId, sessionId)) throw new NotFoundError();
+    revision += 1;
     afterCommit(() => {
       for (const connection of realtime.getConnections(userId)) {
         if (connection.sessionId === sessionId) connection.close(CLOSE_UNAUTHENTICATED);
@@ -76,5 +98,5 @@ export function createSessionService({ database, afterCommit, clock, jobs, logge
     }
   }
 
-  return { createSession, authenticateCall, listSessions, endSession, endSessions };
+  return { createSession, authenticateCall, createFrameAuthenticator, listSessions, endSession, endSessions };
 }

@@ -29,7 +29,9 @@ export function createTaskStore(database) {
       completed_at = :completedAt, title = :title, description = :description, checklist = :checklist
     WHERE id = :id`);
   const deleteRow = database.prepare('DELETE FROM tasks WHERE id = ?');
-  const selectRow = database.prepare(`SELECT ${TASK_JSON} AS json FROM tasks ${TASK_JOINS} WHERE tasks.id = ?`);
+  const selectRow = database.prepare(
+    `SELECT ${TASK_JSON} AS json FROM tasks ${TASK_JOINS} WHERE tasks.id = ?`,
+  );
   const insertSearchText = database.prepare('INSERT INTO task_search (rowid, text) VALUES (?, ?)');
   const updateSearchText = database.prepare(
     'UPDATE task_search SET text = ? WHERE rowid = (SELECT row_id FROM tasks WHERE id = ?)',

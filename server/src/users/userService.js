@@ -22,6 +22,7 @@ export function createUserService({ database, clock, hooks, realtime, services }
   /** Saves trusted `changes` to the user's own columns, and returns the profile. */
   function saveProfile(userId, changes) {
     store.updateUser({ ...store.getUser(userId), ...changes });
+    hooks.emit('user.updated', { userId });
     realtime.publishEvent([userId], 'user.updated', { id: userId });
     if (Object.keys(changes).some((field) => field !== 'locale')) {
       for (const enterpriseId of services.members.listEnterpriseIds(userId))
