@@ -8,7 +8,7 @@ const FINAL_STATUSES = ['closed', 'cancelled'];
 export function createTicketChangeService(context) {
   const { database, clock, hooks, realtime, services } = context;
   const store = createTicketStore(database);
-  const { notifyEvent } = createTicketNotifier(context);
+  const { notifyEvent, notifyShortfall } = createTicketNotifier(context);
 
   // A quoted ticket shows the account's shortfall.
   hooks.on('account.fundingChanged', ({ enterpriseId }) => {
@@ -38,6 +38,7 @@ export function createTicketChangeService(context) {
 
     hooks.emit('ticket.changed', { ticket });
     notifyEvent(ticket, actor, logEntry);
+    if (logEntry.event === 'quoted') notifyShortfall(ticket, actor);
     // Those who have just lost access get the event too, so that the ticket leaves their queue.
     publishUpdate(ticket, [previous, ticket].flatMap(services.ticketAccess.listViewerIds));
     return ticket;

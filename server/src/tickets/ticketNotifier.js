@@ -1,3 +1,5 @@
+import { getShortfallCents } from '@daybench/rules/ledger/shortfall';
+
 import { formatTicketTitle } from '@daybench/rules/tickets/ticketTitle';
 
 /** Who is notified of each log event, on each side. An event without a row notifies nobody. */
@@ -7,6 +9,7 @@ const NOTICES = {
   unassigned: { provider: ['admins'] },
   handedOver: { customer: ['requester'], isMailed: true },
   quoted: { customer: ['requester'], isMailed: true },
+  quoteUnfunded: { customer: ['admins'], isMailed: true },
   paid: { customer: ['requester', 'admins'], provider: ['agent'], isMailed: true },
   visitSet: { customer: ['requester'], isMailed: true },
   started: { customer: ['requester'] },
@@ -65,5 +68,12 @@ export function createTicketNotifier({ services }) {
     if (providerIds.length > 0) notifySide(enterprises.findProvider().id, providerIds);
   }
 
-  return { notifyEvent };
+  /** Only admins can have the account funded, so they are told of a quote that it cannot cover. */
+  function notifyShortfall(ticket, actor) {
+    const cents = getShortfallCents(services.accounts.getAccount(ticket.enterpriseId), ticket.quoteCents);
+    const values = { amount: { cents, currency: ticket.currency } };
+    if (cents > 0) notifyEvent(ticket, actor, { event: 'quoteUnfunded', values });
+  }
+
+  return { notifyEvent, notifyShortfall };
 }
