@@ -1,7 +1,6 @@
-import { router } from 'expo-router';
+import { openPrefilledForm } from '../navigation/openPrefilledForm';
 
-/** Opens the ticket form with `{ device, deviceId, problem, mode }` filled in. Each may be missing. */
+/** Opens the ticket form with `{ device, deviceId, problem, mode, stationId, stationName }`. Each may be missing. */
 export function openTicketForm(prefill) {
-  const params = Object.fromEntries(Object.entries(prefill).filter(([, value]) => value));
-  router.push({ pathname: '/tickets/new', params });
+  openPrefilledForm('/tickets/new', prefill);
 }

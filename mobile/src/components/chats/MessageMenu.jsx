@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { buildCopyMenuItem } from '../../chats/copyMenuItem';
 import { confirmAction } from '../../feedback/confirmation';
+import { openPrefilledForm } from '../../navigation/openPrefilledForm';
 import { useCurrentUser } from '../../session/sessionStore';
 import { ActionMenu } from '../ui/ActionMenu';
 import { ReactionPicker } from './ReactionPicker';
@@ -10,7 +10,7 @@ const TASK_TITLE_LENGTH = 80;
 
 function openTaskForm(body) {
   const title = [...body.split('\n')[0]].slice(0, TASK_TITLE_LENGTH).join('');
-  router.push({ pathname: '/tasks/new', params: { title, description: title === body ? '' : body } });
+  openPrefilledForm('/tasks/new', { title, description: title === body ? '' : body });
 }
 
 export function MessageMenu({ chat, message, onOpenDialog, onReact, onReply, onDelete, onClose }) {

@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { showErrorToast } from '../../feedback/toasts';
+import { openTicketForm } from '../../help/openTicketForm';
 import { openDirections } from '../../stations/directions';
 import { SPACING } from '../../theme/tokens';
 import { ActionButton } from '../ui/ActionButton';
@@ -12,14 +12,13 @@ import { StationRow } from './StationRow';
 export function SelectedStationCard({ station, now }) {
   const { t } = useTranslation();
   const showDirections = () => openDirections(station).catch(() => showErrorToast(t('stations.noMapApp')));
-  const openTicketForm = () =>
-    router.push({ pathname: '/tickets/new', params: { stationId: station.id, stationName: station.name } });
+  const createTicket = () => openTicketForm({ stationId: station.id, stationName: station.name });
   return (
     <Panel isList>
       <StationRow station={station} now={now} />
       <Row minItemWidth={130} style={styles.actions}>
         <ActionButton variant="secondary" label={t('stations.directions')} onPress={showDirections} />
-        <ActionButton label={t('stations.newTicket')} onPress={openTicketForm} />
+        <ActionButton label={t('stations.newTicket')} onPress={createTicket} />
       </Row>
     </Panel>
   );
