@@ -1,6 +1,6 @@
 import { PUNCH_KINDS } from '@daybench/rules/attendance/attendanceSchemas';
 import { getShiftBounds, getWorkDay, isWorkingDay } from '@daybench/rules/attendance/workSchedule';
-import { instantSchema } from '@daybench/rules/commonSchemas';
+import { dateSchema, instantSchema } from '@daybench/rules/commonSchemas';
 import { formatAmountInput, parseAmountInput } from '@daybench/rules/money';
 import { getExpensePeriod } from '@daybench/rules/requests/expenses';
 import { getHalfDayInterval, toHalfDay } from '@daybench/rules/requests/leaveHalfDays';
@@ -13,9 +13,9 @@ import { addDaysToDate, getZonedDate, HOUR_MS, toIso } from '@daybench/rules/tim
 export const EMPTY_EXPENSE_ITEM = { category: 'travel', amountCents: '', description: '' };
 
 const leaveMapper = {
-  /** Proposes the whole of the next working day. */
-  getDefaults({ schedule, now }) {
-    let date = addDaysToDate(getWorkDay(schedule, now), 1);
+  /** Proposes the whole of the first working day from `params.date`, or from tomorrow. */
+  getDefaults({ schedule, now, params }) {
+    let date = dateSchema.safeParse(params.date).data ?? addDaysToDate(getWorkDay(schedule, now), 1);
     while (!isWorkingDay(schedule, date)) date = addDaysToDate(date, 1);
     return { subtype: 'annual', start: toHalfDay(date, 1), end: toHalfDay(date, 2) };
   },

@@ -4,6 +4,7 @@ import { listOpenTransitions } from '@daybench/rules/tickets/ticketTransitions';
 const ACTION_BUTTONS = [
   { action: 'quote' },
   { action: 'pay' },
+  { action: 'setVisit', icon: 'calendar-clock-outline' },
   { action: 'start' },
   { action: 'finish' },
   { action: 'acceptSplit' },
@@ -14,7 +15,6 @@ const ACTION_BUTTONS = [
   { action: 'claim' },
   { action: 'startRemoteSession' },
   { action: 'dispute', isDestructive: true },
-  { action: 'setVisit', icon: 'calendar-clock-outline' },
   { action: 'addNote', icon: 'note-edit-outline' },
   { action: 'assign', icon: 'account-arrow-right-outline' },
   { action: 'cancel', icon: 'close-circle-outline', isDestructive: true },
@@ -23,6 +23,8 @@ const ACTION_BUTTONS = [
 function getVariation(action, { status, paymentStatus, visitStart }) {
   if (action === 'quote' && status === 'quoted') return { labelName: 'changeQuote', icon: 'pencil-outline' };
   if (action === 'setVisit' && visitStart) return { labelName: 'changeVisit' };
+  // Once an on-site ticket is paid, its visit is the next step.
+  if (action === 'setVisit' && status === 'paid') return { icon: null };
   // In a dispute, the refund is one of three equal ways out.
   if (action === 'cancel' && status === 'disputed') return { labelName: 'refund', icon: null };
   if (action === 'cancel' && paymentStatus === 'held') return { labelName: 'refund' };

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { openCorrectionForm } from '../../attendance/attendanceLinks';
 import { formatTimeRange, formatWorkedTime, suggestCorrection } from '../../attendance/dayDescription';
 import { useFormatter } from '../../i18n/useFormatter';
+import { getNewRequestPath } from '../../requests/requestPaths';
 import { useEnterprise } from '../../session/sessionStore';
 import { ActionButton } from '../ui/ActionButton';
 import { DetailItem } from '../ui/DetailItem';
@@ -12,13 +13,14 @@ import { Row } from '../ui/Row';
 import { DayChips } from './DayChips';
 import { PunchTimeline } from './PunchTimeline';
 
-/** One day of a member's month. Only its owner (`isOwn`) can request a correction. */
+/** One day of a member's month. Only its owner (`isOwn`) can request a correction or leave. */
 export function DayPanel({ day, isOwn }) {
   const { t } = useTranslation();
   const { formatDate, formatInstant, formatZoneSuffix } = useFormatter();
   const { timeZone } = useEnterprise();
   const { expected, figures } = day;
   const correction = isOwn && suggestCorrection(day);
+  const canRequestLeave = isOwn && expected !== null && day.punches.length === 0;
 
   return (
     <Panel title={formatDate(day.date, 'longDate')}>
@@ -61,6 +63,14 @@ export function DayPanel({ day, isOwn }) {
           icon="clock-edit-outline"
           label={t('attendance.requestCorrection')}
           onPress={() => openCorrectionForm(correction)}
+        />
+      )}
+      {canRequestLeave && (
+        <ActionButton
+          variant="secondary"
+          icon="beach"
+          label={t('requests.formTitles.leave')}
+          onPress={() => router.push(`${getNewRequestPath('leave')}&date=${day.date}`)}
         />
       )}
     </Panel>

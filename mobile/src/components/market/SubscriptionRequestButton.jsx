@@ -1,5 +1,7 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useEnterprise } from '../../session/sessionStore';
 import { ActionButton } from '../ui/ActionButton';
 import { Notice } from '../ui/Notice';
 import { SubscriptionRequestDialog } from './SubscriptionRequestDialog';
@@ -9,10 +11,14 @@ export function SubscriptionRequestButton({ app }) {
   const { t } = useTranslation();
   const [response, setResponse] = useState(null);
   const isPending = app.status === 'pending';
+  const isAdmin = useEnterprise().role === 'admin';
   return (
     <>
       {response === 'notice' && isPending && (
         <Notice tone="warning" message={t('errors.subscriptionPending')} />
+      )}
+      {isPending && isAdmin && (
+        <ActionButton label={t('market.review')} onPress={() => router.setParams({ view: 'requests' })} />
       )}
       <ActionButton
         variant="secondary"

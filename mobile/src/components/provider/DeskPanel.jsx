@@ -1,8 +1,10 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useDeskHelpChats } from '../../help/helpResources';
 import { useQueueCounts } from '../../provider/providerResources';
 import { SPACING } from '../../theme/tokens';
+import { CountBadge } from '../ui/CountBadge';
 import { ListRow } from '../ui/ListRow';
 import { Panel } from '../ui/Panel';
 import { Row } from '../ui/Row';
@@ -20,9 +22,16 @@ const LINKS = [
 ];
 
 /** The provider staff's way into the desk, on the IT service tab. */
-export function DeskPanel({ isAdmin }) {
+export function DeskPanel({ provider }) {
   const { t } = useTranslation();
   const counts = useQueueCounts().data;
+  const waitingChatCount = useDeskHelpChats('queued').items.length;
+  const isConfigured = provider.paymentInstructions !== '' || provider.staffedHours.length > 0;
+  const rowPropsByName = {
+    helpChats: waitingChatCount > 0 && { trailing: <CountBadge count={waitingChatCount} /> },
+    settings: !isConfigured && { tone: 'warning', subtitle: t('desk.notConfigured') },
+  };
+
   return (
     <Panel isList title={t('desk.title')}>
       <Row minItemWidth={120} style={styles.counts}>
@@ -36,8 +45,14 @@ export function DeskPanel({ isAdmin }) {
           />
         ))}
       </Row>
-      {LINKS.filter((link) => isAdmin || !link.isAdminOnly).map(({ name, icon, href }) => (
-        <ListRow key={name} icon={icon} title={t(`desk.${name}`)} onPress={() => router.push(href)} />
+      {LINKS.filter((link) => provider.role === 'admin' || !link.isAdminOnly).map(({ name, icon, href }) => (
+        <ListRow
+          key={name}
+          icon={icon}
+          title={t(`desk.${name}`)}
+          onPress={() => router.push(href)}
+          {...rowPropsByName[name]}
+        />
       ))}
     </Panel>
   );

@@ -21,12 +21,12 @@ export default function ItServiceScreen() {
   return (
     <Screen isTab title={t('tabs.it')}>
       <ScrollContent onRefresh={() => Promise.all([providerResource.reload(), tickets.reload()])}>
-        {hasDesk && <DeskPanel isAdmin={provider.role === 'admin'} />}
+        {hasDesk && <DeskPanel provider={provider} />}
         <GetHelpCard provider={provider} />
-        <ServiceToolsPanel />
         <ResourceView resource={tickets}>
           {({ items }) => <ActiveTicketsPanel tickets={items} />}
         </ResourceView>
+        <ServiceToolsPanel />
       </ScrollContent>
     </Screen>
   );

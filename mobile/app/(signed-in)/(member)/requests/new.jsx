@@ -10,7 +10,10 @@ import { useRequestDefaults } from '../../../../src/requests/requestResources';
 
 const leaveScreen = () => goBack('/approvals?view=submitted');
 
-/** Parameters: `type`, `sourceId` (a draft to edit or a request to copy), and a correction's `at` and `kind`. */
+/**
+ * Parameters: `type`, `sourceId` (a draft to edit or a request to copy), the `date` of leave, and a correction's
+ * `at` and `kind`.
+ */
 export default function RequestFormScreen() {
   const { t } = useTranslation();
   const params = useLocalSearchParams();
