@@ -25,7 +25,11 @@ export function createMemberCardStore(database) {
     condition: "status = 'active' AND department_id IS :departmentId",
   });
   // A plain condition on status would make the planner read every active member too.
-  const selectFormerPage = preparePage({ condition: "user_id IN (SELECT user_id FROM memberships WHERE enterprise_id = :enterpriseId AND status = 'left')", sortKey: 'users.name_search_text' });
+  const selectFormerPage = preparePage({
+    condition:
+      "user_id IN (SELECT user_id FROM memberships WHERE enterprise_id = :enterpriseId AND status = 'left')",
+    sortKey: 'users.name_search_text',
+  });
   const selectCard = database.prepare(`SELECT ${CARD_COLUMNS} ${FROM_MEMBERS} AND user_id = :userId`);
   const selectHistory = database.prepare(`${SELECT_HISTORY} ORDER BY sort_key, user_id`);
   const selectUserHistory = database.prepare(`${SELECT_HISTORY} AND user_id = :userId`);

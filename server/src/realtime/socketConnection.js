@@ -31,7 +31,7 @@ export function serveConnection(socket, tcpSocket, { clock, hooks, jobs, logger,
     close: (code) => socket.close(code),
   };
   const authTimer = setTimeout(() => socket.close(CLOSE_AUTH_TIMEOUT), AUTH_TIMEOUT_MS);
-  let token = null;
+  let authenticateFrame = null;
   let locale = DEFAULT_LOCALE;
 
   function sendText(frameText) {
@@ -52,7 +52,7 @@ export function serveConnection(socket, tcpSocket, { clock, hooks, jobs, logger,
     if (type !== 'auth' || typeof data?.token !== 'string') throw new ApiError(401, 'unauthenticated');
     const session = services.sessions.authenticateCall(data.token);
     clearTimeout(authTimer);
-    token = data.token;
+    authenticateFrame = services.sessions.createFrameAuthenticator(data.token);
     connection.userId = session.user.id;
     connection.sessionId = session.id;
     realtime.addConnection(connection);
@@ -60,7 +60,7 @@ export function serveConnection(socket, tcpSocket, { clock, hooks, jobs, logger,
   }
 
   async function dispatchFrame({ type, data }) {
-    const { user } = services.sessions.authenticateCall(token);
+    const { user } = authenticateFrame();
     locale = user.locale;
     // Browsers cannot send WebSocket control frames, so clients probe the connection with this one.
     if (type === 'ping') return { serverTime: clock.now() };
@@ -75,19 +75,19 @@ export function serveConnection(socket, tcpSocket, { clock, hooks, jobs, logger,
     let frame;
     try {
       frame = parseFrame(buffer);
-      const result = token ? await dispatchFrame(frame) : authenticateConnection(frame);
+      const result = connection.userId ? await dispatchFrame(frame) : authenticateConnection(frame);
       if (frame.id !== undefined) sendFrame('ack', result ?? {}, frame.id);
     } catch (thrownError) {
       const error = toApiError(thrownError, logger);
       sendFrame('error', { status: error.status, ...serializeError(error, locale) }, frame?.id);
       if (error.status === 401) socket.close(CLOSE_UNAUTHENTICATED);
-      else if (!token) socket.close(CLOSE_POLICY_VIOLATION);
+      else if (!connection.userId) socket.close(CLOSE_POLICY_VIOLATION);
     }
   }
 
   function handleClose() {
     clearTimeout(authTimer);
-    if (!token) return;
+    if (!connection.userId) return;
     realtime.removeConnection(connection);
     hooks.emit('connection.closed', connection);
   }

@@ -5,34 +5,35 @@ import { serveConnection } from './socketConnection.js';
 const MAX_FRAME_BYTES = 256 * 1024;
 const HEARTBEAT_INTERVAL_MS = 30_000;
 
+/** Each socket has its own timer, because pinging 10,000 in one turn would stall every call and frame. */
+function startHeartbeat(socket) {
+  let isAwaitingPong = false;
+  const timer = setInterval(() => {
+    if (isAwaitingPong) return socket.terminate();
+    isAwaitingPong = true;
+    socket.ping();
+  }, HEARTBEAT_INTERVAL_MS);
+  socket.on('pong', () => {
+    isAwaitingPong = false;
+  });
+  socket.on('close', () => clearInterval(timer));
+}
+
 export function attachSocketServer(httpServer, context) {
   const server = new WebSocketServer({ noServer: true, path: SOCKET_PATH, maxPayload: MAX_FRAME_BYTES });
-  const socketsAwaitingPong = new WeakSet();
 
   httpServer.on('upgrade', (request, tcpSocket, head) => {
     server.handleUpgrade(request, tcpSocket, head, (socket) => {
-      socket.on('pong', () => socketsAwaitingPong.delete(socket));
+      startHeartbeat(socket);
       serveConnection(socket, tcpSocket, context);
     });
   });
-
-  const heartbeatTimer = setInterval(() => {
-    for (const socket of server.clients) {
-      if (socketsAwaitingPong.has(socket)) {
-        socket.terminate();
-      } else {
-        socketsAwaitingPong.add(socket);
-        socket.ping();
-      }
-    }
-  }, HEARTBEAT_INTERVAL_MS);
 
   function disconnectAll() {
     for (const socket of server.clients) socket.terminate();
   }
 
   function close() {
-    clearInterval(heartbeatTimer);
     disconnectAll();
     return new Promise((resolve) => server.close(resolve));
   }
