@@ -1,13 +1,12 @@
 import { Stack } from 'expo-router';
 import { hideAsync as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import { ConfirmationHost } from '../src/components/ui/ConfirmationHost';
 import { CrashScreen } from '../src/components/ui/CrashScreen';
 import { ToastHost } from '../src/components/ui/ToastHost';
 import { watchDeviceState } from '../src/device/deviceStore';
+import { InputProvider } from '../src/device/InputProvider';
 import { useLanguageSync } from '../src/i18n/useLanguageSync';
 import { useServices } from '../src/services/servicesContext';
 import { restoreSession } from '../src/session/sessionLifecycle';
@@ -26,26 +25,27 @@ export function ErrorBoundary({ retry }) {
 export default function RootLayout() {
   const { defaultServerUrl } = useServices();
   const isRestored = useSessionStore((state) => state.isRestored);
-  useLanguageSync();
+  const isReady = useLanguageSync() && isRestored;
   useServerConnection();
 
   useEffect(() => watchDeviceState(), []);
   useEffect(() => {
-    restoreSession(defaultServerUrl).finally(hideSplashScreen);
+    restoreSession(defaultServerUrl);
   }, [defaultServerUrl]);
+  useEffect(() => {
+    if (isReady) hideSplashScreen();
+  }, [isReady]);
 
-  if (!isRestored) return null;
+  if (!isReady) return null;
   return (
-    <GestureHandlerRootView>
-      <KeyboardProvider>
-        <AppThemeProvider>
-          <Portal.Host>
-            <Stack screenOptions={{ headerShown: false, animation: 'fade' }} />
-            <ConfirmationHost />
-          </Portal.Host>
-          <ToastHost />
-        </AppThemeProvider>
-      </KeyboardProvider>
-    </GestureHandlerRootView>
+    <InputProvider>
+      <AppThemeProvider>
+        <Portal.Host>
+          <Stack screenOptions={{ headerShown: false, animation: 'fade' }} />
+          <ConfirmationHost />
+        </Portal.Host>
+        <ToastHost />
+      </AppThemeProvider>
+    </InputProvider>
   );
 }

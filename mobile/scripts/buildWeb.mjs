@@ -7,12 +7,17 @@ import { APP_DIRECTORY, runExpo } from './expoCli.mjs';
 
 const OUTPUT_DIRECTORY = path.join(APP_DIRECTORY, 'dist');
 const COMPRESSIBLE_FILE_PATTERN = /\.(js|css|html|ttf|wasm)$/;
-const BROTLI_OPTIONS = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
+
+/** The first screen waits for scripts only. The highest quality would take a minute on the fonts and the map. */
+function getBrotliOptions(filePath) {
+  const quality = filePath.endsWith('.js') ? constants.BROTLI_MAX_QUALITY : 6;
+  return { params: { [constants.BROTLI_PARAM_QUALITY]: quality } };
+}
 
 /** Browsers accept Brotli only over HTTPS, so gzip is written too. */
 async function writeCompressedCopies(filePath) {
   const content = await readFile(filePath);
-  await writeFile(`${filePath}.br`, await promisify(brotliCompress)(content, BROTLI_OPTIONS));
+  await writeFile(`${filePath}.br`, await promisify(brotliCompress)(content, getBrotliOptions(filePath)));
   await writeFile(`${filePath}.gz`, await promisify(gzip)(content));
 }
 

@@ -64,9 +64,13 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 jest.mock('../src/i18n/localeFiles', () => {
   const { readdirSync } = require('node:fs');
   const path = require('node:path');
-  const listFiles = (directory) =>
-    readdirSync(path.join(__dirname, directory), { recursive: true })
-      .filter((name) => name.endsWith('.json'))
-      .map((name) => ({ locale: path.dirname(name), strings: require(`${directory}/${name}`) }));
-  return { listLocaleFiles: () => ['../src/i18n/locales', '../../rules/locales'].flatMap(listFiles) };
+  const readFiles = (directory) =>
+    readdirSync(path.join(__dirname, directory)).map((name) => require(`${directory}/${name}`));
+  return {
+    loadLocaleFiles: async (locale) =>
+      [`../src/i18n/locales/${locale}`, `../../rules/locales/${locale}`].flatMap(readFiles),
+  };
 });
+
+// The root layout loads the strings, and some tests render a component without it.
+beforeAll(() => require('../src/i18n/i18n').loadLanguage('en'));

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getAttendance } from '../api/attendanceApi';
 import { isRefusal } from '../api/httpClient';
 import { readCachedValue, writeCachedValue } from '../data/offlineCache';
-import { i18n } from '../i18n/i18n';
+import { i18n, loadLanguage } from '../i18n/i18n';
 import { getNow } from '../session/serverClock';
 import { onSessionEnd, restoreSession } from '../session/sessionLifecycle';
 import { useSessionStore } from '../session/sessionStore';
@@ -59,6 +59,7 @@ async function handleOfficeEntry({ location, push, defaultServerUrl }, enterpris
   }
   const enterprise = enterprises.find(({ id }) => id === enterpriseId);
   if (!enterprise || !(await checkPunchAwaited(enterpriseId))) return;
+  await loadLanguage(user.locale);
   const t = i18n.getFixedT(user.locale);
   await push.schedule({
     id: `punch-reminder-${enterpriseId}`,

@@ -1,10 +1,16 @@
-/** Returns `{ locale, strings }` for every JSON file of the app's and the shared rules' translations. */
-export function listLocaleFiles() {
-  const contexts = [
-    require.context('./locales', true, /\.json$/),
-    require.context('../../../rules/locales', true, /\.json$/),
-  ];
-  return contexts.flatMap((context) =>
-    context.keys().map((filePath) => ({ locale: filePath.split('/')[1], strings: context(filePath) })),
-  );
+import { listFiles as listEnglishFiles } from './bundles/en';
+import { listFiles as listFrenchFiles } from './bundles/fr';
+import { listFiles as listSimplifiedChineseFiles } from './bundles/zh-Hans';
+import { listFiles as listTraditionalChineseFiles } from './bundles/zh-Hant';
+
+const FILE_LISTERS = {
+  en: listEnglishFiles,
+  fr: listFrenchFiles,
+  'zh-Hans': listSimplifiedChineseFiles,
+  'zh-Hant': listTraditionalChineseFiles,
+};
+
+/** Resolves with the content of each JSON file of the app's and the shared rules' translations into `locale`. */
+export async function loadLocaleFiles(locale) {
+  return FILE_LISTERS[locale]();
 }

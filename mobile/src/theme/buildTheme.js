@@ -1,4 +1,5 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+// Paper's Babel plugin cannot rewrite MD3LightTheme or MD3DarkTheme, so importing either bundles all of Paper.
+import { configureFonts, DefaultTheme } from 'react-native-paper';
 import { MEDIA_COLORS, PALETTES, RADIUS } from './tokens';
 
 const TINT_OPACITY = 0.12;
@@ -91,7 +92,8 @@ export function buildTheme(colorScheme, fontFamilies) {
   const palette = PALETTES[colorScheme];
   const tones = buildTones(palette);
   return {
-    ...(colorScheme === 'dark' ? MD3DarkTheme : MD3LightTheme),
+    ...DefaultTheme,
+    dark: colorScheme === 'dark',
     roundness: RADIUS.control,
     colors: { ...palette, ...mapPaperColors(palette, tones) },
     fonts: buildFonts(fontFamilies),

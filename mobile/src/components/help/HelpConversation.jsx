@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useTheme } from 'react-native-paper';
+import { KeyboardAvoidingView } from '../../device/keyboardViews';
 import { useHelpChatActions } from '../../help/useHelpChatActions';
 import { SPACING } from '../../theme/tokens';
 import { SubmitError } from '../ui/SubmitError';

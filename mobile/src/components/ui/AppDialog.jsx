@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { KeyboardAvoidingView } from '../../device/keyboardViews';
 import { RADIUS, SHADOWS, SIZES, SPACING } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { IconAction } from './IconAction';

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
+import { InputProvider } from '../../device/InputProvider';
 import { EmptyState } from './EmptyState';
 import { Screen } from './Screen';
 import { ScrollContent } from './ScrollContent';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 export function CrashScreen({ onRetry }) {
   const { t } = useTranslation();
   return (
-    <KeyboardProvider>
+    <InputProvider>
       <Screen title={t('common.crashTitle')} hasBackButton={false}>
         <ScrollContent>
           <EmptyState
@@ -18,6 +18,6 @@ export function CrashScreen({ onRetry }) {
           />
         </ScrollContent>
       </Screen>
-    </KeyboardProvider>
+    </InputProvider>
   );
 }

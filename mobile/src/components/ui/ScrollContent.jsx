@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePullToRefresh } from '../../data/usePullToRefresh';
+import { KeyboardAwareScrollView, KeyboardStickyView } from '../../device/keyboardViews';
 import { SPACING } from '../../theme/tokens';
 
 /** A scrolling screen body. `footer` stays in view above the keyboard, and the focused field above the footer. */
