@@ -16,6 +16,8 @@ function measurePageShift(page, end) {
     const getEndRow = () => viewport.firstChild[endName === 'top' ? 'firstChild' : 'lastChild'];
     const row = getEndRow();
     viewport.scrollTop = endName === 'top' ? -viewport.scrollHeight : 0;
+    // A person's scrolling arrives together with its event, while a script's event waits for the next frame.
+    viewport.dispatchEvent(new Event('scroll'));
     const initialBottom = row.getBoundingClientRect().bottom;
     while (getEndRow() === row) await new Promise(requestAnimationFrame);
     return Math.abs(row.getBoundingClientRect().bottom - initialBottom);

@@ -52,7 +52,9 @@ CREATE TABLE message_mentions (
   PRIMARY KEY (user_id, chat_id, sequence)
 ) STRICT, WITHOUT ROWID;
 
-CREATE VIRTUAL TABLE message_search USING fts5 (text, content = '', contentless_delete = 1, tokenize = 'unicode61');
+-- `chat` holds one token, such as 'chat12'.
+CREATE VIRTUAL TABLE message_search USING fts5 (text, chat, content = '', contentless_delete = 1, tokenize = 'unicode61');
+CREATE VIRTUAL TABLE message_search_terms USING fts5vocab (message_search, instance);
 
 -- The search index holds every message up to this id.
 CREATE TABLE message_search_progress (message_id INTEGER NOT NULL) STRICT;

@@ -8,16 +8,18 @@ function useIsOnScreen() {
   return useIsFocused() && isForeground;
 }
 
-/** Reads the others' messages up to the row of `newestVisibleKey`, while the user can see the conversation. */
-export function useReadTracking(conversation, rows, newestVisibleKey) {
+/** Returns `recordVisibleMessage(message)`. The newest such message is read once the user can see the screen. */
+export function useReadTracking(conversation) {
   const isOnScreen = useIsOnScreen();
-  const visibleIndex = rows.findIndex(({ key }) => key === newestVisibleKey);
-  const shownMessage =
-    visibleIndex < 0 ? undefined : rows.slice(visibleIndex).find(({ isOwn }) => !isOwn)?.message;
+  const [newestMessage, setNewestMessage] = useState(null);
 
   useEffect(() => {
-    if (isOnScreen && shownMessage) conversation.markShown(shownMessage);
-  }, [conversation, isOnScreen, shownMessage]);
+    if (isOnScreen && newestMessage) conversation.markShown(newestMessage);
+  }, [conversation, isOnScreen, newestMessage]);
+
+  return function recordVisibleMessage(message) {
+    if (message.sequence > (newestMessage?.sequence ?? 0)) setNewestMessage(message);
+  };
 }
 
 /** The messages that arrived while the user was away. It outlasts their being read, so that their line stays. */

@@ -11,6 +11,7 @@ import { createRandomId } from '../api/randomId';
 import { openAppSettings } from '../device/systemSettings';
 import { confirmAction } from '../feedback/confirmation';
 import { i18n } from '../i18n/i18n';
+import { checkAudioAvailable } from './audioAvailability';
 import { prepareRecording } from './voiceFiles';
 
 const RECORDING_OPTIONS = { ...RecordingPresets.HIGH_QUALITY, numberOfChannels: 1, bitRate: 64_000 };
@@ -18,6 +19,7 @@ const STATUS_INTERVAL_MS = 250;
 
 /** Resolves with whether recording is allowed, and offers the settings when it is not. */
 export async function requestMicrophone() {
+  if (!checkAudioAvailable()) return false;
   if ((await requestRecordingPermissionsAsync()).granted) return true;
   const question = {
     title: i18n.t('chats.attachmentKinds.voice'),

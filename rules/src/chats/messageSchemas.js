@@ -5,7 +5,7 @@ import { MAX_GROUP_MEMBERS } from './chatSchemas.js';
 
 export const MAX_MESSAGE_LENGTH = 10_000;
 export const MAX_VOICE_DURATION_MS = 5 * MINUTE_MS;
-export const REACTION_EMOJIS = ['👍', '❤️', '😂', '😮', '🙏', '✅'];
+export const REACTION_EMOJIS = ['👍', '❤️', '😂', '🎉', '🙏', '✅'];
 
 const bodySchema = createParagraphSchema(0, MAX_MESSAGE_LENGTH);
 const pixelCountSchema = z.int().min(1).max(100_000);

@@ -164,3 +164,27 @@ test('the members of the chat of a source cannot be changed by hand', async ({
     code: 'chatFollowsSource',
   });
 });
+
+test('friends chat without an enterprise, until the friendship ends', async ({ alice, outsider }) => {
+  const input = { kind: 'direct', memberIds: [outsider.id] };
+  await expect(alice.post('/chats', input)).rejects.toMatchObject({ code: 'chatNeedsFriend' });
+  const { payload } = await alice.post('/me/qr', { nonce: crypto.randomUUID() });
+  await outsider.post('/friends/scan', { payload });
+  await alice.post(`/friends/${outsider.id}/accept`);
+  const chat = await alice.post('/chats', input);
+  const message = await sendMessage(outsider, chat, 'Hello');
+  await alice.delete(`/friends/${outsider.id}`);
+  await expect(outsider.patch(`/messages/${message.id}`, { body: 'Hi' })).rejects.toMatchObject({
+    code: 'chatClosed',
+  });
+  await expect(sendMessage(outsider, chat, 'Hello again')).rejects.toMatchObject({ code: 'chatClosed' });
+});
+
+test("someone who joins a ticket's chat sees its earlier messages", async ({ server, alice, outsider }) => {
+  const { services, write } = server.context;
+  const source = { sourceType: 'ticket', sourceId: 't1', enterpriseId: null, title: 'Printer' };
+  const chat = { id: await write(() => services.chats.openSourceChat({ ...source, memberIds: [alice.id] })) };
+  await sendMessage(alice, chat, 'It jams');
+  await write(() => services.chats.syncSourceChat({ ...source, memberIds: [alice.id, outsider.id] }));
+  expect(await listMessages(outsider, chat)).toMatchObject([{ body: 'It jams' }]);
+});

@@ -22,6 +22,12 @@ export function createMessageEditService({ database, clock, services }) {
     return message;
   }
 
+  function assertChatOpen(user, { chatId }) {
+    const { canSend, listMemberIds, requireMembership } = services.chatMembers;
+    if (!canSend(user, requireMembership(user, chatId), listMemberIds(chatId)))
+      throw new ForbiddenError('chatClosed');
+  }
+
   function saveRevision(user, changedMessage) {
     const message = { ...changedMessage, revision: chatStore.incrementRevision(changedMessage.chatId) };
     store.updateMessage(message);
@@ -33,6 +39,8 @@ export function createMessageEditService({ database, clock, services }) {
 
   function editMessage(user, messageId, { body, mentionIds }) {
     const message = requireOwnMessage(user, messageId);
+    if (message.isForwarded) throw new ForbiddenError();
+    assertChatOpen(user, message);
     if (mentionIds) message.mentionIds = services.messageDetails.setMentions(message, mentionIds);
     const editedMessage = saveRevision(user, { ...message, body, editedAt: toIso(clock.now()) });
     services.messageSearch.reindexMessage(message.id);
@@ -55,6 +63,7 @@ export function createMessageEditService({ database, clock, services }) {
 
   function setReaction(user, messageId, { emoji, isSet }) {
     const message = requireUndeletedMessage(user, messageId);
+    assertChatOpen(user, message);
     const otherIds = message.reactions?.[emoji]?.filter((userId) => userId !== user.id) ?? [];
     const reactions = { ...message.reactions, [emoji]: isSet ? [...otherIds, user.id] : otherIds };
     if (reactions[emoji].length === 0) delete reactions[emoji];

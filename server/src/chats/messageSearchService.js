@@ -1,5 +1,5 @@
-import { toMatchQuery } from '../platform/fullTextSearch.js';
 import { buildPage, decodeCursor } from '../platform/paging.js';
+import { buildMatchExpression } from './matchExpression.js';
 import { createMessageSearchStore } from './messageSearchStore.js';
 
 const INDEX_BATCH_SIZE = 100;
@@ -15,9 +15,9 @@ export function createMessageSearchService({ database, services, write }) {
 
   async function listHits(user, { chatId = null, enterpriseId = null, q, cursor, limit }) {
     const [beforeId] = decodeCursor(cursor, [MAX_MESSAGE_ID]);
-    const match = toMatchQuery(q);
-    if (!match) return { items: [], next: null };
     if (store.hasPending()) await write(store.indexPending);
+    const match = buildMatchExpression({ query: q, chatId }, store.listTerms);
+    if (!match) return { items: [], next: null };
     const hits = store.listHits({ userId: user.id, chatId, enterpriseId, match, beforeId, limit });
     return buildPage(hits, limit, (hit) => [Number(hit.id)]);
   }

@@ -10,8 +10,8 @@ const ENTRY_ID = `(id << ${CHAT_BIT_COUNT}) | (chat_id & ${CHAT_MASK})`;
 const LAST_INDEXED_ID = '(SELECT message_id FROM message_search_progress)';
 
 const INSERT_ENTRIES = `
-  INSERT INTO message_search (rowid, text)
-  SELECT ${ENTRY_ID}, fold_message_text(concat_ws(' ', body,
+  INSERT INTO message_search (rowid, chat, text)
+  SELECT ${ENTRY_ID}, 'chat' || chat_id, fold_message_text(concat_ws(' ', body,
     iif(details ->> '$.attachment.kind' = 'file', details ->> '$.attachment.name', NULL)))
   FROM messages WHERE NOT is_deleted`;
 
@@ -41,13 +41,29 @@ export function createMessageSearchStore(database) {
     CROSS JOIN chat_members AS member ON member.chat_id = messages.chat_id AND member.user_id = :userId
     CROSS JOIN chats ON chats.id = messages.chat_id
     LEFT JOIN users AS peer ON peer.id = peer_id
-    WHERE entry.text MATCH :match AND entry.rowid < (:beforeId << ${CHAT_BIT_COUNT})
+    WHERE entry.message_search MATCH :match AND entry.rowid < (:beforeId << ${CHAT_BIT_COUNT})
       AND (entry.rowid & ${CHAT_MASK}) IN (
         SELECT chat_id & ${CHAT_MASK} FROM chat_members WHERE user_id = :userId AND chat_id = coalesce(:chatId, chat_id))
       AND chats.id = coalesce(:chatId, chats.id) AND sequence > joined_sequence AND ${IS_IN_SCOPE}
     ORDER BY entry.rowid DESC LIMIT :limit + 1`,
     )
     .raw();
+
+  const selectFirstTerm = database
+    .prepare('SELECT term FROM message_search_terms WHERE term >= ? LIMIT 1')
+    .pluck();
+
+  /** Seeks from term to term, because a scan would read every occurrence of each. */
+  function listTerms(prefix, maxCount) {
+    const terms = [];
+    let term = selectFirstTerm.get(prefix);
+    while (term?.startsWith(prefix) && terms.length < maxCount) {
+      terms.push(term);
+      // A space sorts before every character of a term.
+      term = selectFirstTerm.get(`${term} `);
+    }
+    return terms;
+  }
 
   function indexPending() {
     insertPending.run();
@@ -61,6 +77,7 @@ export function createMessageSearchStore(database) {
 
   return {
     hasPending: () => Boolean(selectHasPending.get()),
+    listTerms,
     indexPending,
     reindexMessage,
     listHits: (filter) => selectHits.all(filter).map(toHit),

@@ -38,8 +38,7 @@ export function ImageAttachment({ file, onLongPress }) {
 
 const styles = StyleSheet.create({
   frame: {
-    width: 232,
-    maxWidth: '100%',
+    width: '100%',
     marginVertical: 3,
     borderRadius: RADIUS.control,
     overflow: 'hidden',

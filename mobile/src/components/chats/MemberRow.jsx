@@ -3,6 +3,6 @@ import { PersonAvatar } from '../ui/PersonAvatar';
 
 export function MemberRow({ member: { name, avatarUrl }, ...props }) {
   return (
-    <ListRow title={name} leading={<PersonAvatar name={name} avatarUrl={avatarUrl} size={32} />} {...props} />
+    <ListRow title={name} leading={<PersonAvatar name={name} avatarUrl={avatarUrl} size={40} />} {...props} />
   );
 }

@@ -22,5 +22,5 @@ export function MentionChoices({ members, query, onChoose }) {
 }
 
 const styles = StyleSheet.create({
-  choices: { maxHeight: 148 },
+  choices: { maxHeight: 160 },
 });

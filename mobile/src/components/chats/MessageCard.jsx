@@ -33,6 +33,7 @@ export function MessageCard({ message, isOwn, isGroup, startsSeries, status, unr
       onLongPress={openMenu}
       style={({ pressed }) => [
         styles.card,
+        attachment?.kind === 'image' && styles.imageCard,
         startsSeries && (isOwn ? styles.ownSeriesStart : styles.otherSeriesStart),
         { backgroundColor: isOwn ? colors.ownBubble : colors.otherBubble },
         pressed && styles.pressed,
@@ -82,6 +83,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.bubble,
     boxShadow: SHADOWS.card,
   },
+  imageCard: { width: 270 },
   ownSeriesStart: { borderTopRightRadius: SPACING.xs },
   otherSeriesStart: { borderTopLeftRadius: SPACING.xs },
   pressed: { opacity: 0.8 },

@@ -11,7 +11,7 @@ const SCROLL_RETRY_DELAY_MS = 100;
 
 /**
  * Shows `rows`, which are newest first, from the bottom up. `onReachOlder` and `onReachNewer` are set while there
- * is more to load. `onNewestVisibleRow(key, index)` reports the lowest row on screen.
+ * is more to load. `onNewestVisibleRow(index)` reports the lowest row on screen.
  */
 export function MessageScroller({ ref, rows, renderRow, onReachOlder, onReachNewer, onNewestVisibleRow }) {
   const listRef = useRef(null);
@@ -51,9 +51,7 @@ export function MessageScroller({ ref, rows, renderRow, onReachOlder, onReachNew
       onStartReached={onReachNewer}
       onStartReachedThreshold={1}
       viewabilityConfig={VIEWABILITY_CONFIG}
-      onViewableItemsChanged={({ viewableItems: [newest] }) =>
-        newest && onNewestVisibleRow(newest.key, newest.index)
-      }
+      onViewableItemsChanged={({ viewableItems: [newest] }) => newest && onNewestVisibleRow(newest.index)}
       onScrollToIndexFailed={approachRow}
       ListFooterComponent={onReachOlder && <LoadingState />}
       keyboardDismissMode="on-drag"

@@ -1,4 +1,11 @@
-import { useDeferredValue, useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
+import {
+  useDeferredValue,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+} from 'react';
 import { SPACING } from '../../theme/tokens';
 import { LoadingState } from '../ui/LoadingState';
 
@@ -6,9 +13,13 @@ const INITIAL_ROW_COUNT = 16;
 const MIN_VISIBLE_PX = 24;
 const PREFETCH_SCREEN_COUNT = 1.5;
 
+function getOffsetFromBottom(viewport, element) {
+  return viewport.getBoundingClientRect().bottom - element.getBoundingClientRect().bottom;
+}
+
 /**
  * An inverted FlatList keeps stale row positions on the web once rows are added at its bottom. A reversed flex
- * column scrolls from the bottom natively, and the browser's scroll anchoring holds the rows on screen in place.
+ * column scrolls from the bottom natively, and needs no virtualisation, because `rows` is bounded.
  */
 export function MessageScroller({ ref, rows, renderRow, onReachOlder, onReachNewer, onNewestVisibleRow }) {
   const viewportRef = useRef(null);
@@ -16,15 +27,27 @@ export function MessageScroller({ ref, rows, renderRow, onReachOlder, onReachNew
   // The first screenful paints before the other rows are rendered.
   const rowLimit = useDeferredValue(Infinity, INITIAL_ROW_COUNT);
   const pendingKeyRef = useRef(null);
+  const anchorRef = useRef(null);
+
+  // Holds the rows on screen in place when rows below them come or go. Browsers' own anchoring is off at the bottom.
+  useLayoutEffect(() => {
+    const anchor = anchorRef.current;
+    const viewport = viewportRef.current;
+    if (!anchor?.element.isConnected || viewport.clientHeight === 0) return;
+    const shift = getOffsetFromBottom(viewport, anchor.element) - anchor.offset;
+    if (shift !== 0) viewport.scrollTop -= shift;
+  }, [rows]);
 
   function scrollToRow(key) {
     const element = [...listRef.current.children].find((child) => child.dataset.key === key);
+    anchorRef.current = null;
     element?.scrollIntoView({ block: 'center' });
     pendingKeyRef.current = element ? null : key;
   }
 
   function scrollToLatest() {
-    requestAnimationFrame(() => viewportRef.current?.scrollTo({ top: 0 }));
+    anchorRef.current = null;
+    viewportRef.current.scrollTop = 0;
   }
 
   function reportViewport() {
@@ -35,10 +58,14 @@ export function MessageScroller({ ref, rows, renderRow, onReachOlder, onReachNew
     const visibleBottom = viewport.getBoundingClientRect().bottom - MIN_VISIBLE_PX;
     const elements = [...listRef.current.children].reverse();
     const index = elements.findIndex((element) => element.getBoundingClientRect().top < visibleBottom);
-    if (index >= 0) onNewestVisibleRow(elements[index].dataset.key, index);
+    if (index < 0) return;
+    onNewestVisibleRow(index);
 
-    // scrollTop is 0 at the bottom and negative above it. Browsers do not anchor at 0.
-    if (onReachNewer && viewport.scrollTop > -1) viewport.scrollTop = -1;
+    // scrollTop is 0 at the bottom and negative above it.
+    const isFollowingLatest = !onReachNewer && -viewport.scrollTop < MIN_VISIBLE_PX;
+    anchorRef.current = isFollowingLatest
+      ? null
+      : { element: elements[index], offset: getOffsetFromBottom(viewport, elements[index]) };
     const prefetchPx = viewport.clientHeight * PREFETCH_SCREEN_COUNT;
     if (-viewport.scrollTop < prefetchPx) onReachNewer?.();
     if (viewport.scrollHeight - viewport.clientHeight + viewport.scrollTop < prefetchPx) onReachOlder?.();
@@ -61,29 +88,27 @@ export function MessageScroller({ ref, rows, renderRow, onReachOlder, onReachNew
         {rows
           .slice(0, rowLimit)
           .reverse()
-          .map((row, index) => (
-            <div
-              key={row.key}
-              data-key={row.key}
-              role="listitem"
-              style={index === 0 ? styles.unanchored : undefined}
-            >
+          .map((row) => (
+            <div key={row.key} data-key={row.key} role="listitem" style={styles.row}>
               {renderRow(row)}
             </div>
           ))}
       </div>
-      {onReachOlder && (
-        <div style={styles.unanchored}>
-          <LoadingState />
-        </div>
-      )}
+      {onReachOlder && <LoadingState />}
     </div>
   );
 }
 
 const styles = {
-  viewport: { flex: '1 1 0', display: 'flex', flexDirection: 'column-reverse', overflow: 'hidden auto' },
+  viewport: {
+    flex: '1 1 0',
+    display: 'flex',
+    flexDirection: 'column-reverse',
+    overflow: 'hidden auto',
+    overflowAnchor: 'none',
+    contain: 'strict',
+    willChange: 'scroll-position',
+  },
   list: { paddingBlock: SPACING.sm },
-  // For what moves when an older page arrives: the spinner, and the top row, which may lose its day separator.
-  unanchored: { overflowAnchor: 'none' },
+  row: { contain: 'content' },
 };

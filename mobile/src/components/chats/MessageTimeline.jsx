@@ -27,7 +27,7 @@ export function MessageTimeline({ ref, chat, jumpTarget }) {
   const state = useStore(conversation.store);
   const { entries } = useStore(useMessenger().queue.store);
   const scrollerRef = useRef(null);
-  const [newestVisible, setNewestVisible] = useState({ key: null, isAtBottom: true });
+  const [isAtBottom, setIsAtBottom] = useState(true);
   const [highlight, setHighlight] = useState(null);
   const unread = useUnreadRange(conversation, userId);
   const messages = selectMessages(state);
@@ -36,7 +36,7 @@ export function MessageTimeline({ ref, chat, jumpTarget }) {
     () => buildTimelineRows({ chat, messages, queuedEntries: hasNewer ? [] : entries, userId, unread }),
     [chat, messages, hasNewer, entries, userId, unread],
   );
-  useReadTracking(conversation, rows, newestVisible.key);
+  const recordVisibleMessage = useReadTracking(conversation);
 
   function showLatest() {
     if (hasNewer) conversation.showLatest();
@@ -59,11 +59,10 @@ export function MessageTimeline({ ref, chat, jumpTarget }) {
     return () => clearTimeout(timer);
   }, [highlight]);
 
-  function recordNewestVisible(key, index) {
-    const isAtBottom = index === 0;
-    setNewestVisible((current) =>
-      current.key === key && current.isAtBottom === isAtBottom ? current : { key, isAtBottom },
-    );
+  function recordNewestVisible(index) {
+    setIsAtBottom(index === 0);
+    const incomingRow = rows.slice(index).find(({ isOwn }) => !isOwn);
+    if (incomingRow) recordVisibleMessage(incomingRow.message);
   }
 
   return (
@@ -88,7 +87,7 @@ export function MessageTimeline({ ref, chat, jumpTarget }) {
           style={styles.topButton}
         />
       )}
-      {(hasNewer || !newestVisible.isAtBottom) && (
+      {(hasNewer || !isAtBottom) && (
         <JumpButton
           icon="chevron-double-down"
           label={t('chats.latest')}

@@ -6,6 +6,7 @@ import { RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Row } from '../ui/Row';
 import { Touchable } from '../ui/Touchable';
+import { ReactionIcon } from './ReactionIcon';
 
 export function ReactionChips({ message }) {
   const { colors, tones } = useTheme();
@@ -18,6 +19,7 @@ export function ReactionChips({ message }) {
       <Touchable
         key={emoji}
         role="checkbox"
+        aria-label={`${emoji} ${userIds.length}`}
         aria-checked={isOwn}
         hitSlop={SPACING.sm}
         onPress={() => toggleReaction(message, emoji)}
@@ -26,7 +28,10 @@ export function ReactionChips({ message }) {
           { backgroundColor: tones.primary.tint, borderColor: isOwn ? colors.primary : 'transparent' },
         ]}
       >
-        <AppText variant="labelLarge" tone="primary">{`${emoji} ${userIds.length}`}</AppText>
+        <ReactionIcon emoji={emoji} size={16} />
+        <AppText variant="labelLarge" tone="primary">
+          {userIds.length}
+        </AppText>
       </Touchable>
     );
   }
@@ -36,5 +41,13 @@ export function ReactionChips({ message }) {
 
 const styles = StyleSheet.create({
   chips: { gap: SPACING.xs },
-  chip: { paddingHorizontal: SPACING.sm, paddingVertical: 3, borderRadius: RADIUS.pill, borderWidth: 1 },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: 3,
+    borderRadius: RADIUS.pill,
+    borderWidth: 1,
+  },
 });

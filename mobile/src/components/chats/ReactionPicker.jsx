@@ -5,6 +5,7 @@ import { useCurrentUser } from '../../session/sessionStore';
 import { RADIUS, SIZES, SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Touchable } from '../ui/Touchable';
+import { ReactionIcon } from './ReactionIcon';
 
 /** The reactions to choose from, and who has given each so far. */
 export function ReactionPicker({ message: { reactions = {} }, members, onChoose }) {
@@ -17,20 +18,26 @@ export function ReactionPicker({ message: { reactions = {} }, members, onChoose 
       <Touchable
         key={emoji}
         role="checkbox"
+        aria-label={emoji}
         aria-checked={isChosen}
         onPress={() => onChoose(emoji)}
         style={[styles.choice, { backgroundColor: isChosen ? tones.primary.tint : colors.mutedPanel }]}
       >
-        <AppText variant="headlineSmall" allowFontScaling={false}>
-          {emoji}
-        </AppText>
+        <ReactionIcon emoji={emoji} size={24} />
       </Touchable>
     );
   }
 
   function renderNames([emoji, userIds]) {
     const names = members.filter(({ userId }) => userIds.includes(userId)).map(({ name }) => name);
-    return <AppText key={emoji} tone="neutral" numberOfLines={3}>{`${emoji} ${names.join(', ')}`}</AppText>;
+    return (
+      <View key={emoji} style={styles.reactors}>
+        <ReactionIcon emoji={emoji} size={16} />
+        <AppText tone="neutral" numberOfLines={3} style={styles.names}>
+          {names.join(', ')}
+        </AppText>
+      </View>
+    );
   }
 
   return (
@@ -43,6 +50,8 @@ export function ReactionPicker({ message: { reactions = {} }, members, onChoose 
 
 const styles = StyleSheet.create({
   picker: { paddingHorizontal: 12, paddingBottom: SPACING.sm, gap: SPACING.sm },
+  reactors: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingHorizontal: SPACING.sm },
+  names: { flex: 1 },
   choices: { flexDirection: 'row', justifyContent: 'space-between' },
   choice: {
     width: SIZES.touchTarget,

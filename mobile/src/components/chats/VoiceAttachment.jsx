@@ -1,6 +1,7 @@
 import { setAudioModeAsync } from 'expo-audio';
 import { useId } from 'react';
 import { create } from 'zustand';
+import { checkAudioAvailable } from '../../chats/audioAvailability';
 import { loadVoiceSource } from '../../chats/voiceFiles';
 import { useSubmit } from '../../data/useSubmit';
 import { SubmitError } from '../ui/SubmitError';
@@ -13,6 +14,7 @@ const usePlaybackStore = create(() => ({ ownerId: null, source: null }));
 const stopPlayback = () => usePlaybackStore.setState({ ownerId: null, source: null });
 
 async function startPlayback({ ownerId, file }) {
+  if (!checkAudioAvailable()) return;
   const source = file.id ? await loadVoiceSource(file.id) : { uri: file.uri };
   await setAudioModeAsync({ playsInSilentMode: true });
   usePlaybackStore.setState({ ownerId, source });
