@@ -1,10 +1,10 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { deleteMessage, setReaction } from '../../api/messageApi';
 import { ConversationContext } from '../../chats/conversationContext';
 import { useSubmit } from '../../data/useSubmit';
+import { KeyboardAvoidingView } from '../../device/keyboardViews';
 import { useCurrentUser } from '../../session/sessionStore';
 import { SPACING } from '../../theme/tokens';
 import { Notice } from '../ui/Notice';

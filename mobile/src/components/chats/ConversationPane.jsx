@@ -11,7 +11,7 @@ import { ResourceView } from '../ui/ResourceView';
 import { SubmitError } from '../ui/SubmitError';
 import { ConversationBody } from './ConversationBody';
 import { ConversationSearchDialog } from './ConversationSearchDialog';
-import { MembersSheet } from './MembersSheet';
+import { LazyMembersSheet } from './LazyMembersSheet';
 
 /** A conversation with its header. `frame` is Screen or PaneFrame. `initialSequence` names a message to jump to. */
 export function ConversationPane({ chatId, initialSequence, frame: Frame, onLeave }) {
@@ -63,7 +63,9 @@ export function ConversationPane({ chatId, initialSequence, frame: Frame, onLeav
               jumpTarget={jumpTarget}
               onJump={setJumpTarget}
             />
-            {dialogName === 'members' && <MembersSheet chat={chat} onLeave={onLeave} onClose={closeDialog} />}
+            {dialogName === 'members' && (
+              <LazyMembersSheet chat={chat} onLeave={onLeave} onClose={closeDialog} />
+            )}
             {dialogName === 'search' && (
               <ConversationSearchDialog chatId={chatId} onJump={setJumpTarget} onClose={closeDialog} />
             )}
