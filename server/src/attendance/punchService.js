@@ -17,13 +17,9 @@ const NO_POSITION = { lat: null, lng: null, distanceM: null, inFence: false, isF
 export function createPunchService({ database, clock, realtime, services }) {
   const store = createPunchStore(database);
 
-  function findWorkDay(enterpriseId, userId, instant) {
-    return getWorkDay(services.workSchedules.getSchedule(enterpriseId, userId), instant);
-  }
-
-  function loadDay({ enterpriseId, userId, workDay }) {
+  function loadDay({ enterpriseId, userId, workDay }, schedule = services.workSchedules.getSchedule(enterpriseId, userId)) {
     const filter = { enterpriseId, userId, firstDate: workDay, lastDate: workDay };
-    const plan = planWorkDay(services.workSchedules.getSchedule(enterpriseId, userId), workDay);
+    const plan = planWorkDay(schedule, workDay);
     const punches = store.listMemberPunches(filter);
     return {
       plan,
@@ -35,8 +31,9 @@ export function createPunchService({ database, clock, realtime, services }) {
   /** The caller's work day that contains `instant`. */
   function getToday(user, enterpriseId, instant = clock.now()) {
     services.members.requireMember(user, enterpriseId);
-    const workDay = findWorkDay(enterpriseId, user.id, instant);
-    const day = loadDay({ enterpriseId, userId: user.id, workDay });
+    const schedule = services.workSchedules.getSchedule(enterpriseId, user.id);
+    const workDay = getWorkDay(schedule, instant);
+    const day = loadDay({ enterpriseId, userId: user.id, workDay }, schedule);
     const { plan, summary, punches } = day;
     const viewOptionalPunch = (punch) => (punch ? viewPunch(user, punch, day) : null);
     return {
@@ -97,7 +94,7 @@ export function createPunchService({ database, clock, realtime, services }) {
 
   /** Adds the punch of the approved correction `requestId`. Checks no access. */
   function addCorrectionPunch({ enterpriseId, userId, at, kind, requestId }) {
-    const workDay = findWorkDay(enterpriseId, userId, at);
+    const workDay = getWorkDay(services.workSchedules.getSchedule(enterpriseId, userId), at);
     return savePunch({ enterpriseId, userId, at, workDay, kind, note: null, requestId, ...NO_POSITION });
   }
 
