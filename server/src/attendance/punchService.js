@@ -17,7 +17,10 @@ const NO_POSITION = { lat: null, lng: null, distanceM: null, inFence: false, isF
 export function createPunchService({ database, clock, realtime, services }) {
   const store = createPunchStore(database);
 
-  function loadDay({ enterpriseId, userId, workDay }, schedule = services.workSchedules.getSchedule(enterpriseId, userId)) {
+  function loadDay(
+    { enterpriseId, userId, workDay },
+    schedule = services.workSchedules.getSchedule(enterpriseId, userId),
+  ) {
     const filter = { enterpriseId, userId, firstDate: workDay, lastDate: workDay };
     const plan = planWorkDay(schedule, workDay);
     const punches = store.listMemberPunches(filter);

@@ -6,12 +6,12 @@ export function createIdempotencyStore(database) {
     INSERT INTO idempotency_records (user_id, key, route, payload_hash, result, created_at)
     VALUES (:userId, :key, :route, :payloadHash, :result, :createdAt)`);
   const deleteForUser = database.prepare('DELETE FROM idempotency_records WHERE user_id = ?');
-  const deleteExpired = database.prepare('DELETE FROM idempotency_records WHERE created_at < ?');
+  const deleteExpired = database.prepare('DELETE FROM idempotency_records WHERE created_at < ? LIMIT ?');
 
   return {
     findRecord: (scope) => selectRecord.get(scope),
     insertRecord: (record) => insertRecord.run(record),
     deleteUserRecords: (userId) => deleteForUser.run(userId),
-    deleteRecordsBefore: (time) => deleteExpired.run(time),
+    deleteRecordsBefore: (time, maxCount) => deleteExpired.run(time, maxCount).changes,
   };
 }
