@@ -91,5 +91,13 @@ export function createAlertIntakeService({ database, clock, hooks, realtime, ser
     return alert.id;
   }
 
-  return { recordReport, resolveAlert };
+  /** The growth is counted by admin, so that creating more enterprises gives nobody more disk space. */
+  function recordHookReports(enterpriseId, source, reports) {
+    const [adminId] = services.members.listAdminIds(enterpriseId);
+    services.quota.runWithGrowthLimit(`alerts/${adminId}`, () => {
+      for (const report of reports) recordReport(enterpriseId, source, report);
+    });
+  }
+
+  return { recordReport, recordHookReports, resolveAlert };
 }

@@ -5,7 +5,7 @@ import { parseInput } from '../platform/errors.js';
 import { HOOK_SCHEMAS } from './hookSchemas.js';
 
 // Alertmanager posts a whole group in one body, and does not retry a 413.
-const HOOK_OPTIONS = { isPublic: true, maxBodySize: '4mb' };
+const HOOK_OPTIONS = { isPublic: true, maxBodyBytes: 4 * 1024 * 1024 };
 
 export function registerMonitoringRoutes(api, { alertIntake, monitoring }) {
   const settingsPath = '/enterprises/:enterpriseId/monitoring';
@@ -22,11 +22,16 @@ export function registerMonitoringRoutes(api, { alertIntake, monitoring }) {
     monitoring.listMonitoredEnterprises(user, query),
   );
 
+  // Before the body is read, so that only the holder of a token can make the server parse a large one.
+  api.router.use('/alert-hooks', (request, response, next) => {
+    monitoring.admitHook(getBearerToken(request));
+    next();
+  });
   for (const source of ALERT_HOOKS) {
     api.post(`/alert-hooks/${source}`, HOOK_OPTIONS, ({ request }) => {
       const enterpriseId = monitoring.authenticateHook(getBearerToken(request));
       const reports = parseInput(HOOK_SCHEMAS[source], request.body ?? {});
-      for (const report of reports) alertIntake.recordReport(enterpriseId, source, report);
+      alertIntake.recordHookReports(enterpriseId, source, reports);
       return { receivedCount: reports.length };
     });
   }

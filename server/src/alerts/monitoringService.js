@@ -1,6 +1,7 @@
 import { hash, randomBytes } from 'node:crypto';
 import { toIso } from '@daybench/rules/time';
 import { ApiError } from '../platform/errors.js';
+import { createRateLimiter } from '../platform/rateLimiter.js';
 import { pageNewestFirst } from '../platform/paging.js';
 import { createMonitoringStore } from './monitoringStore.js';
 
@@ -9,6 +10,7 @@ const hashToken = (token) => hash('sha256', token, 'base64url');
 /** Who may report an enterprise's alerts: the holders of its alert token, and the provider. */
 export function createMonitoringService({ database, clock, hooks, realtime, services }) {
   const store = createMonitoringStore(database);
+  const hookLimiter = createRateLimiter(clock, { capacity: 5000, refillIntervalMs: 20 });
 
   hooks.on('enterprise.closing', ({ enterpriseId }) => store.deleteSettings(enterpriseId));
 
@@ -40,9 +42,15 @@ export function createMonitoringService({ database, clock, hooks, realtime, serv
   }
 
   /** Returns the id of the enterprise that `token` belongs to, or throws 401. */
-  function authenticateHook(token) {
+  function requireEnterpriseId(token) {
     const enterpriseId = store.findEnterpriseId(hashToken(token));
     if (!enterpriseId) throw new ApiError(401, 'invalidAlertToken');
+    return enterpriseId;
+  }
+
+  /** Like requireEnterpriseId, and records the use of `token`. Call inside `write`. */
+  function authenticateHook(token) {
+    const enterpriseId = requireEnterpriseId(token);
     store.updateTokenUsedAt(enterpriseId, toIso(clock.now()));
     return enterpriseId;
   }
@@ -58,6 +66,7 @@ export function createMonitoringService({ database, clock, hooks, realtime, serv
     updateSettings,
     replaceToken,
     revokeToken,
+    admitHook: (token) => hookLimiter.consumeToken(requireEnterpriseId(token)),
     authenticateHook,
     listMonitoredEnterprises,
   };

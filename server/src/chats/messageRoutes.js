@@ -37,7 +37,11 @@ export function registerMessageRoutes(api, { messages, messageEdits, messageHist
 
 export function registerMessageFrames({ realtime, services, write }) {
   realtime.defineFrame('message.send', sendFrameSchema, ({ user, data }) =>
-    write(() => services.messages.sendMessage(user, data.chatId, data)),
+    write(() =>
+      services.quota.runWithGrowthLimit(user.id, () =>
+        services.messages.sendMessage(user, data.chatId, data),
+      ),
+    ),
   );
   realtime.defineFrame('message.read', readFrameSchema, ({ user, data }) =>
     write(() => services.messages.markRead(user, data)),

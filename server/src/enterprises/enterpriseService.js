@@ -82,6 +82,10 @@ export function createEnterpriseService({ database, clock, hooks, realtime, serv
 
   function updateEnterprise(user, enterpriseId, changes) {
     services.workSchedules.updateHours(user, enterpriseId, changes);
+    // The ledger adds up amounts in the provider's currency.
+    const { isProvider, currency } = store.getEnterprise(enterpriseId);
+    if (isProvider && changes.currency && changes.currency !== currency)
+      throw new FieldError('currency', 'providerCurrencyFixed');
     return saveChanges(user, enterpriseId, changes);
   }
 

@@ -1,7 +1,6 @@
 import { stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { MAX_PHOTO_SHORT_SIDE_PX } from '@daybench/rules/files/fileLimits';
-import { fileTypeFromFile } from 'file-type';
 import { FieldError } from '../platform/errors.js';
 import { createSerialQueue } from '../platform/serialQueue.js';
 
@@ -60,6 +59,7 @@ async function convertPhoto(filePath) {
 
 /** Converts a photo in place, and returns `{ name, type, size }`. The type comes from the bytes, never the client. */
 export async function prepareFileContent({ name: uploadedName, filePath }) {
+  const { fileTypeFromFile } = await import('file-type');
   const name = sanitizeName(uploadedName);
   const type = (await fileTypeFromFile(filePath))?.mime ?? 'application/octet-stream';
   const isConverted = PHOTO_TYPES.includes(type) && (await runSerially(() => convertPhoto(filePath)));

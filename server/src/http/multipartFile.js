@@ -1,6 +1,5 @@
 import path from 'node:path';
 import { promisify } from 'node:util';
-import multer, { diskStorage } from 'multer';
 import { ApiError, FieldError } from '../platform/errors.js';
 
 const MULTIPART_OVERHEAD_BYTES = 64 * 1024;
@@ -13,7 +12,9 @@ export async function saveMultipartFile({ request, response }, filePath, maxByte
   if (Number(request.headers['content-length']) > maxBytes + MULTIPART_OVERHEAD_BYTES)
     throw createSizeError();
 
-  const storage = diskStorage({
+  // Loaded on first use, because it adds to the idle server's memory.
+  const { default: multer } = await import('multer');
+  const storage = multer.diskStorage({
     destination: path.dirname(filePath),
     filename: (partRequest, part, done) => done(null, path.basename(filePath)),
   });

@@ -44,8 +44,10 @@ export function createAccountService({ database, hooks, realtime, services }) {
   }
 
   function requireAccountViewer(user, enterpriseId) {
-    if (!services.provider.isAdmin(user.id)) services.members.requireAdmin(user, enterpriseId);
-    else if (services.members.listAdminIds(enterpriseId).length === 0) throw new NotFoundError();
+    const adminIds = services.members.listAdminIds(enterpriseId);
+    const isViewer =
+      adminIds.includes(user.id) || (adminIds.length > 0 && services.provider.isAdmin(user.id));
+    if (!isViewer) throw new NotFoundError();
   }
 
   function viewAccount(user, enterpriseId) {

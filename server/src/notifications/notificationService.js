@@ -93,6 +93,12 @@ export function createNotificationService({ database, clock, hooks, realtime, se
     return publishUnreadCount(user);
   }
 
+  /** Marks the notifications that open `path`, because `user` is looking at that record. */
+  function markRecordRead(user, path) {
+    const hasChanged = store.markRecordRead(user.id, path, toIso(clock.now()));
+    return hasChanged ? publishUnreadCount(user) : getUnreadCount(user);
+  }
+
   function getMailPreferences(user) {
     const mutedCategories = store.listMutedCategories(user.id);
     return Object.fromEntries(
@@ -116,6 +122,7 @@ export function createNotificationService({ database, clock, hooks, realtime, se
     hasUnread: store.hasUnread,
     markRead,
     markAllRead,
+    markRecordRead,
     getMailPreferences,
     updateMailPreferences,
   };

@@ -2,9 +2,12 @@ import { DEFAULT_LOCALE } from '@daybench/rules/locales';
 import { CLOSE_AUTH_TIMEOUT, CLOSE_UNAUTHENTICATED } from '@daybench/rules/socketProtocol';
 import * as z from 'zod';
 import { ApiError, parseInput, serializeError, toApiError } from '../platform/errors.js';
+import { assertJsonWithinLimits } from '../platform/jsonLimits.js';
 
 const AUTH_TIMEOUT_MS = 5000;
 const MAX_BUFFERED_BYTES = 8 * 1024 * 1024;
+const MAX_BUFFERED_BYTES_PER_USER = 32 * 1024 * 1024;
+const MAX_CONNECTIONS_PER_USER = 200;
 const CLOSE_POLICY_VIOLATION = 1008;
 
 const frameSchema = z.object({
@@ -34,8 +37,17 @@ export function serveConnection(socket, tcpSocket, { clock, hooks, jobs, logger,
   let authenticateFrame = null;
   let locale = DEFAULT_LOCALE;
 
+  const countConnections = (userId) => [...realtime.getConnections(userId)].length;
+
+  function isReadingTooSlowly() {
+    const { bufferedAmount } = socket;
+    if (bufferedAmount <= MAX_BUFFERED_BYTES_PER_USER / MAX_CONNECTIONS_PER_USER) return false;
+    const shareBytes = MAX_BUFFERED_BYTES_PER_USER / countConnections(connection.userId);
+    return bufferedAmount > Math.min(MAX_BUFFERED_BYTES, shareBytes);
+  }
+
   function sendText(frameText) {
-    if (socket.bufferedAmount > MAX_BUFFERED_BYTES) return socket.terminate();
+    if (isReadingTooSlowly()) return socket.terminate();
     // All frames that one commit produces for this connection leave in one system call.
     if (!tcpSocket.writableCorked) {
       tcpSocket.cork();
@@ -51,8 +63,11 @@ export function serveConnection(socket, tcpSocket, { clock, hooks, jobs, logger,
   function authenticateConnection({ type, data }) {
     if (type !== 'auth' || typeof data?.token !== 'string') throw new ApiError(401, 'unauthenticated');
     const session = services.sessions.authenticateCall(data.token);
+    if (countConnections(session.user.id) >= MAX_CONNECTIONS_PER_USER)
+      throw new ApiError(429, 'tooManyConnections');
     clearTimeout(authTimer);
     authenticateFrame = services.sessions.createFrameAuthenticator(data.token);
+    socket.emit('authenticated');
     connection.userId = session.user.id;
     connection.sessionId = session.id;
     realtime.addConnection(connection);
@@ -66,6 +81,7 @@ export function serveConnection(socket, tcpSocket, { clock, hooks, jobs, logger,
     if (type === 'ping') return { serverTime: clock.now() };
     const definition = realtime.frameHandlers.get(type);
     if (!definition) throw new ApiError(400, 'unreadable');
+    assertJsonWithinLimits(data);
     if (jobs.hasDueJobs()) await jobs.runDueJobs();
     return definition.handler({ user, connection, data: parseInput(definition.schema, data ?? {}) });
   }
@@ -94,6 +110,8 @@ export function serveConnection(socket, tcpSocket, { clock, hooks, jobs, logger,
 
   socket.on('message', handleMessage);
   socket.on('close', handleClose);
+  // ws answers each ping itself, which also fills the buffer of a client that does not read.
+  socket.on('ping', () => isReadingTooSlowly() && socket.terminate());
   // ws closes the connection itself after a protocol error, such as an oversized frame.
   socket.on('error', (error) => logger.warn({ code: error.code }, 'WebSocket protocol error'));
 }

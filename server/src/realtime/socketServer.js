@@ -1,6 +1,7 @@
 import { SOCKET_PATH } from '@daybench/rules/socketProtocol';
 import { WebSocketServer } from 'ws';
 import { serveConnection } from './socketConnection.js';
+import { createUnauthenticatedSocketGuard } from './unauthenticatedSockets.js';
 
 const MAX_FRAME_BYTES = 256 * 1024;
 const HEARTBEAT_INTERVAL_MS = 30_000;
@@ -21,11 +22,13 @@ function startHeartbeat(socket) {
 
 export function attachSocketServer(httpServer, context) {
   const server = new WebSocketServer({ noServer: true, path: SOCKET_PATH, maxPayload: MAX_FRAME_BYTES });
+  const guardUntilAuthenticated = createUnauthenticatedSocketGuard();
 
   httpServer.on('upgrade', (request, tcpSocket, head) => {
     server.handleUpgrade(request, tcpSocket, head, (socket) => {
       startHeartbeat(socket);
       serveConnection(socket, tcpSocket, context);
+      guardUntilAuthenticated(socket, tcpSocket);
     });
   });
 
