@@ -8,6 +8,11 @@ export const DEFAULT_GEOFENCE_RADIUS_M = 200;
 
 const nameSchema = createLineSchema(2, 50);
 const industrySchema = createLineSchema(1, 50);
+const currencySchema = z
+  .string()
+  .trim()
+  .toUpperCase()
+  .regex(/^[A-Z]{3}$/, 'validation.currency');
 
 export const geofenceSchema = z.object({
   lat: z.number('validation.number').min(-90).max(90),
@@ -19,16 +24,16 @@ export const enterpriseCreateSchema = z.object({
   name: nameSchema,
   industry: industrySchema,
   timeZone: z.string().trim().max(64).refine(isValidTimeZone, 'validation.timeZone').default('UTC'),
-  currency: z
-    .string()
-    .trim()
-    .toUpperCase()
-    .regex(/^[A-Z]{3}$/, 'validation.currency')
-    .default('EUR'),
+  currency: currencySchema.default('EUR'),
 });
 
 export const enterpriseUpdateSchema = shiftFieldsSchema
-  .extend({ name: nameSchema, industry: industrySchema, geofence: geofenceSchema.nullable() })
+  .extend({
+    name: nameSchema,
+    industry: industrySchema,
+    currency: currencySchema,
+    geofence: geofenceSchema.nullable(),
+  })
   .partial();
 
 export const enterpriseJoinSchema = z.object({

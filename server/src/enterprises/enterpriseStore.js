@@ -19,7 +19,8 @@ export function createEnterpriseStore(database) {
     WHERE user_id = :userId AND status = 'active' AND enterprise_id < :beforeId
     ORDER BY enterprise_id DESC LIMIT :limit + 1`);
   const updateEnterprise = database.prepare(`
-    UPDATE enterprises SET name = :name, industry = :industry, invite_code = :inviteCode, geofence = :geofence
+    UPDATE enterprises SET name = :name, industry = :industry, currency = :currency, invite_code = :inviteCode,
+      geofence = :geofence
     WHERE id = :id`);
   const markAsProvider = database.prepare('UPDATE enterprises SET is_provider = 1 WHERE id = ?');
   const markClosed = database.prepare(

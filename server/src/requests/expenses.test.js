@@ -91,3 +91,10 @@ test('currencies are totalled separately', async ({ server, firm, createApproved
     { currency: 'EUR', totalCents: 4250, categories: [{ category: 'travel', totalCents: 4250 }] },
   ]);
 });
+
+test('a change of currency applies to later expenses only', async ({ firm, alice, submitRequest }) => {
+  const earlierExpense = await submitRequest(EXPENSE_INPUT);
+  await firm.admin.patch(firm.path, { currency: 'chf' });
+  expect((await submitRequest(EXPENSE_INPUT)).currency).toBe('CHF');
+  expect((await alice.get(earlierExpense.path)).currency).toBe('EUR');
+});

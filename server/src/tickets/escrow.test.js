@@ -244,3 +244,27 @@ test('a quote of zero is payable past the credit limit', async ({
     paymentStatus: 'held',
   });
 });
+
+test('a quote above the credit limit tells the admins the shortfall', async ({
+  server,
+  firm,
+  agent,
+  createTicket,
+}) => {
+  await agent.post(`${await createTicket('open')}/quote`, { quoteCents: 102_500 });
+  expect(await server.listMail(firm.admin)).toMatchObject([
+    { subject: expect.stringContaining('needs €25.00 more') },
+  ]);
+});
+
+test('a quote within the credit limit sends the admins no mail', async ({ server, firm, createTicket }) => {
+  await createTicket('quoted');
+  expect(await server.listMail(firm.admin)).toEqual([]);
+});
+
+test("the provider's currency cannot change", async ({ provider }) => {
+  await expect(provider.admin.patch(provider.path, { currency: 'USD' })).rejects.toMatchObject({
+    status: 422,
+    code: 'providerCurrencyFixed',
+  });
+});

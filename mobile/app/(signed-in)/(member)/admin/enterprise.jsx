@@ -7,7 +7,6 @@ import { DetailItem } from '../../../../src/components/ui/DetailItem';
 import { FormContent } from '../../../../src/components/ui/FormContent';
 import { FormField } from '../../../../src/components/ui/FormField';
 import { Panel } from '../../../../src/components/ui/Panel';
-import { Row } from '../../../../src/components/ui/Row';
 import { Screen } from '../../../../src/components/ui/Screen';
 import { SubmitError } from '../../../../src/components/ui/SubmitError';
 import { useConfirmedSubmit } from '../../../../src/contacts/useConfirmedSubmit';
@@ -18,7 +17,10 @@ import { useEnterprise } from '../../../../src/session/sessionStore';
 export default function EnterpriseDetailsScreen() {
   const { t } = useTranslation();
   const { id, name, industry, timeZone, currency, memberCount } = useEnterprise();
-  const form = useEnterpriseForm({ schema: enterpriseUpdateSchema, defaultValues: { name, industry } });
+  const form = useEnterpriseForm({
+    schema: enterpriseUpdateSchema,
+    defaultValues: { name, industry, currency },
+  });
   const closing = useConfirmedSubmit(() => closeEnterprise(id), { onSuccess: refreshAccount });
   const question = {
     title: t('enterprises.close'),
@@ -32,10 +34,15 @@ export default function EnterpriseDetailsScreen() {
         <Panel>
           <FormField form={form} name="name" label={t('enterprises.name')} />
           <FormField form={form} name="industry" label={t('enterprises.industry')} />
-          <Row minItemWidth={120}>
-            <DetailItem label={t('enterprises.timeZone')} value={timeZone} />
-            <DetailItem label={t('enterprises.currency')} value={currency} />
-          </Row>
+          <FormField
+            form={form}
+            name="currency"
+            label={t('enterprises.currency')}
+            hint={t('enterprises.currencyChangeHint')}
+            autoCapitalize="characters"
+            autoCorrect={false}
+          />
+          <DetailItem label={t('enterprises.timeZone')} value={timeZone} />
         </Panel>
         <Panel>
           <AppText tone="neutral">{t('enterprises.closeHint')}</AppText>
