@@ -61,6 +61,21 @@ test('Retry after a lost answer creates no second record', async ({
   expect((await alice.get(`${firm.path}/tasks`)).items).toHaveLength(1);
 });
 
+test("a 403 shows the server's message inline, in the user's language", async ({
+  firm,
+  alice,
+  openApp,
+  expectFailedRequest,
+}) => {
+  expectFailedRequest(/403/);
+  const assignee = await firm.addMember('Hélène Dubois', { locale: 'fr' });
+  const task = await alice.post(`${firm.path}/tasks`, { title: 'Order paper', assigneeId: assignee.id });
+  const page = await openApp(assignee, { path: `/tasks/${task.id}/edit` });
+  await getField(page, 'Titre').fill('Commander du papier');
+  await getButton(page, 'Enregistrer').click();
+  await expect(page.getByRole('alert')).toContainText('Seule la personne qui a créé la tâche');
+});
+
 test('leaving a form with unsaved input asks first', async ({ alice, openApp }) => {
   const page = await openApp(alice, { path: '/tasks/new' });
   await getField(page, 'Title').fill('Order paper');
@@ -103,4 +118,17 @@ test('a notification reaches the bell live and opens its record', async ({ firm,
   await getButton(page, 'Notifications (1)').click();
   await getButton(page.getByRole('main'), /needs your approval/).click();
   await expect(getText(page, 'Family trip')).toBeVisible();
+});
+
+test('opening a record clears its notification from the bell', async ({ firm, alice, bob, openApp }) => {
+  await alice.post(`${firm.path}/tasks`, { title: 'Order paper', assigneeId: bob.id });
+  await alice.post(`${firm.path}/tasks`, { title: 'Order toner', assigneeId: bob.id });
+  const page = await openApp(bob);
+  await expect(getButton(page, 'Notifications (2)')).toBeVisible();
+  await getButton(page, 'Tasks').click();
+  await getButton(page, /^Order paper/).click();
+  await expect(getButton(page, 'Mark as done')).toBeVisible();
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Back').click();
+  await expect(getButton(page, 'Notifications (1)')).toBeVisible();
 });

@@ -11,3 +11,5 @@ export const MAIL_CATEGORIES = [
 ];
 
 export const mailPreferencesSchema = z.partialRecord(z.enum(MAIL_CATEGORIES), z.boolean());
+
+export const recordReadSchema = z.object({ path: z.string().min(1).max(200) });

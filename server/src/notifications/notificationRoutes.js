@@ -1,5 +1,5 @@
 import { pageQuerySchema } from '@daybench/rules/commonSchemas';
-import { mailPreferencesSchema } from '@daybench/rules/notifications/notificationSchemas';
+import { mailPreferencesSchema, recordReadSchema } from '@daybench/rules/notifications/notificationSchemas';
 
 export function registerNotificationRoutes(api, { notifications }) {
   api.get('/notifications', { query: pageQuerySchema }, ({ user, query, locale }) =>
@@ -7,6 +7,9 @@ export function registerNotificationRoutes(api, { notifications }) {
   );
   api.get('/notifications/unread-count', {}, ({ user }) => notifications.getUnreadCount(user));
   api.post('/notifications/read', {}, ({ user }) => notifications.markAllRead(user));
+  api.post('/notifications/read-record', { body: recordReadSchema }, ({ user, body }) =>
+    notifications.markRecordRead(user, body.path),
+  );
   api.post('/notifications/:notificationId/read', {}, ({ user, params }) =>
     notifications.markRead(user, params.notificationId),
   );

@@ -2,12 +2,12 @@ import { MINUTE_MS } from '@daybench/rules/time';
 import { expect } from 'vitest';
 import { test } from '../../test/fixtures.js';
 
-function notifyUser(server, firm, user) {
+function notifyUser(server, firm, user, path = '/me') {
   const { services, write } = server.context;
   const notice = {
     type: 'memberJoined',
     values: { name: 'Zoé', enterprise: 'Lyon Co' },
-    path: '/me',
+    path,
     mailCategory: 'invitations',
   };
   return write(() =>
@@ -60,4 +60,18 @@ test("another user's notification cannot be marked read", async ({ server, firm,
   await notifyUser(server, firm, alice);
   const [{ id }] = (await alice.get('/notifications')).items;
   await expect(bob.post(`/notifications/${id}/read`)).rejects.toMatchObject({ status: 404 });
+});
+
+test('reading a record marks only its own notifications', async ({ server, firm, alice }) => {
+  for (const path of ['/events/1', '/events/1?occurrence=2027-03-02', '/events/12'])
+    await notifyUser(server, firm, alice, path);
+  await alice.post('/notifications/read-record', { path: '/events/1' });
+  const { items } = await alice.get('/notifications');
+  expect(items.filter(({ readAt }) => !readAt)).toMatchObject([{ path: '/events/12' }]);
+});
+
+test("reading a record leaves another user's notification unread", async ({ server, firm, alice, bob }) => {
+  await notifyUser(server, firm, alice, '/events/1');
+  await bob.post('/notifications/read-record', { path: '/events/1' });
+  expect(await alice.get('/notifications/unread-count')).toEqual({ unreadCount: 1 });
 });

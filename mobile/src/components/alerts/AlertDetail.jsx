@@ -5,6 +5,7 @@ import { markAlertRead, resolveAlert } from '../../api/alertApi';
 import { useSubmit } from '../../data/useSubmit';
 import { openTicketForm } from '../../help/openTicketForm';
 import { useFormatter } from '../../i18n/useFormatter';
+import { useMarkRecordRead } from '../../notifications/useMarkRecordRead';
 import { useEnterprise } from '../../session/sessionStore';
 import { ActionButton } from '../ui/ActionButton';
 import { ListRow } from '../ui/ListRow';
@@ -28,6 +29,7 @@ export function AlertDetail({ alert, onChange, onRefresh }) {
   useEffect(() => {
     if (!readAt) markRead();
   }, [readAt]);
+  useMarkRecordRead(`/alerts/${id}`);
 
   function createTicket() {
     const problem = t('alerts.ticketProblem', { text, time: formatInstant(at, 'dateTimeWithYear') });

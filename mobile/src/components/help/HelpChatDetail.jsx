@@ -1,4 +1,5 @@
 import { useHelpChat } from '../../help/helpResources';
+import { useMarkRecordRead } from '../../notifications/useMarkRecordRead';
 import { ListRow } from '../ui/ListRow';
 import { PersonAvatar } from '../ui/PersonAvatar';
 import { ResourceContent } from '../ui/ResourceContent';
@@ -6,6 +7,7 @@ import { HelpConversation } from './HelpConversation';
 
 export function HelpChatDetail({ chatId }) {
   const resource = useHelpChat(chatId);
+  useMarkRecordRead(`/help/${chatId}`);
   return (
     <ResourceContent resource={resource}>
       {(chat) => (

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { deleteTask, updateTask } from '../../api/taskListApi';
 import { useSubmit } from '../../data/useSubmit';
 import { confirmAction } from '../../feedback/confirmation';
+import { useMarkRecordRead } from '../../notifications/useMarkRecordRead';
 import { useCurrentUser, useEnterprise } from '../../session/sessionStore';
 import { useTask, useTaskActivity } from '../../tasks/taskResources';
 import { AppText } from '../ui/AppText';
@@ -23,6 +24,7 @@ export function TaskDetail({ taskId, onDeleted }) {
   const member = { userId: useCurrentUser().id, role: useEnterprise().role };
   const resource = useTask(taskId);
   const activity = useTaskActivity(taskId);
+  useMarkRecordRead(`/tasks/${taskId}`);
   const statusChange = useSubmit((status) => updateTask(taskId, { status }), { onSuccess: resource.setData });
   const deletion = useSubmit(() => deleteTask(taskId), { onSuccess: onDeleted });
 

@@ -9,6 +9,7 @@ import { ResponseActions } from '../../../../../src/components/events/ResponseAc
 import { ResourceContent } from '../../../../../src/components/ui/ResourceContent';
 import { Screen } from '../../../../../src/components/ui/Screen';
 import { ScrollContent } from '../../../../../src/components/ui/ScrollContent';
+import { useMarkRecordRead } from '../../../../../src/notifications/useMarkRecordRead';
 import { useCalendarEvent } from '../../../../../src/schedule/scheduleResources';
 import { useCurrentUser } from '../../../../../src/session/sessionStore';
 
@@ -17,6 +18,7 @@ export default function EventScreen() {
   const { eventId, occurrence: occurrenceDate } = useLocalSearchParams();
   const user = useCurrentUser();
   const resource = useCalendarEvent(eventId, occurrenceDate);
+  useMarkRecordRead(`/events/${eventId}`);
 
   function renderFooter(event) {
     if (event.occurrence.isCancelled) return null;
