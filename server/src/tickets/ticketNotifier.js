@@ -43,7 +43,7 @@ export function createTicketNotifier({ services }) {
     const { customer = [], provider = [], isMailed } = NOTICES[event] ?? {};
     const { timeZone } = enterprises.getEnterprise(ticket.enterpriseId);
 
-    function notifySide(enterpriseId, userIds) {
+    function notifySide(enterpriseId, userIds, outsiderId) {
       notifications.notifyUsers({
         userIds: userIds.filter((userId) => userId !== actor.id),
         enterpriseId,
@@ -57,6 +57,7 @@ export function createTicketNotifier({ services }) {
         },
         path: `/tickets/${ticket.id}`,
         mailCategory: isMailed ? 'tickets' : undefined,
+        outsiderId,
       });
     }
 
@@ -65,7 +66,8 @@ export function createTicketNotifier({ services }) {
       .flatMap((group) => listProviderIds(ticket, group))
       .filter((userId) => !customerIds.includes(userId));
     notifySide(ticket.enterpriseId, customerIds);
-    if (providerIds.length > 0) notifySide(enterprises.findProvider().id, providerIds);
+    if (providerIds.length === 0) return;
+    notifySide(enterprises.findProvider().id, providerIds, actor.side === 'customer' ? actor.id : undefined);
   }
 
   /** Only admins can have the account funded, so they are told of a quote that it cannot cover. */
