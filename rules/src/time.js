@@ -7,6 +7,10 @@ export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
+const QUARTER_HOUR_MS = 15 * MINUTE_MS;
+const MAX_CACHED_OFFSETS = 5000;
+
+const offsetCache = new Map();
 
 export function toIso(instant) {
   return new Date(instant).toISOString();
@@ -42,8 +46,14 @@ export function getIsoWeekday(date) {
   return new Date(date).getUTCDay() || 7;
 }
 
+/** Cached by quarter-hour, at which all clock changes fall, because Intl is slow on phones. */
 export function getUtcOffsetMinutes(instant, timeZone) {
-  return tzOffset(timeZone, new Date(instant));
+  const cacheKey = `${timeZone}|${Math.floor(toEpochMs(instant) / QUARTER_HOUR_MS)}`;
+  if (!offsetCache.has(cacheKey)) {
+    if (offsetCache.size >= MAX_CACHED_OFFSETS) offsetCache.clear();
+    offsetCache.set(cacheKey, tzOffset(timeZone, new Date(instant)));
+  }
+  return offsetCache.get(cacheKey);
 }
 
 function toWallClockIso(instant, timeZone) {
