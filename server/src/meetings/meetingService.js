@@ -15,9 +15,18 @@ export function createMeetingService({ database, clock, jobs, realtime, services
     if (meeting.participants.length === 0) endMeeting(meeting, 'unused');
   });
 
+  /** A remote session is visible only while its ticket is. */
+  function canSeeSource(user, { sourceType, sourceId }) {
+    return (
+      sourceType !== 'ticket' ||
+      services.ticketAccess.canSeeTicket(user.id, services.tickets.findTicket(sourceId))
+    );
+  }
+
   function viewMeeting(user, meetingId) {
     const meeting = store.findMeeting(meetingId);
-    if (!meeting || !listMemberIds(meeting).includes(user.id)) throw new NotFoundError();
+    if (!meeting || !listMemberIds(meeting).includes(user.id) || !canSeeSource(user, meeting))
+      throw new NotFoundError();
     if (meeting.enterpriseId) services.members.requireMember(user, meeting.enterpriseId);
     return meeting;
   }
@@ -27,7 +36,8 @@ export function createMeetingService({ database, clock, jobs, realtime, services
     services.members.requireMember(user, enterpriseId);
     const [start, id] = decodeCursor(cursor, [view === 'upcoming' ? '' : MAX_SORT_KEY, '']);
     const rows = store.listMeetings(view, { userId: user.id, enterpriseId, start, id, limit });
-    return buildPage(rows, limit, (meeting) => [meeting.start, meeting.id]);
+    const { items, next } = buildPage(rows, limit, (meeting) => [meeting.start, meeting.id]);
+    return { items: items.filter((meeting) => canSeeSource(user, meeting)), next };
   }
 
   /** Sends `meeting.updated` to the members and `formerMemberIds`, and returns the meeting. */
