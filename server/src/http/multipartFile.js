@@ -18,7 +18,8 @@ export async function saveMultipartFile({ request, response }, filePath, maxByte
     destination: path.dirname(filePath),
     filename: (partRequest, part, done) => done(null, path.basename(filePath)),
   });
-  const limits = { fileSize: maxBytes, files: 1, fields: 10, fieldSize: 1024 };
+  // Without fieldNestingDepth, a field named like `a[4294967294]` makes multer build and walk a sparse array.
+  const limits = { fileSize: maxBytes, files: 1, fields: 10, fieldSize: 1024, fieldNestingDepth: 0 };
   const parseBody = promisify(multer({ storage, limits, defParamCharset: 'utf8' }).single('file'));
   try {
     await parseBody(request, response);

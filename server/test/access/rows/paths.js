@@ -1,0 +1,2 @@
+export const FIRM = '/enterprises/:enterpriseId';
+export const SEARCH_QUERY = { q: 'confidential' };
