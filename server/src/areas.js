@@ -1,10 +1,12 @@
 import { registerAttendanceArea } from './attendance/attendanceArea.js';
+import { registerAuditArea } from './audit/auditArea.js';
 import { registerAuthArea } from './auth/authArea.js';
 import { registerCatalogArea } from './catalogs/catalogArea.js';
 import { registerChatArea } from './chats/chatArea.js';
 import { registerContactArea } from './contacts/contactArea.js';
 import { registerEnterpriseArea } from './enterprises/enterpriseArea.js';
 import { registerEventArea } from './events/eventArea.js';
+import { registerExportArea } from './export/exportArea.js';
 import { registerFileArea } from './files/fileArea.js';
 import { registerHelpArea } from './help/helpArea.js';
 import { registerMeetingArea } from './meetings/meetingArea.js';
@@ -37,4 +39,6 @@ export const AREAS = [
   registerHelpArea,
   registerStationArea,
   registerWorkbenchArea,
+  registerAuditArea,
+  registerExportArea,
 ];

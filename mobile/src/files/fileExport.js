@@ -1,7 +1,9 @@
+import { API_PREFIX } from '@daybench/rules/socketProtocol';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { getAuthorizedSource, getFilePath } from '../api/fileApi';
+import { getAuthorizedSource } from '../api/fileApi';
 import { CallError } from '../api/httpClient';
+import { i18n } from '../i18n/i18n';
 import { onSessionEnd } from '../session/sessionLifecycle';
 
 const getExportDirectory = () => new Directory(Paths.cache, 'exports');
@@ -25,9 +27,10 @@ export async function exportBytes({ name, type, bytes }) {
   await shareAsync(file.uri, { mimeType: type, dialogTitle: name });
 }
 
-/** Downloads the server's file `{ id, name, type }`, and hands it to the share sheet. */
-export async function exportServerFile({ id, name, type }) {
-  const { uri, headers } = getAuthorizedSource(getFilePath(id));
+/** Downloads the answer of the API route `path`, and hands it to the share sheet as a file. */
+export async function exportDownload({ path, name, type }) {
+  const { uri, headers: authorizationHeaders } = getAuthorizedSource(API_PREFIX + path);
+  const headers = { ...authorizationHeaders, 'Accept-Language': i18n.language };
   const file = await File.downloadFileAsync(uri, getExportFile(name), { headers, idempotent: true }).catch(
     () => {
       throw new CallError();
@@ -35,3 +38,5 @@ export async function exportServerFile({ id, name, type }) {
   );
   await shareAsync(file.uri, { mimeType: type, dialogTitle: name });
 }
+
+export const exportServerFile = ({ id, name, type }) => exportDownload({ path: `/files/${id}`, name, type });

@@ -12,11 +12,13 @@ export async function exportBytes({ name, type, bytes }) {
   setTimeout(() => URL.revokeObjectURL(link.href), REVOKE_DELAY_MS);
 }
 
-export async function exportServerFile({ id, name, type }) {
+export async function exportDownload({ path, name, type }) {
   const bytes = await sendCall({
-    url: `/files/${id}`,
+    url: path,
     responseType: 'arraybuffer',
     timeout: TRANSFER_TIMEOUT_MS,
   });
   await exportBytes({ name, type, bytes });
 }
+
+export const exportServerFile = ({ id, name, type }) => exportDownload({ path: `/files/${id}`, name, type });

@@ -29,6 +29,12 @@ function promoteUser({ positionals: [enterpriseReference, identifierText], value
       enterprise.id,
       services.users.findOrCreateUser(identifier, DEFAULT_LOCALE),
     );
+    services.audit.appendEntry({
+      enterpriseId: enterprise.id,
+      actorId: null,
+      action: 'adminAppointed',
+      subject: identifier.value,
+    });
     return `${identifier.value} is now an admin of ${enterprise.name}.`;
   });
 }

@@ -13,7 +13,11 @@ export function createMailStore(database) {
   // A delivered row remains, without its content, to count towards the hourly limit.
   const markDelivered = database.prepare(`
     UPDATE mail_outbox SET next_attempt_at = NULL, subject = '', body = '' WHERE id = ?`);
-  const deleteExpired = database.prepare('DELETE FROM mail_outbox WHERE created_at < ?');
+  // Ids follow creation order, so the scan stops at the first row that is kept.
+  const deleteExpired = database.prepare(`
+    DELETE FROM mail_outbox WHERE id < coalesce(
+      (SELECT id FROM mail_outbox WHERE created_at >= ? ORDER BY id LIMIT 1),
+      (SELECT max(id) + 1 FROM mail_outbox))`);
 
   return {
     insertMail: (mail) => insertMail.run(mail),

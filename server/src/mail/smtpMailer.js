@@ -1,4 +1,3 @@
-import { createTransport } from 'nodemailer';
 import { awaitWithTimeout } from './timeout.js';
 
 // Shorter than the app's timeout for a call, so that a user who waits for a code gets the server's error.
@@ -8,6 +7,7 @@ export function createSmtpMailer({ smtpUrl, mailFrom }) {
   return {
     /** `timeoutMs` limits the whole SMTP session. Nodemailer's own timeouts apply to each step. */
     async send({ to, subject, text }, { timeoutMs = DEFAULT_TIMEOUT_MS } = {}) {
+      const { createTransport } = await import('nodemailer');
       const transport = createTransport({
         url: smtpUrl,
         connectionTimeout: DEFAULT_TIMEOUT_MS,

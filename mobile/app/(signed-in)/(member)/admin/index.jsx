@@ -25,6 +25,8 @@ const REQUEST_LINKS = [
 const ENTERPRISE_LINKS = [
   { icon: 'domain', labelKey: 'enterprises.details', path: '/admin/enterprise' },
   { icon: 'wallet-outline', labelKey: 'ledger.companyAccount', path: '/admin/account' },
+  { icon: 'history', labelKey: 'auditLog.title', path: '/admin/log' },
+  { icon: 'download-outline', labelKey: 'recordExport.title', path: '/admin/export' },
   { icon: 'connection', labelKey: 'monitoring.title', path: '/admin/monitoring' },
 ];
 const PLAN_LINK = { icon: 'star-outline', labelKey: 'plan.title', path: '/admin/plan' };
