@@ -12,17 +12,26 @@ export function createCsvFormat({ locale, timeZone }) {
   const [delimiter, decimalSeparator] = locale === 'fr' ? [';', ','] : [',', '.'];
   const formatNumber = (number) => String(number).replace('.', decimalSeparator);
 
+  // A translation costs more than the rest of a row.
+  const labelsByKey = new Map();
+
+  function translateCode(code, keyPrefixes) {
+    const keys = ['export.values', ...keyPrefixes].map((keyPrefix) => `${keyPrefix}.${code}`);
+    const cacheKey = keys.join();
+    if (!labelsByKey.has(cacheKey)) labelsByKey.set(cacheKey, translate(keys));
+    return labelsByKey.get(cacheKey);
+  }
+
   const formattersByType = {
     text: (text) => text,
     number: formatNumber,
     money: (cents) => formatNumber((cents / 100).toFixed(2)),
-    boolean: (flag) => translate(flag ? 'export.values.yes' : 'export.values.no'),
+    boolean: (flag) => translateCode(flag ? 'yes' : 'no', []),
     instant: (at) =>
       toIso(toEpochMs(at) + getUtcOffsetMinutes(at, timeZone) * MINUTE_MS)
         .slice(0, 19)
         .replace('T', ' '),
-    code: (code, keyPrefixes) =>
-      translate(['export.values', ...keyPrefixes].map((keyPrefix) => `${keyPrefix}.${code}`)),
+    code: translateCode,
     ticketEvent(json) {
       const [event, values] = JSON.parse(json);
       return translate(`ticketLog.${event}`, { replace: values });
