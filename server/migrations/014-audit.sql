@@ -17,3 +17,7 @@ BEGIN SELECT RAISE(ABORT, 'audit_log is append-only'); END;
 CREATE TRIGGER audit_log_no_replace BEFORE INSERT ON audit_log
 WHEN EXISTS (SELECT 1 FROM audit_log WHERE id = new.id)
 BEGIN SELECT RAISE(ABORT, 'audit_log is append-only'); END;
+
+-- The export pages these tables by rowid, which every index ends with.
+CREATE INDEX tasks_in_creation_order ON tasks (enterprise_id);
+CREATE INDEX alerts_in_creation_order ON alerts (enterprise_id);

@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@daybench/rules/time';
 import { isDiskFullError } from '../platform/errors.js';
 import { createJobStore } from './jobStore.js';
 
-const BATCH_SIZE = 100;
+const BATCH_SIZE = 20;
 const RETRY_DELAY_MS = MINUTE_MS;
 
 /** Timed jobs. A job's row is deleted in the same transaction as its effects, so it runs exactly once. */
