@@ -27,6 +27,9 @@ export const ENTERPRISE_ROWS = [
   { route: `POST ${FIRM}/invite-code`, ...ADMIN_ONLY },
   { route: `DELETE ${FIRM}/invite-code`, ...ADMIN_ONLY },
   { route: `POST ${FIRM}/leave`, allowed: EMPLOYEES, conflicting: ['admin'] },
+  { route: `GET ${FIRM}/audit-log`, ...ADMIN_ONLY },
+  { route: `GET ${FIRM}/export`, ...ADMIN_ONLY, isSlow: true },
+  { route: `GET ${FIRM}/export`, query: { filesYear: 2027 }, ...ADMIN_ONLY, isSlow: true },
   { route: `GET ${FIRM}/workbench`, allowed: MEMBERS },
   { route: `PUT ${FIRM}/setup/:step`, params: { step: 'hours' }, ...ADMIN_ONLY },
 
