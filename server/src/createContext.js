@@ -12,14 +12,14 @@ import { createRealtimeService } from './realtime/realtimeService.js';
  */
 export function createContext({ settings, logger, clock, mailer, smsSender }) {
   const database = openDatabase(settings.dataDirectory);
-  const { write, afterCommit, waitUntilIdle } = createWriteQueue(database, logger);
+  const { waitUntilIdle, ...writeQueue } = createWriteQueue(database, logger);
 
   async function close() {
     await waitUntilIdle();
     database.close();
   }
 
-  const context = { settings, logger, clock, mailer, smsSender, database, write, afterCommit, close };
+  const context = { settings, logger, clock, mailer, smsSender, database, ...writeQueue, close };
   context.services = {};
   context.hooks = createHooks();
   context.jobs = createJobService(context);

@@ -17,6 +17,8 @@ export async function startServer({ middleware, ...dependencies }) {
     { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
     createHttpApp(context, middleware),
   );
+  // Node accepts one connection per event-loop turn. If every turn synced to disk, a rush would fill the backlog.
+  httpServer.on('connection', context.postponeCommit);
   const socketServer = attachSocketServer(httpServer, context);
 
   async function runDueWork() {

@@ -1,3 +1,5 @@
+const MAX_POSTPONED_TURNS = 20;
+
 /**
  * Group commit: the operations queued during one event-loop turn share one transaction and one fsync.
  * Each runs synchronously in its own savepoint, so no transaction is open while other code runs.
@@ -5,6 +7,7 @@
 export function createWriteQueue(database, logger) {
   let queuedEntries = [];
   let runningEntry = null;
+  let isCommitPostponed = false;
 
   // better-sqlite3 runs a nested transaction function as a savepoint, and rejects one that is async.
   const runInSavepoint = database.transaction((operation) => operation());
@@ -50,10 +53,22 @@ export function createWriteQueue(database, logger) {
     }
   }
 
+  function flushUnlessPostponed(turnCount) {
+    const isWaiting = isCommitPostponed && turnCount < MAX_POSTPONED_TURNS;
+    isCommitPostponed = false;
+    if (isWaiting) setImmediate(flushUnlessPostponed, turnCount + 1);
+    else flushQueue();
+  }
+
+  /** Gives the event loop one more turn before the next commit. */
+  function postponeCommit() {
+    isCommitPostponed = true;
+  }
+
   /** Resolves with the result of the synchronous `operation` once it is on disk. A throw rolls it back. */
   function write(operation) {
     return new Promise((resolve, reject) => {
-      if (queuedEntries.length === 0) setImmediate(flushQueue);
+      if (queuedEntries.length === 0) setImmediate(flushUnlessPostponed, 0);
       queuedEntries.push({ operation, resolve, reject, commitCallbacks: [], result: undefined, error: null });
     });
   }
@@ -68,5 +83,5 @@ export function createWriteQueue(database, logger) {
     while (queuedEntries.length > 0) await new Promise(setImmediate);
   }
 
-  return { write, afterCommit, waitUntilIdle };
+  return { write, afterCommit, postponeCommit, waitUntilIdle };
 }
