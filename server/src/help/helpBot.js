@@ -1,8 +1,10 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import MiniSearch from 'minisearch';
+import { createLibraryLoader } from '../platform/lazyLibrary.js';
 import { CATALOGS_DIRECTORY } from '../catalogs/catalogService.js';
 import { createTokenizer, isHanTerm } from './tokenizer.js';
+
+const loadMiniSearch = createLibraryLoader('minisearch');
 
 // These values are tuned on bench/helpBot/tuning.json.
 const FIELD_BOOSTS = { title: 3, keywords: 2, symptoms: 2, details: 0.3 };
@@ -54,6 +56,7 @@ function listLetterSwaps(term) {
 
 export function createHelpBot(articles) {
   const tokenize = createTokenizer(loadStopWords());
+  const MiniSearch = loadMiniSearch();
   const index = new MiniSearch({ fields: Object.keys(FIELD_BOOSTS), tokenize });
   index.addAll(articles.map(toDocument));
   const exactOptions = { tokenize: (term) => [term] };

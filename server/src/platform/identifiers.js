@@ -1,6 +1,8 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import * as z from 'zod';
 import { FieldError } from './errors.js';
+import { createLibraryLoader } from './lazyLibrary.js';
+
+export const loadPhoneLibrary = createLibraryLoader('libphonenumber-js');
 
 const emailSchema = z.email({ pattern: z.regexes.html5Email }).regex(/@.+\./);
 
@@ -21,7 +23,7 @@ export function normalizeEmail(text) {
 /** Returns the E.164 number, or null. `country` is the region of a number without a country code. */
 export function normalizePhone(text, country) {
   const internationalText = cleanText(text).replace(/^00/, '+');
-  const phone = parsePhoneNumberFromString(internationalText, { defaultCountry: country });
+  const phone = loadPhoneLibrary().parsePhoneNumberFromString(internationalText, { defaultCountry: country });
   return phone?.isPossible() ? phone.number : null;
 }
 

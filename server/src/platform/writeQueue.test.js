@@ -37,3 +37,23 @@ test('a failed commit rejects the whole batch and runs no callback', async () =>
 test('an async operation is rejected', async () => {
   await expect(createQueue().write(async () => {})).rejects.toThrow(/promise/i);
 });
+
+test('a postponed commit waits one more turn', async () => {
+  const { write, postponeCommit, insertItem, listIds } = createQueue();
+  const commit = write(() => insertItem(1));
+  postponeCommit();
+  await new Promise(setImmediate);
+  expect(listIds()).toEqual([]);
+  await commit;
+  expect(listIds()).toEqual([1]);
+});
+
+test('a commit that is postponed in every turn still runs', async () => {
+  const { write, postponeCommit, insertItem, listIds } = createQueue();
+  write(() => insertItem(1));
+  for (let turn = 0; turn <= 20; turn += 1) {
+    postponeCommit();
+    await new Promise(setImmediate);
+  }
+  expect(listIds()).toEqual([1]);
+});

@@ -1,4 +1,4 @@
-import { getCountries, parsePhoneNumberFromString } from 'libphonenumber-js';
+import { loadPhoneLibrary } from '../platform/identifiers.js';
 
 const countriesByTimeZone = new Map();
 
@@ -11,7 +11,7 @@ function listTimeZones(country) {
 /** Returns the ISO 3166 region that `timeZone` lies in, or undefined for a zone such as UTC. */
 export function findTimeZoneCountry(timeZone) {
   if (countriesByTimeZone.size === 0) {
-    for (const country of getCountries()) {
+    for (const country of loadPhoneLibrary().getCountries()) {
       for (const countryTimeZone of listTimeZones(country)) countriesByTimeZone.set(countryTimeZone, country);
     }
   }
@@ -20,10 +20,10 @@ export function findTimeZoneCountry(timeZone) {
 
 /** Groups the digits of an optional E.164 number for reading. */
 export function formatPhone(phone) {
-  return phone && parsePhoneNumberFromString(phone).formatInternational();
+  return phone && loadPhoneLibrary().parsePhoneNumberFromString(phone).formatInternational();
 }
 
 /** Lists the international and national forms of an optional E.164 number: people search by either. */
 export function listPhoneForms(phone) {
-  return phone ? [phone, parsePhoneNumberFromString(phone).formatNational()] : [];
+  return phone ? [phone, loadPhoneLibrary().parsePhoneNumberFromString(phone).formatNational()] : [];
 }
