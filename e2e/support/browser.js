@@ -10,10 +10,29 @@ function findChromium() {
   return executablePath;
 }
 
+const DISABLED_FEATURES = [
+  // Each browser context would otherwise render two hidden address bar pages.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'PreloadTopChromeWebUI',
+  // Our switch replaces Playwright's, so its entries that stop background traffic or steady the tests are repeated.
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'ThirdPartyStoragePartitioning',
+];
+
 export const LAUNCH_OPTIONS = {
   executablePath: findChromium(),
   args: [
     '--disable-gpu',
+    `--disable-features=${DISABLED_FEATURES.join()}`,
     '--use-fake-device-for-media-stream',
     '--use-fake-ui-for-media-stream',
     '--allow-loopback-in-peer-connection',
