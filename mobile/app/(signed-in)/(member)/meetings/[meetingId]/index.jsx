@@ -12,12 +12,15 @@ import { ResourceContent } from '../../../../../src/components/ui/ResourceConten
 import { Screen } from '../../../../../src/components/ui/Screen';
 import { ScrollContent } from '../../../../../src/components/ui/ScrollContent';
 import { useMeeting } from '../../../../../src/meetings/meetingResources';
+import { useMarkRecordRead } from '../../../../../src/notifications/useMarkRecordRead';
 import { useCurrentUser } from '../../../../../src/session/sessionStore';
 
 export default function MeetingScreen() {
   const { t } = useTranslation();
   const user = useCurrentUser();
-  const resource = useMeeting(useLocalSearchParams().meetingId);
+  const { meetingId } = useLocalSearchParams();
+  const resource = useMeeting(meetingId);
+  useMarkRecordRead(`/meetings/${meetingId}`);
 
   function renderFooter(meeting) {
     if (meeting.status !== 'ended') return <JoinButton meeting={meeting} userId={user.id} />;
