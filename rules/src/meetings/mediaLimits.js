@@ -1,6 +1,6 @@
 import { MAX_PARTICIPANT_COUNT } from './meetingRules.js';
 
-/** `cameraCount` is enforced. Past `participantCount`, the app warns. docs/meetings.md has the measurements. */
+/** `cameraCount` is enforced. Past `participantCount`, the app warns. See docs/meetings.md. */
 export const DIRECT_MEDIA_LIMITS = { participantCount: 6, cameraCount: 4 };
 export const JANUS_MEDIA_LIMITS = {
   participantCount: MAX_PARTICIPANT_COUNT,
