@@ -8,9 +8,7 @@ export function registerTicketHandover({ database, hooks, services }) {
   const store = createTicketStore(database);
 
   function listLeaverTickets(enterpriseId, userId) {
-    const requested = store
-      .listActiveOfEnterprise(enterpriseId)
-      .filter((ticket) => ticket.requesterId === userId);
+    const requested = store.listActiveOfRequester(enterpriseId, userId);
     const { isProvider } = services.enterprises.getEnterprise(enterpriseId);
     return isProvider ? [...requested, ...store.listActiveOfAgent(userId)] : requested;
   }

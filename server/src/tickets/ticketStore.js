@@ -50,6 +50,7 @@ export function createTicketStore(database) {
   const prepareActiveQuery = (condition) =>
     database.prepare(`${SELECT_TICKETS} WHERE ended_at IS NULL AND ${condition}`);
   const selectActiveOfEnterprise = prepareActiveQuery('enterprise_id = ?');
+  const selectActiveOfRequester = prepareActiveQuery('enterprise_id = ? AND requester_id = ?');
   const selectActiveOfAgent = prepareActiveQuery('agent_id = ?');
   const selectActiveWithProvider = prepareActiveQuery("(agent_id IS NOT NULL OR tickets.status <> 'open')");
   const prepareVisitQuery = (userColumn) =>
@@ -66,6 +67,7 @@ export function createTicketStore(database) {
     updateTicket: (ticket) => updateTicket.run(ticket),
     listTickets: (view, filter) => selectPageByView[view].all(filter),
     listActiveOfEnterprise: (enterpriseId) => selectActiveOfEnterprise.all(enterpriseId),
+    listActiveOfRequester: (enterpriseId, userId) => selectActiveOfRequester.all(enterpriseId, userId),
     listActiveOfAgent: (agentId) => selectActiveOfAgent.all(agentId),
     /** The active tickets that the provider has claimed or quoted. */
     listActiveWithProvider: () => selectActiveWithProvider.all(),
