@@ -12,9 +12,7 @@ export function createWorkDayRequestStore(database, type) {
   // Partial indexes name a type, so with a bound `type` SQLite would plan the query again at every call.
   const selectOfType = `${SELECT_BY_WORK_DAY} AND type = '${type}'`;
   const selectForEnterprise = database.prepare(`${selectOfType} ORDER BY work_day`);
-  const selectForUser = database.prepare(
-    `${selectOfType} AND requester_id = :userId ORDER BY work_day`,
-  );
+  const selectForUser = database.prepare(`${selectOfType} AND requester_id = :userId ORDER BY work_day`);
 
   /** `filter` is `{ enterpriseId, userId, firstDate, lastDate }`. Without `userId`, everyone's are listed. */
   function listRequests(filter, statuses) {

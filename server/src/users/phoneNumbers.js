@@ -10,12 +10,12 @@ function listTimeZones(country) {
 
 /** Returns the ISO 3166 region that `timeZone` lies in, or undefined for a zone such as UTC. */
 export function findTimeZoneCountry(timeZone) {
-  if (countriesByTimeZone.size === 0) {
-    for (const country of loadPhoneLibrary().getCountries()) {
-      for (const countryTimeZone of listTimeZones(country)) countriesByTimeZone.set(countryTimeZone, country);
-    }
+  const { timeZone: canonicalZone } = new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions();
+  if (!countriesByTimeZone.has(canonicalZone)) {
+    const isInCountry = (country) => listTimeZones(country).includes(canonicalZone);
+    countriesByTimeZone.set(canonicalZone, loadPhoneLibrary().getCountries().find(isInCountry));
   }
-  return countriesByTimeZone.get(new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone);
+  return countriesByTimeZone.get(canonicalZone);
 }
 
 /** Groups the digits of an optional E.164 number for reading. */
