@@ -42,6 +42,7 @@ export function createWorkScheduleService({ database, clock, services }) {
     if (!Object.keys(DEFAULT_SHIFT).some((field) => field in changes)) return;
     const hours = parseInput(shiftSchema, { ...getCurrentHours(enterpriseId), ...changes });
     saveHoursFromToday(enterpriseId, STANDARD_SHIFT_ID, hours);
+    services.setup.confirmStep(user, enterpriseId, 'hours');
   }
 
   /**

@@ -1,5 +1,3 @@
-import { isDeepStrictEqual } from 'node:util';
-import { DEFAULT_SHIFT } from '@daybench/rules/attendance/workSchedule';
 import { createSetupStore } from './setupStore.js';
 
 /** The admin's set-up card. A step is done once its default is changed, or confirmed as it is. */
@@ -8,10 +6,10 @@ export function createSetupService({ database, realtime, services }) {
 
   /** Maps each step to whether it is done. */
   function getProgress(enterpriseId) {
-    const hours = services.workSchedules.getCurrentHours(enterpriseId);
     const progress = {
       office: Boolean(services.enterprises.getEnterprise(enterpriseId).geofence),
-      hours: Object.entries(DEFAULT_SHIFT).some(([field, value]) => !isDeepStrictEqual(hours[field], value)),
+      // Saving the hours confirms their step, whether or not they differ from the default.
+      hours: false,
       people: services.members.countMembers(enterpriseId) > 1,
       approvers: services.approverRules.hasRules(enterpriseId),
     };

@@ -35,6 +35,11 @@ test('a set-up step is done once its default is changed', async ({ firm }) => {
   expect(setup).toEqual({ office: true, hours: true, people: false, approvers: false });
 });
 
+test('saving the default hours completes their set-up step', async ({ firm }) => {
+  await firm.admin.patch(firm.path, { workStart: '09:00', workEnd: '18:00' });
+  expect((await firm.admin.get(`${firm.path}/workbench`)).setup.hours).toBe(true);
+});
+
 test('an admin can leave the approvers to requesters', async ({ firm }) => {
   expect(await firm.admin.put(`${firm.path}/setup/approvers`)).toMatchObject({
     approvers: true,
