@@ -1,4 +1,5 @@
 import { externalContactCreateSchema } from '@daybench/rules/contacts/contactSchemas';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { createExternalContact, updateExternalContact } from '../../api/directoryApi';
 import { closeSavedForm } from '../../contacts/formCompletion';
@@ -19,7 +20,7 @@ export function ExternalContactForm({ contact }) {
       : { name: '', company: '', phone: '', note: '' },
     action: (input) =>
       contact ? updateExternalContact(contact.id, input) : createExternalContact(enterprise.id, input),
-    onSuccess: closeSavedForm,
+    onSuccess: contact ? closeSavedForm : ({ id }) => router.replace(`/external-contacts/${id}`),
   });
 
   return (

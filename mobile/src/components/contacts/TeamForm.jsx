@@ -1,4 +1,5 @@
 import { MAX_TEAM_MEMBER_COUNT, teamCreateSchema } from '@daybench/rules/contacts/contactSchemas';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { createTeam, updateTeam } from '../../api/directoryApi';
 import { closeSavedForm } from '../../contacts/formCompletion';
@@ -22,7 +23,7 @@ export function TeamForm({ team }) {
     },
     toInput: (values) => ({ ...values, memberIds: values.memberIds.map(({ userId }) => userId) }),
     action: (input) => (team ? updateTeam(team.id, input) : createTeam(enterprise.id, input)),
-    onSuccess: closeSavedForm,
+    onSuccess: team ? closeSavedForm : ({ id }) => router.replace(`/teams/${id}`),
   });
 
   return (

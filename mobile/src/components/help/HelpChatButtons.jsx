@@ -6,6 +6,7 @@ import { Row } from '../ui/Row';
 
 export function HelpChatButtons({ chat, actions, onRestart }) {
   const { t } = useTranslation();
+  const { isSubmitting } = actions.submission;
 
   async function confirmEnd() {
     const label = t('help.end');
@@ -19,6 +20,7 @@ export function HelpChatButtons({ chat, actions, onRestart }) {
         variant="text"
         icon="face-agent"
         label={t('help.talkToAgent')}
+        disabled={isSubmitting}
         onPress={actions.requestAgent}
       />
     );
@@ -39,7 +41,12 @@ export function HelpChatButtons({ chat, actions, onRestart }) {
   return (
     <Row minItemWidth={140}>
       {chat.viewerSide === 'user' && (
-        <ActionButton variant="text" label={t('help.createTicket')} onPress={actions.requestTicket} />
+        <ActionButton
+          variant="text"
+          label={t('help.createTicket')}
+          disabled={isSubmitting}
+          onPress={actions.requestTicket}
+        />
       )}
       <ActionButton variant="text" label={t('help.end')} onPress={confirmEnd} />
     </Row>
