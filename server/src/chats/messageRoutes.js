@@ -35,15 +35,11 @@ export function registerMessageRoutes(api, { messages, messageEdits, messageHist
   );
 }
 
-export function registerMessageFrames({ realtime, services, write }) {
-  realtime.defineFrame('message.send', sendFrameSchema, ({ user, data }) =>
-    write(() =>
-      services.quota.runWithGrowthLimit(user.id, () =>
-        services.messages.sendMessage(user, data.chatId, data),
-      ),
-    ),
-  );
-  realtime.defineFrame('message.read', readFrameSchema, ({ user, data }) =>
-    write(() => services.messages.markRead(user, data)),
-  );
+export function registerMessageFrames({ realtime, services: { messages, quota }, write }) {
+  const sendMessage = ({ user, data }) =>
+    write(() => quota.runWithGrowthLimit(user.id, () => messages.sendMessage(user, data.chatId, data)));
+  const markRead = ({ user, data }) => write(() => messages.markRead(user, data));
+  // No job decides whether a message may be sent or read, so chat does not wait for a burst of reminders.
+  realtime.defineFrame('message.send', sendFrameSchema, sendMessage, { ignoresDueJobs: true });
+  realtime.defineFrame('message.read', readFrameSchema, markRead, { ignoresDueJobs: true });
 }

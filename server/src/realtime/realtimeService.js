@@ -25,10 +25,10 @@ export function createRealtimeService({ afterCommit }) {
 
   /**
    * Accepts frames of `type`. `handler({ user, data, connection })` runs outside `write`, and its awaited
-   * result is the data of the `ack`.
+   * result is the data of the `ack`. Like a call, a frame waits for all due jobs, unless it `ignoresDueJobs`.
    */
-  function defineFrame(type, schema, handler) {
-    frameHandlers.set(type, { schema, handler });
+  function defineFrame(type, schema, handler, { ignoresDueJobs = false } = {}) {
+    frameHandlers.set(type, { schema, handler, ignoresDueJobs });
   }
 
   /** Sends an event that stands for no stored change to every connection of `userIds`. */

@@ -82,7 +82,7 @@ export function serveConnection(socket, tcpSocket, { clock, hooks, jobs, logger,
     const definition = realtime.frameHandlers.get(type);
     if (!definition) throw new ApiError(400, 'unreadable');
     assertJsonWithinLimits(data);
-    if (jobs.hasDueJobs()) await jobs.runDueJobs();
+    if (!definition.ignoresDueJobs && jobs.hasDueJobs()) await jobs.runDueJobs();
     return definition.handler({ user, connection, data: parseInput(definition.schema, data ?? {}) });
   }
 
