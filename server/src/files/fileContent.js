@@ -6,7 +6,7 @@ import { createSerialQueue } from '../platform/serialQueue.js';
 
 const PHOTO_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
 const MAX_PHOTO_PIXELS = 110_000_000;
-const MAX_BUFFERED_PIXELS = 25_000_000;
+const MAX_BUFFERED_PIXELS = 16_000_000;
 const MAX_NAME_LENGTH = 200;
 
 // One conversion at a time bounds their memory.

@@ -68,8 +68,8 @@ test('abandoned uploads stop counting towards the limit', async ({ server, alice
   await expect.poll(() => alice.uploadFile('note.txt', 'a'), { timeout: 10_000 }).toMatchObject({ size: 1 });
 });
 
-test('a progressive photo of over 25 megapixels is refused', async ({ alice }) => {
-  const image = sharp({ create: { width: 5001, height: 5000, channels: 3, background: 'white' } });
+test('a progressive photo of over 16 megapixels is refused', async ({ alice }) => {
+  const image = sharp({ create: { width: 4001, height: 4000, channels: 3, background: 'white' } });
   const photo = await image.toColourspace('b-w').jpeg({ progressive: true }).toBuffer();
   await expect(alice.uploadFile('wall.jpg', photo)).rejects.toMatchObject({ code: 'unreadablePhoto' });
 });
