@@ -78,8 +78,9 @@ export function createAccountService({ database, hooks, realtime, services }) {
   function changeFunding(user, enterpriseId, applyChange) {
     requireAccountViewer(user, enterpriseId);
     services.provider.requireAdmin(user);
+    const previousAccount = getAccount(enterpriseId);
     applyChange();
-    hooks.emit('account.fundingChanged', { enterpriseId });
+    hooks.emit('account.fundingChanged', { enterpriseId, previousAccount });
     return getAccount(enterpriseId);
   }
 
