@@ -1,4 +1,3 @@
-import { findTimeZoneCountry } from '../users/phoneNumbers.js';
 import { planImport, splitIntoBatches } from './importPlan.js';
 import { createStaffFileReader } from './staffFileReader.js';
 
@@ -31,8 +30,7 @@ export function createStaffImportService({ services, write }) {
     { query, locale, commit, callerRegion },
   ) {
     const { timeZone } = services.enterprises.getEnterprise(enterpriseId);
-    const country = query.country ?? findTimeZoneCountry(timeZone) ?? callerRegion;
-    const { rows: fileRows, ...source } = await readStaffFile(filePath, { ...query, country });
+    const { rows: fileRows, ...source } = await readStaffFile(filePath, { ...query, timeZone, callerRegion });
     const { rows, summary } = await planImport(services, { user, enterpriseId, fileRows, locale });
     const items = rows.map(({ departmentPath, ...item }) => item);
     if (query.dryRun) return { items, next: null, ...source, ...summary };
