@@ -102,6 +102,13 @@ export function createBookingService({ database, clock, services }) {
     return applyChanges(meeting, changes);
   }
 
+  function cancelMeeting(user, meetingId) {
+    const meeting = getHostedMeeting(user, meetingId);
+    // The source would tell nobody, and would book the meeting again at its next change.
+    if (meeting.sourceType && meeting.status !== 'live') throw new ConflictError('meetingFollowsSource');
+    return services.meetings.abortMeeting(meeting);
+  }
+
   /** Updates the unended meeting of an event or ticket, or creates one. The caller checks all access. */
   function saveSourceMeeting(user, input) {
     const meeting = store.findSourceMeeting(input);
@@ -112,7 +119,7 @@ export function createBookingService({ database, clock, services }) {
   return {
     createMeeting,
     updateMeeting,
-    cancelMeeting: (user, meetingId) => services.meetings.abortMeeting(getHostedMeeting(user, meetingId)),
+    cancelMeeting,
     setInvitees,
     saveSourceMeeting,
   };

@@ -25,10 +25,11 @@ export function HostActions({ meeting, onChanged }) {
     if (await confirmAction(question)) cancellation.submit();
   }
 
+  if (meeting.sourceType && !isLive) return null;
   return (
     <>
       <Row minItemWidth={150}>
-        {!isLive && !meeting.sourceType && (
+        {!isLive && (
           <ActionButton
             variant="secondary"
             compact
