@@ -1,4 +1,4 @@
-const MAX_POSTPONED_TURNS = 20;
+const MAX_POSTPONED_TURNS = 200;
 
 /**
  * Group commit: the operations queued during one event-loop turn share one transaction and one fsync.

@@ -51,7 +51,7 @@ test('a postponed commit waits one more turn', async () => {
 test('a commit that is postponed in every turn still runs', async () => {
   const { write, postponeCommit, insertItem, listIds } = createQueue();
   write(() => insertItem(1));
-  for (let turn = 0; turn <= 20; turn += 1) {
+  for (let turn = 0; turn <= 200; turn += 1) {
     postponeCommit();
     await new Promise(setImmediate);
   }
