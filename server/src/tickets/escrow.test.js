@@ -268,3 +268,16 @@ test("the provider's currency cannot change", async ({ provider }) => {
     code: 'providerCurrencyFixed',
   });
 });
+
+test('the requester is told once when transfers make a quote payable', async ({
+  firm,
+  alice,
+  provider,
+  agent,
+  createTicket,
+}) => {
+  await agent.post(`${await createTicket('open')}/quote`, { quoteCents: 102_500 });
+  for (const amountCents of [1000, 1500, 2000])
+    await provider.admin.post(`${firm.path}/account/transfers`, { amountCents, reference: 'Wire' });
+  expect(await listNotificationTypes(alice)).toEqual(['ticket.quoteFunded', 'ticket.quoted']);
+});

@@ -8,12 +8,14 @@ const FINAL_STATUSES = ['closed', 'cancelled'];
 export function createTicketChangeService(context) {
   const { database, clock, hooks, realtime, services } = context;
   const store = createTicketStore(database);
-  const { notifyEvent, notifyShortfall } = createTicketNotifier(context);
+  const { notifyEvent, notifyShortfall, notifyFunding } = createTicketNotifier(context);
 
   // A quoted ticket shows the account's shortfall.
-  hooks.on('account.fundingChanged', ({ enterpriseId }) => {
+  hooks.on('account.fundingChanged', ({ enterpriseId, previousAccount }) => {
     for (const ticket of store.listActiveOfEnterprise(enterpriseId)) {
-      if (ticket.status === 'quoted') publishUpdate(ticket, services.ticketAccess.listViewerIds(ticket));
+      if (ticket.status !== 'quoted') continue;
+      notifyFunding(ticket, previousAccount);
+      publishUpdate(ticket, services.ticketAccess.listViewerIds(ticket));
     }
   });
 

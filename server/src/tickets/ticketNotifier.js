@@ -1,8 +1,9 @@
 import { getShortfallCents } from '@daybench/rules/ledger/shortfall';
 
 import { formatTicketTitle } from '@daybench/rules/tickets/ticketTitle';
+import { SYSTEM_ACTOR } from './ticketLogService.js';
 
-/** Who is notified of each log event, on each side. An event without a row notifies nobody. */
+/** Who is notified of each event, on each side. An event without a row notifies nobody. */
 const NOTICES = {
   created: { provider: ['staff'], isMailed: true },
   assigned: { provider: ['agent'], isMailed: true },
@@ -10,6 +11,7 @@ const NOTICES = {
   handedOver: { customer: ['requester'], isMailed: true },
   quoted: { customer: ['requester'], isMailed: true },
   quoteUnfunded: { customer: ['admins'], isMailed: true },
+  quoteFunded: { customer: ['requester'], isMailed: true },
   paid: { customer: ['requester', 'admins'], provider: ['agent'], isMailed: true },
   visitSet: { customer: ['requester'], isMailed: true },
   started: { customer: ['requester'] },
@@ -77,5 +79,12 @@ export function createTicketNotifier({ services }) {
     if (cents > 0) notifyEvent(ticket, actor, { event: 'quoteUnfunded', values });
   }
 
-  return { notifyEvent, notifyShortfall };
+  /** Tells the requester once the account covers a quote that `previousAccount` did not. */
+  function notifyFunding(ticket, previousAccount) {
+    const canPay = (account) => getShortfallCents(account, ticket.quoteCents) === 0;
+    if (!canPay(previousAccount) && canPay(services.accounts.getAccount(ticket.enterpriseId)))
+      notifyEvent(ticket, SYSTEM_ACTOR, { event: 'quoteFunded' });
+  }
+
+  return { notifyEvent, notifyShortfall, notifyFunding };
 }
