@@ -59,3 +59,10 @@ test("the attendee who takes over a leaver's event hosts its meeting", async ({
   await alice.post(`${firm.path}/leave`);
   expect(await getCurrentMeeting(bob, event)).toMatchObject({ hostId: bob.id, status: 'scheduled' });
 });
+
+test("an event's booked meeting cannot be cancelled on its own", async ({ alice, event }) => {
+  await expect(alice.post(`/meetings/${event.meetingId}/cancel`)).rejects.toMatchObject({
+    status: 409,
+    code: 'meetingFollowsSource',
+  });
+});
