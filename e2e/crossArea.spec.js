@@ -1,8 +1,15 @@
 import { createDirectChat } from '../server/test/chatFixtures.js';
 import { createTicketDriver, setUpProvider } from '../server/test/ticketSetup.js';
+import { getTile } from './support/calls.js';
 import { chooseMessageAction, getMessageRow, sendText } from './support/chatPage.js';
 import { expect, test } from './support/fixtures.js';
 import { getButton, getField, getText } from './support/locators.js';
+
+async function joinSecondFirm(server, user) {
+  const firm = await server.createFirm({ name: 'Paris Co' });
+  await user.post('/enterprises/join', { inviteCode: (await firm.admin.get(firm.path)).inviteCode });
+  return firm;
+}
 
 test('a message becomes a task with its text intact', async ({ firm, alice, bob, openApp }) => {
   const text = 'Read /docs/a%20b%2520c?page=1&q=a+b#top';
@@ -37,10 +44,7 @@ test("a mail's link opens its record in the record's enterprise", async ({
   alice,
   openApp,
 }) => {
-  const otherFirm = await server.createFirm({ name: 'Paris Co' });
-  await alice.post('/enterprises/join', {
-    inviteCode: (await otherFirm.admin.get(otherFirm.path)).inviteCode,
-  });
+  const otherFirm = await joinSecondFirm(server, alice);
   await otherFirm.admin.post(`${otherFirm.path}/tasks`, { title: 'Order paper', assigneeId: alice.id });
   const [mail] = await server.listMail(alice);
   const link = new URL(mail.text.match(/http\S+/)[0]);
@@ -55,4 +59,49 @@ test('a day of My attendance fills in the leave form', async ({ alice, openApp }
   await getButton(page, 'Request leave').click();
   await expect(getField(page, 'Start')).toHaveValue('2027-03-17');
   await expect(getField(page, 'End')).toHaveValue('2027-03-17');
+});
+
+test("another enterprise's notification does not move an unsaved form there", async ({
+  server,
+  firm,
+  alice,
+  openApp,
+}) => {
+  const otherFirm = await joinSecondFirm(server, alice);
+  const page = await openApp(alice, { enterpriseId: firm.id, path: '/tasks/new' });
+  await getField(page, 'Title').fill('Lyon salaries');
+  await expect.poll(() => [...server.context.realtime.getConnections(alice.id)].length).toBe(1);
+  await otherFirm.admin.post(`${otherFirm.path}/tasks`, { title: 'Order paper', assigneeId: alice.id });
+  await page
+    .getByTestId('toast')
+    .getByText(/Order paper/)
+    .click();
+  await expect(page.getByTestId('toast').getByText(/Save or close/)).toBeInViewport();
+  await getButton(page, 'Create').click();
+  await expect
+    .poll(async () => (await alice.get(`${firm.path}/tasks`)).items)
+    .toMatchObject([{ title: 'Lyon salaries' }]);
+});
+
+test("a visit on the schedule leads to its ticket's chat and remote session", async ({
+  server,
+  firm,
+  alice,
+  openApp,
+}) => {
+  const { admin: agent } = await setUpProvider(server);
+  const path = await createTicketDriver({ firm, requester: alice, agent })('in_service');
+  await agent.post(`${path}/visit`, { start: '2027-03-01T13:00:00Z' });
+  const [customerPage, agentPage] = await Promise.all([openApp(alice), openApp(agent)]);
+  await getButton(customerPage, /^Office printer/).click();
+  await getButton(customerPage, 'Chat with the agent').click();
+  await sendText(customerPage, 'The door code is 1234');
+
+  await getButton(agentPage, /^Lyon Co · Office printer/).click();
+  await getButton(agentPage, 'Chat with the customer').click();
+  await expect(getMessageRow(agentPage, 'The door code is 1234')).toBeVisible();
+  await agentPage.getByRole('link', { name: 'Open the ticket' }).click();
+  await getButton(agentPage, 'Remote session').click();
+  await getButton(customerPage, 'Accept').click();
+  await expect(getTile(agentPage, alice)).toBeVisible();
 });

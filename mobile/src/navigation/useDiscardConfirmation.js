@@ -5,6 +5,13 @@ import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { confirmAction } from '../feedback/confirmation';
 
+const mountedDirtyRefs = new Set();
+
+/** True while any form in the navigation stack has unsaved input. */
+export function hasUnsavedInput() {
+  return [...mountedDirtyRefs].some((isDirtyRef) => isDirtyRef.current);
+}
+
 /** Asks before any way back (header, gesture, Android's button) drops the unsaved input of `form`. */
 export function useDiscardConfirmation({ control, subscribe }) {
   const { t } = useTranslation();
@@ -19,6 +26,11 @@ export function useDiscardConfirmation({ control, subscribe }) {
     }
     return subscribe({ formState: { isDirty: true }, callback: recordDirtyState });
   }, [subscribe]);
+
+  useEffect(() => {
+    mountedDirtyRefs.add(isDirtyRef);
+    return () => mountedDirtyRefs.delete(isDirtyRef);
+  }, []);
 
   usePreventRemove(isDirty, async ({ data }) => {
     const question = {
