@@ -1,6 +1,8 @@
+import { execFile } from 'node:child_process';
 import { stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { MAX_PHOTO_SHORT_SIDE_PX } from '@daybench/rules/files/fileLimits';
+import { promisify } from 'node:util';
+import { MAX_FILE_BYTES, MAX_PHOTO_SHORT_SIDE_PX } from '@daybench/rules/files/fileLimits';
 import { FieldError } from '../platform/errors.js';
 import { createSerialQueue } from '../platform/serialQueue.js';
 
@@ -8,7 +10,10 @@ const PHOTO_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
 const MAX_PHOTO_PIXELS = 110_000_000;
 const MAX_BUFFERED_PIXELS = 16_000_000;
 const MAX_NAME_LENGTH = 200;
+const CONVERSION_TIMEOUT_MS = 30_000;
+const PHOTO_PROCESS_PATH = path.join(import.meta.dirname, 'photoProcess.js');
 
+const execFileAsync = promisify(execFile);
 // One conversion at a time bounds their memory.
 const runSerially = createSerialQueue();
 
@@ -29,32 +34,34 @@ function countBufferedPixels({ width, height, format, isProgressive }) {
   return width * height * scale ** 2;
 }
 
-/** Returns an upright, bounded JPEG without metadata, or null when the photo needs no conversion. */
-async function encodePhoto(image) {
-  const metadata = await image.metadata();
-  const { width, height, exif, xmp, iptc } = metadata;
-  if (!exif && !xmp && !iptc && Math.min(width, height) <= MAX_PHOTO_SHORT_SIDE_PX) return null;
-  if (countBufferedPixels(metadata) > MAX_BUFFERED_PIXELS)
-    throw new RangeError('photo exceeds MAX_BUFFERED_PIXELS');
-  return image
-    .autoOrient()
-    .resize(MAX_PHOTO_SHORT_SIDE_PX, MAX_PHOTO_SHORT_SIDE_PX, { fit: 'outside', withoutEnlargement: true })
-    .flatten({ background: 'white' })
-    .jpeg({ quality: 82 })
-    .toBuffer();
+function rejectPhoto() {
+  throw new FieldError('file', 'unreadablePhoto');
 }
 
-/** Resolves with true if it replaced the content of `filePath` with a JPEG. */
-async function convertPhoto(filePath) {
+async function needsConversion(filePath) {
   // Loaded on first use, because libvips adds to the idle server's memory.
   const { default: sharp } = await import('sharp');
   sharp.cache(false);
-  const image = sharp(filePath, { limitInputPixels: MAX_PHOTO_PIXELS, failOn: 'error' });
-  const jpegContent = await encodePhoto(image).catch(() => {
-    throw new FieldError('file', 'unreadablePhoto');
-  });
-  if (jpegContent) await writeFile(filePath, jpegContent);
-  return Boolean(jpegContent);
+  const metadata = await sharp(filePath, { limitInputPixels: MAX_PHOTO_PIXELS, failOn: 'error' })
+    .metadata()
+    .catch(rejectPhoto);
+  const { width, height, exif, xmp, iptc } = metadata;
+  if (!exif && !xmp && !iptc && Math.min(width, height) <= MAX_PHOTO_SHORT_SIDE_PX) return false;
+  if (countBufferedPixels(metadata) > MAX_BUFFERED_PIXELS) rejectPhoto();
+  return true;
+}
+
+/** Runs in a child process, because glibc keeps the hundreds of megabytes that libvips frees on its threads. */
+async function convertPhoto(filePath) {
+  const options = { encoding: 'buffer', maxBuffer: MAX_FILE_BYTES, timeout: CONVERSION_TIMEOUT_MS };
+  const { stdout } = await execFileAsync(process.execPath, [PHOTO_PROCESS_PATH, filePath], options).catch(
+    (error) => {
+      // A process that could not start says nothing about the photo.
+      if (error.syscall) throw error;
+      rejectPhoto();
+    },
+  );
+  await writeFile(filePath, stdout);
 }
 
 /** Converts a photo in place, and returns `{ name, type, size }`. The type comes from the bytes, never the client. */
@@ -62,7 +69,8 @@ export async function prepareFileContent({ name: uploadedName, filePath }) {
   const { fileTypeFromFile } = await import('file-type');
   const name = sanitizeName(uploadedName);
   const type = (await fileTypeFromFile(filePath))?.mime ?? 'application/octet-stream';
-  const isConverted = PHOTO_TYPES.includes(type) && (await runSerially(() => convertPhoto(filePath)));
+  const isConverted = PHOTO_TYPES.includes(type) && (await needsConversion(filePath));
+  if (isConverted) await runSerially(() => convertPhoto(filePath));
   const { size } = await stat(filePath);
   if (!isConverted || type === 'image/jpeg') return { name, type, size };
   return { name: `${path.parse(name).name}.jpg`, type: 'image/jpeg', size };

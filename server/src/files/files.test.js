@@ -32,6 +32,15 @@ test('a photo is stored upright, within 1,600 px and without metadata', async ({
   expect({ width, height, exif }).toEqual({ width: 1600, height: 2400, exif: undefined });
 });
 
+test('a truncated photo is refused', async ({ alice }) => {
+  const photo = await sharp({ create: { width: 2000, height: 2000, channels: 3, background: 'red' } })
+    .png()
+    .toBuffer();
+  await expect(alice.uploadFile('cut.png', photo.subarray(0, 1000))).rejects.toMatchObject({
+    code: 'unreadablePhoto',
+  });
+});
+
 test('only its owner can read an unattached file', async ({ alice, bob }) => {
   const { id } = await alice.uploadFile('note.pdf', PDF_CONTENT);
   await expect(bob.get(`/files/${id}`)).rejects.toMatchObject({ status: 404 });
