@@ -2,6 +2,7 @@ import { appendFileSync, cpSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import { CONNECTION_FAILURE, expect, test } from './support/fixtures.js';
 import { getButton, getText } from './support/locators.js';
+import { measureFirstScreenScripts } from './support/scriptSize.js';
 
 function waitForServiceWorker(page) {
   return expect.poll(() => page.evaluate(() => navigator.serviceWorker.controller !== null)).toBe(true);
@@ -16,6 +17,13 @@ test('the web app has a valid manifest for the home screen', async ({ openApp })
     name: 'Daybench',
     display: 'standalone',
   });
+});
+
+// Importing reanimated, all of Paper or every language into the entry chunk exceeds this budget.
+test('the first screen needs under 765 KB of compressed scripts', async ({ openApp }) => {
+  const byteCount = await measureFirstScreenScripts(await openApp(null));
+  expect(byteCount).toBeGreaterThan(100_000);
+  expect(byteCount).toBeLessThan(765_000);
 });
 
 test('the web app starts signed in with the server stopped', async ({

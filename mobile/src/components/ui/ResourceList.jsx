@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
-import { StyleSheet, View } from 'react-native';
+import { useDeferredValue } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { usePullToRefresh } from '../../data/usePullToRefresh';
 import { RADIUS, SPACING } from '../../theme/tokens';
@@ -7,6 +8,8 @@ import { EmptyState } from './EmptyState';
 import { ListCell } from './ListCell';
 import { LoadError } from './LoadError';
 import { LoadingState } from './LoadingState';
+
+const DRAW_DISTANCE = Platform.select({ web: 500, default: 250 });
 
 const getItemId = (item) => item.id;
 
@@ -24,6 +27,8 @@ export function ResourceList({
 }) {
   const { colors } = useTheme();
   const refreshProps = usePullToRefresh(resource.reload);
+  // The rows on screen paint before those beyond its edge are rendered.
+  const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
 
   function renderCell({ item, index }) {
     const cornerStyles = [index === 0 && styles.firstCell, index === items.length - 1 && styles.lastCell];
@@ -40,6 +45,7 @@ export function ResourceList({
       <FlashList
         data={items}
         renderItem={renderCell}
+        drawDistance={drawDistance}
         keyExtractor={getKey}
         CellRendererComponent={ListCell}
         ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
