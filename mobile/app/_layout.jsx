@@ -3,7 +3,7 @@ import { hideAsync as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { Portal } from 'react-native-paper';
 import { ConfirmationHost } from '../src/components/ui/ConfirmationHost';
-import { CrashScreen } from '../src/components/ui/CrashScreen';
+import { ScreenFailure } from '../src/components/ui/ScreenFailure';
 import { ToastHost } from '../src/components/ui/ToastHost';
 import { watchDeviceState } from '../src/device/deviceStore';
 import { InputProvider } from '../src/device/InputProvider';
@@ -17,7 +17,9 @@ import { AppThemeProvider } from '../src/theme/AppThemeProvider';
 export function ErrorBoundary({ retry }) {
   return (
     <AppThemeProvider>
-      <CrashScreen onRetry={retry} />
+      <InputProvider>
+        <ScreenFailure retry={retry} hasBackButton={false} />
+      </InputProvider>
     </AppThemeProvider>
   );
 }

@@ -2,12 +2,16 @@ import { Redirect, Stack, useUnstableGlobalHref } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { NameForm } from '../../src/components/auth/NameForm';
 import { CallHost } from '../../src/components/calls/CallHost';
+import { ScreenFailure } from '../../src/components/ui/ScreenFailure';
 import { useEventReminders } from '../../src/events/useEventReminders';
 import { deferHref } from '../../src/navigation/navigationActions';
 import { useNotificationAlerts } from '../../src/notifications/useNotificationAlerts';
 import { useSessionStore } from '../../src/session/sessionStore';
 
 const SIGN_IN_FLOW_HREFS = ['/', '/sign-in', '/enterprises'];
+
+// A screen that throws fails alone: the navigation around it, and a call in progress, keep working.
+export const unstable_settings = { screenErrorBoundary: ScreenFailure };
 
 function SignedInStack() {
   useNotificationAlerts();

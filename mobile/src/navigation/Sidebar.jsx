@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
@@ -8,22 +8,29 @@ import { CountBadge } from '../components/ui/CountBadge';
 import { Icon } from '../components/ui/Icon';
 import { Logo } from '../components/ui/Logo';
 import { Touchable } from '../components/ui/Touchable';
+import { scaleWithText } from '../theme/fontScale';
 import { RADIUS, SIZES, SPACING } from '../theme/tokens';
-import { DESTINATIONS } from './destinations';
+import { DESTINATIONS, getTabName } from './destinations';
 import { useTabStore } from './tabStore';
 
 export function Sidebar() {
   const { t } = useTranslation();
   const { colors, tones } = useTheme();
   const insets = useSafeAreaInsets();
-  const { activeTab, badgeCounts } = useTabStore();
+  const badgeCounts = useTabStore((state) => state.badgeCounts);
+  const activeTab = getTabName(usePathname());
 
   return (
     <View
       role="navigation"
       style={[
         styles.sidebar,
-        { backgroundColor: colors.bar, borderColor: colors.border, paddingTop: insets.top },
+        {
+          width: scaleWithText(SIZES.sidebar),
+          backgroundColor: colors.bar,
+          borderColor: colors.border,
+          paddingTop: insets.top,
+        },
       ]}
     >
       <View style={styles.brand}>
@@ -56,7 +63,7 @@ export function Sidebar() {
 }
 
 const styles = StyleSheet.create({
-  sidebar: { width: SIZES.sidebar, borderRightWidth: StyleSheet.hairlineWidth },
+  sidebar: { maxWidth: '25%', borderRightWidth: StyleSheet.hairlineWidth },
   brand: {
     minHeight: SIZES.header,
     flexDirection: 'row',

@@ -6,3 +6,16 @@ export const DESTINATIONS = [
   { name: 'it', href: '/it', icon: 'lifebuoy', labelKey: 'tabs.it' },
   { name: 'me', href: '/me', icon: 'account-circle-outline', labelKey: 'tabs.me' },
 ];
+
+// The first path segments of each tab's screens. All others belong to the Workbench.
+const TAB_SEGMENTS = {
+  messages: ['messages', 'chats'],
+  contacts: ['contacts', 'departments', 'external-contacts', 'friends', 'members', 'teams'],
+  it: ['it', 'alerts', 'desk', 'devices', 'diagnose', 'help', 'recommendations', 'stations', 'tickets'],
+  me: ['me', 'admin', 'my-qr', 'orders', 'settings'],
+};
+
+export function getTabName(pathname) {
+  const segment = pathname.split('/')[1];
+  return Object.keys(TAB_SEGMENTS).find((name) => TAB_SEGMENTS[name].includes(segment)) ?? 'index';
+}

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { create } from 'zustand';
 
-export const useTabStore = create(() => ({ activeTab: 'index', badgeCounts: {} }));
+export const useTabStore = create(() => ({ badgeCounts: {} }));
 
 function setBadgeCount(tabName, count) {
   useTabStore.setState(({ badgeCounts }) => ({ badgeCounts: { ...badgeCounts, [tabName]: count } }));

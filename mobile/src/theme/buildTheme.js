@@ -1,5 +1,6 @@
 // Paper's Babel plugin cannot rewrite MD3LightTheme or MD3DarkTheme, so importing either bundles all of Paper.
 import { configureFonts, DefaultTheme } from 'react-native-paper';
+import { BROWSER_FONT_SCALE, scaleFont } from './fontScale';
 import { MEDIA_COLORS, PALETTES, RADIUS } from './tokens';
 
 const TINT_OPACITY = 0.12;
@@ -40,7 +41,7 @@ function buildFonts(fontFamilies) {
   const toFont = (weight) => ({ fontFamily: fontFamilies[weight], fontWeight: '400', letterSpacing: 0 });
   const variants = Object.entries(TYPE_SCALE).map(([variant, [fontSize, lineHeight, weight]]) => [
     variant,
-    { ...toFont(weight), fontSize, lineHeight },
+    { ...toFont(weight), ...scaleFont({ fontSize, lineHeight }, BROWSER_FONT_SCALE) },
   ]);
   return { ...configureFonts({ config: toFont('regular') }), ...Object.fromEntries(variants) };
 }

@@ -25,7 +25,7 @@ export const PALETTES = {
     fieldBorder: '#8a8886',
     primary: '#0f6cbd',
     onPrimary: '#ffffff',
-    secondary: '#037b7f',
+    secondary: '#037478',
     error: '#c50f1f',
     warning: '#8e562e',
     success: '#107c10',
@@ -60,4 +60,8 @@ export const PALETTES = {
 /** For photos, video and QR codes, which look the same in both themes. */
 export const MEDIA_COLORS = { background: '#000000', foreground: '#ffffff', scrim: 'rgba(0, 0, 0, 0.55)' };
 
-export const SHADOWS = { card: '0 1px 3px rgba(0, 0, 0, 0.06)', overlay: '0 8px 24px rgba(0, 0, 0, 0.18)' };
+export const SHADOWS = {
+  card: '0 1px 3px rgba(0, 0, 0, 0.06)',
+  raised: '0 0 12px rgba(0, 0, 0, 0.14)',
+  overlay: '0 8px 24px rgba(0, 0, 0, 0.18)',
+};

@@ -9,6 +9,7 @@ import { SubmitError } from '../../../src/components/ui/SubmitError';
 import { useSubmit } from '../../../src/data/useSubmit';
 import { useFormatter } from '../../../src/i18n/useFormatter';
 import { openRecord } from '../../../src/navigation/navigationActions';
+import { getNotificationIcon } from '../../../src/notifications/notificationIcon';
 import {
   useNotifications,
   useUnreadNotificationCount,
@@ -34,12 +35,8 @@ export default function InboxScreen() {
       <ListRow
         title={text}
         subtitle={readAt ? time : `${t('notifications.unread')} · ${time}`}
-        leading={
-          <IconTile
-            icon={readAt ? 'bell-outline' : 'bell-badge-outline'}
-            tone={readAt ? 'neutral' : 'primary'}
-          />
-        }
+        leading={<IconTile icon={getNotificationIcon(notification)} tone={readAt ? 'neutral' : 'primary'} />}
+        trailing={null}
         onPress={() => openNotification(notification)}
       />
     );

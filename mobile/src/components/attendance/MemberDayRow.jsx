@@ -3,6 +3,7 @@ import { openMemberDay } from '../../attendance/attendanceLinks';
 import { formatTimeRange } from '../../attendance/dayDescription';
 import { useFormatter } from '../../i18n/useFormatter';
 import { useEnterprise } from '../../session/sessionStore';
+import { scaleWithText } from '../../theme/fontScale';
 import { ListRow } from '../ui/ListRow';
 import { PersonAvatar } from '../ui/PersonAvatar';
 import { DayChips } from './DayChips';
@@ -21,12 +22,12 @@ export function MemberDayRow({ day, listDate }) {
       leading={<PersonAvatar name={day.name} avatarUrl={day.avatarUrl} />}
       title={day.name}
       subtitle={lines.filter(Boolean).join('\n') || day.title}
-      trailing={<DayChips day={day} style={styles.chips} />}
+      trailing={<DayChips day={day} style={[styles.chips, { maxWidth: scaleWithText(140) }]} />}
       onPress={() => openMemberDay(day)}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  chips: { maxWidth: '45%', justifyContent: 'flex-end' },
+  chips: { justifyContent: 'flex-end' },
 });

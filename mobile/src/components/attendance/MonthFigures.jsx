@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { openFigureDays } from '../../attendance/attendanceLinks';
 import { describeFigures } from '../../attendance/figureDescription';
+import { scaleWithText } from '../../theme/fontScale';
 import { AppText } from '../ui/AppText';
 import { Panel } from '../ui/Panel';
 import { Row } from '../ui/Row';
@@ -14,7 +15,7 @@ export function MonthFigures({ month, figures, userId }) {
   );
   return (
     <Panel title={t('attendance.totals')} action={workingDays}>
-      <Row minItemWidth="30%">
+      <Row minItemWidth={`${scaleWithText(30)}%`}>
         {describeFigures(figures, t).map((figure) => (
           <FigureTile
             key={figure.name}

@@ -9,7 +9,7 @@ import { Panel } from '../ui/Panel';
 import { Touchable } from '../ui/Touchable';
 import { Legend } from './Legend';
 
-// Presence is drawn pale, so that leave and absence stand out by lightness as well as by hue.
+// Presence is pale, leave is hollow and absence is solid, so that they differ by more than hue.
 const PRESENCE_ALPHA_HEX = '66';
 const LABEL_INTERVAL_DAYS = 7;
 
@@ -28,7 +28,11 @@ export function PresenceChart({ dates, onSelectDate }) {
   const series = Object.entries(seriesColors).map(([name, color]) => ({
     name,
     color,
-    icon: 'square-rounded',
+    icon: name === 'leaveDays' ? 'square-rounded-outline' : 'square-rounded',
+    style:
+      name === 'leaveDays'
+        ? { backgroundColor: colors.card, borderColor: color, borderWidth: 2 }
+        : { backgroundColor: color },
     label: t(`attendance.figures.${name}`),
   }));
 
@@ -49,15 +53,14 @@ export function PresenceChart({ dates, onSelectDate }) {
           <View
             style={[styles.bar, { flexGrow: totals.workingDays / maxCount, backgroundColor: colors.border }]}
           >
-            {series.map(({ name, color }) => (
-              <View
-                key={name}
-                style={{
-                  flexGrow: totals[name] / Math.max(1, totals.workingDays),
-                  backgroundColor: color,
-                }}
-              />
-            ))}
+            {series
+              .filter(({ name }) => totals[name] > 0)
+              .map(({ name, style }) => (
+                <View
+                  key={name}
+                  style={[style, { flexGrow: totals[name] / Math.max(1, totals.workingDays) }]}
+                />
+              ))}
           </View>
         </View>
         {index % LABEL_INTERVAL_DAYS === 0 && (
@@ -71,7 +74,7 @@ export function PresenceChart({ dates, onSelectDate }) {
 
   return (
     <Panel title={t('attendance.chartTitle')} style={styles.panel}>
-      <View style={styles.chart}>
+      <View role="figure" style={styles.chart}>
         <View aria-hidden style={styles.scale}>
           {[maxCount, 0].map((count) => (
             <AppText key={count} variant="bodySmall" tone="neutral">

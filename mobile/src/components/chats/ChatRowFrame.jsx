@@ -23,7 +23,7 @@ export function ChatRowFrame({ chat, instant, isSelected, children, ...props }) 
             {chat.title}
           </AppText>
           {chat.sourceType !== 'none' && (
-            <AppText variant="labelSmall" tone="secondary">
+            <AppText variant="labelSmall" tone="secondary" style={styles.source}>
               {t(`chats.sources.${chat.sourceType}`)}
             </AppText>
           )}
@@ -42,5 +42,6 @@ const styles = StyleSheet.create({
   lines: { flex: 1, gap: SPACING.xs },
   line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   title: { flexShrink: 1 },
-  time: { marginLeft: 'auto' },
+  source: { flexShrink: 0 },
+  time: { flexShrink: 0, marginLeft: 'auto' },
 });

@@ -1,8 +1,8 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useConversationContext } from '../../chats/conversationContext';
 import { useCurrentUser } from '../../session/sessionStore';
-import { RADIUS, SPACING } from '../../theme/tokens';
+import { RADIUS, SIZES, SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Row } from '../ui/Row';
 import { Touchable } from '../ui/Touchable';
@@ -21,17 +21,20 @@ export function ReactionChips({ message }) {
         role="checkbox"
         aria-label={`${emoji} ${userIds.length}`}
         aria-checked={isOwn}
-        hitSlop={SPACING.sm}
         onPress={() => toggleReaction(message, emoji)}
-        style={[
-          styles.chip,
-          { backgroundColor: tones.primary.tint, borderColor: isOwn ? colors.primary : 'transparent' },
-        ]}
+        style={styles.target}
       >
-        <ReactionIcon emoji={emoji} size={16} />
-        <AppText variant="labelLarge" tone="primary">
-          {userIds.length}
-        </AppText>
+        <View
+          style={[
+            styles.chip,
+            { backgroundColor: tones.primary.tint, borderColor: isOwn ? colors.primary : 'transparent' },
+          ]}
+        >
+          <ReactionIcon emoji={emoji} size={16} />
+          <AppText variant="labelLarge" tone="primary">
+            {userIds.length}
+          </AppText>
+        </View>
       </Touchable>
     );
   }
@@ -40,11 +43,15 @@ export function ReactionChips({ message }) {
 }
 
 const styles = StyleSheet.create({
-  chips: { gap: SPACING.xs },
+  chips: { columnGap: SPACING.xs, rowGap: 0, marginVertical: -6 },
+  target: {
+    minWidth: SIZES.touchTarget,
+    minHeight: SIZES.touchTarget,
+    justifyContent: 'center',
+    backgroundColor: 'transparent',
+  },
   chip: {
-    flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.xs,
     paddingHorizontal: SPACING.sm,
     paddingVertical: 3,
     borderRadius: RADIUS.pill,

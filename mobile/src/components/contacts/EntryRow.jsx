@@ -26,5 +26,5 @@ export function EntryRow({ entry, chip, selectedId, onOpen, ...rowProps }) {
 }
 
 const styles = StyleSheet.create({
-  chip: { alignSelf: 'center', maxWidth: '40%' },
+  chip: { alignSelf: 'center' },
 });

@@ -55,7 +55,6 @@ export function OwnerActions({ event }) {
         <ActionButton
           variant="secondary"
           isDestructive
-          compact
           label={t('events.cancel')}
           isBusy={cancellation.isSubmitting}
           onPress={() => startAction(t('events.cancel'), confirmCancellation)}

@@ -27,6 +27,7 @@ export function HelpMessageList({ chat, actions }) {
   return (
     <ScrollView
       ref={scrollRef}
+      tabIndex={0}
       onLayout={scrollToLatest}
       onContentSizeChange={scrollToLatest}
       keyboardShouldPersistTaps="handled"

@@ -16,5 +16,5 @@ export function RowAmount({ amount, tone, caption }) {
 }
 
 const styles = StyleSheet.create({
-  column: { maxWidth: '45%', alignItems: 'flex-end', gap: 2 },
+  column: { marginLeft: 'auto', alignItems: 'flex-end', gap: 2 },
 });

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { scaleWithText } from '../../theme/fontScale';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { IconTile } from '../ui/IconTile';
@@ -25,7 +26,12 @@ export function MarketAppCard({ app }) {
     <Panel role="group" aria-label={app.name} style={styles.card}>
       <View style={styles.header}>
         <IconTile {...CATEGORY_TILES[app.category]} size={48} />
-        <AppText role="heading" aria-level={2} variant="titleMedium" style={styles.name}>
+        <AppText
+          role="heading"
+          aria-level={2}
+          variant="titleMedium"
+          style={[styles.name, { flexBasis: scaleWithText(110) }]}
+        >
           {app.name}
         </AppText>
         {app.status !== 'available' && (
@@ -51,8 +57,8 @@ export function MarketAppCard({ app }) {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
-  header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  name: { flex: 1 },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 12 },
+  name: { flexGrow: 1, flexShrink: 1 },
   status: { alignSelf: 'center' },
   body: { flexGrow: 1, gap: SPACING.sm },
 });

@@ -32,14 +32,12 @@ export function HostActions({ meeting, onChanged }) {
         {!isLive && (
           <ActionButton
             variant="secondary"
-            compact
             label={t('common.edit')}
             onPress={() => router.push(`/meetings/${meeting.id}/edit`)}
           />
         )}
         <ActionButton
           variant="secondary"
-          compact
           isDestructive
           label={label}
           isBusy={cancellation.isSubmitting}

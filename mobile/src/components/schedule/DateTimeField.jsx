@@ -1,12 +1,14 @@
 import { getZonedDate, getZonedInstant, getZonedTime, toIso } from '@daybench/rules/time';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../i18n/useFormatter';
+import { scaleWithText } from '../../theme/fontScale';
 import { SIZES, SPACING } from '../../theme/tokens';
 import { DateField } from '../ui/DateField';
 import { FieldFrame } from '../ui/FieldFrame';
 import { TimeField } from '../ui/TimeField';
 
 const DATE_WIDTH = 196;
+const TIME_WIDTH = 112;
 
 /** `value` is an ISO instant, or null. A first date gets `defaultTime`. `timeZone` defaults to the viewer's. */
 export function DateTimeField({
@@ -23,6 +25,7 @@ export function DateTimeField({
   const shownTimeZone = timeZone ?? viewerTimeZone;
   const date = value && getZonedDate(value, shownTimeZone);
   const time = value ? getZonedTime(value, shownTimeZone) : defaultTime;
+  const dateWidth = scaleWithText(DATE_WIDTH) + (isClearable ? SIZES.touchTarget : 0);
 
   function emitChange(nextDate, nextTime) {
     onChange(nextDate && toIso(getZonedInstant(nextDate, nextTime, shownTimeZone)));
@@ -31,7 +34,7 @@ export function DateTimeField({
   return (
     <FieldFrame error={error}>
       <View style={styles.row}>
-        <View style={[styles.date, isClearable && styles.clearableDate]}>
+        <View style={[styles.date, { flexBasis: dateWidth }]}>
           <DateField
             label={label}
             isClearable={isClearable}
@@ -40,7 +43,7 @@ export function DateTimeField({
           />
         </View>
         {Boolean(value) && (
-          <View style={styles.time}>
+          <View style={[styles.time, { flexBasis: scaleWithText(TIME_WIDTH) }]}>
             <TimeField
               label={timeLabel + formatZoneSuffix(value, shownTimeZone)}
               value={time}
@@ -55,7 +58,6 @@ export function DateTimeField({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: SPACING.sm },
-  date: { flexGrow: 3, flexBasis: DATE_WIDTH },
-  clearableDate: { flexBasis: DATE_WIDTH + SIZES.touchTarget },
-  time: { flexGrow: 1, flexBasis: 112 },
+  date: { flexGrow: 3, flexShrink: 1 },
+  time: { flexGrow: 1 },
 });

@@ -9,12 +9,14 @@ import { useFormatter } from '../../i18n/useFormatter';
 import { layOutEntries, listHourStarts } from '../../schedule/dayLayout';
 import { getEntryKey } from '../../schedule/entryAppearance';
 import { useNow } from '../../session/serverClock';
+import { scaleWithText } from '../../theme/fontScale';
 import { RADIUS, SIZES, SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Touchable } from '../ui/Touchable';
 import { EntryBlock } from './EntryBlock';
 
-const HOUR_HEIGHT = 2 * SIZES.touchTarget;
+const BLOCK_GAP = 1;
+const HOUR_HEIGHT = 2 * (Math.max(SIZES.touchTarget, scaleWithText(SIZES.touchTarget)) + BLOCK_GAP);
 const LABEL_WIDTH = 56;
 const DEFAULT_SCROLL_HOUR = 9;
 
@@ -111,7 +113,7 @@ const styles = StyleSheet.create({
     right: SPACING.sm,
     pointerEvents: 'box-none',
   },
-  frame: { position: 'absolute', paddingTop: 1, paddingRight: 2 },
+  frame: { position: 'absolute', paddingTop: BLOCK_GAP, paddingRight: 2 },
   block: { flex: 1 },
   nowLine: { position: 'absolute', left: LABEL_WIDTH, right: 0, height: 2, pointerEvents: 'none' },
   nowDot: { width: 10, height: 10, marginTop: -4, marginLeft: -5, borderRadius: RADIUS.pill },

@@ -32,10 +32,10 @@ export function MoneyFlow({ ticket }) {
           style={[styles.account, { backgroundColor: hasMoney ? tones.primary.tint : colors.mutedPanel }]}
         >
           <Icon name={icon} tone={tone} />
-          <AppText variant="bodySmall" tone={tone} style={styles.text}>
+          <AppText variant="bodySmall" tone={tone} maxFontSizeMultiplier={1.2} style={styles.text}>
             {t(`tickets.accounts.${account}`)}
           </AppText>
-          <AppText variant="labelLarge" tone={tone} style={styles.text}>
+          <AppText variant="labelLarge" tone={tone} maxFontSizeMultiplier={1.2} style={styles.text}>
             {hasMoney ? formatMoney(amounts[account], ticket.currency) : '–'}
           </AppText>
         </View>

@@ -1,18 +1,23 @@
 import { useTranslation } from 'react-i18next';
+import { EmptyState } from './EmptyState';
 import { Notice } from './Notice';
 
-/** Shows the failure of a useResource, with Retry. */
-export function LoadError({ resource, style }) {
+const UNAVAILABLE_ICONS = { 403: 'lock-outline', 404: 'file-question-outline' };
+
+/** Shows the failure of a useResource, with Retry unless the record is missing or forbidden. */
+export function LoadError({ resource: { data, error, reload }, style }) {
   const { t } = useTranslation();
-  if (!resource.error) return null;
-  const isShowingLastLoad = resource.data && !resource.error.status;
+  if (!error) return null;
+  if (error.status in UNAVAILABLE_ICONS)
+    return <EmptyState icon={UNAVAILABLE_ICONS[error.status]} message={error.message} style={style} />;
+  const isShowingLastLoad = data && !error.status;
   return (
     <Notice
       tone={isShowingLastLoad ? 'warning' : 'error'}
-      icon={resource.error.status ? undefined : 'cloud-off-outline'}
-      message={isShowingLastLoad ? t('common.showingLastLoad') : resource.error.message}
+      icon={error.status ? undefined : 'cloud-off-outline'}
+      message={isShowingLastLoad ? t('common.showingLastLoad') : error.message}
       actionLabel={t('common.retry')}
-      onAction={resource.reload}
+      onAction={reload}
       style={style}
     />
   );

@@ -44,7 +44,14 @@ export function MonthGrid({ month, today, selectedDate, describeDay, onSelect })
     <View style={styles.grid}>
       <View aria-hidden style={styles.week}>
         {weeks[0].map((date) => (
-          <AppText key={date} variant="bodySmall" tone="neutral" numberOfLines={1} style={styles.weekday}>
+          <AppText
+            key={date}
+            variant="bodySmall"
+            tone="neutral"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+            style={styles.weekday}
+          >
             {formatDate(date, 'weekday')}
           </AppText>
         ))}

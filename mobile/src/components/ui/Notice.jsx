@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
+import { scaleWithText } from '../../theme/fontScale';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
@@ -20,7 +21,7 @@ export function Notice({ message, tone = 'primary', icon, actionLabel, onAction,
       aria-live="polite"
       style={[styles.notice, { backgroundColor: tones[tone].tint }, style]}
     >
-      <View style={styles.message}>
+      <View style={[styles.message, { flexBasis: scaleWithText(200) }]}>
         <Icon name={icon ?? TONE_ICONS[tone] ?? 'information-outline'} tone={tone} />
         <AppText style={styles.text}>{message}</AppText>
       </View>
@@ -37,6 +38,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     borderRadius: RADIUS.control,
   },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: 200, flexDirection: 'row', gap: SPACING.sm, padding: 12 },
+  message: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', gap: SPACING.sm, padding: 12 },
   text: { flex: 1 },
 });

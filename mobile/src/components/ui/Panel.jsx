@@ -1,6 +1,7 @@
 import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider, useTheme } from 'react-native-paper';
+import { scaleWithText } from '../../theme/fontScale';
 import { RADIUS, SHADOWS, SPACING } from '../../theme/tokens';
 import { AppText } from './AppText';
 
@@ -25,7 +26,12 @@ export function Panel({ title, action, isList, children, style, ...props }) {
     >
       {Boolean(title) && (
         <View style={[styles.header, isList && styles.listHeader]}>
-          <AppText role="heading" aria-level={2} variant="titleMedium" style={styles.title}>
+          <AppText
+            role="heading"
+            aria-level={2}
+            variant="titleMedium"
+            style={[styles.title, { flexBasis: scaleWithText(120) }]}
+          >
             {title}
           </AppText>
           {action}
@@ -40,7 +46,7 @@ const styles = StyleSheet.create({
   panel: { borderRadius: RADIUS.card, borderWidth: StyleSheet.hairlineWidth, boxShadow: SHADOWS.card },
   padded: { padding: SPACING.md, gap: SPACING.md },
   list: { overflow: 'hidden' },
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
   listHeader: { paddingHorizontal: SPACING.md, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

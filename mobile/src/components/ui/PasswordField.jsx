@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { TextInput } from 'react-native-paper';
+import { SIZES } from '../../theme/tokens';
 import { TextField } from './TextField';
 
 export function PasswordField({ isNew, ...props }) {
@@ -17,9 +19,14 @@ export function PasswordField({ isNew, ...props }) {
           icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
           accessibilityLabel={t(isRevealed ? 'common.hideCharacters' : 'common.showCharacters')}
           onPress={() => setIsRevealed(!isRevealed)}
+          style={styles.toggle}
         />
       }
       {...props}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  toggle: { width: SIZES.touchTarget, height: SIZES.touchTarget },
+});

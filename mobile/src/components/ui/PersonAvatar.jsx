@@ -17,11 +17,14 @@ function getInitials(name) {
     .toUpperCase();
 }
 
+function hashName(name) {
+  return [...name].reduce((hash, character) => (hash * 31 + character.codePointAt(0)) % 9973, 0);
+}
+
 /** Shows `avatarUrl`, or else `icon`, or else the initials of `name`. */
 export function PersonAvatar({ name, avatarUrl, icon, size = 40 }) {
   const { colors, tones } = useTheme();
-  const codeSum = [...(name ?? '')].reduce((sum, character) => sum + character.codePointAt(0), 0);
-  const backgroundColor = tones[AVATAR_TONES[codeSum % AVATAR_TONES.length]].color;
+  const backgroundColor = tones[AVATAR_TONES[hashName(name ?? '') % AVATAR_TONES.length]].color;
   return (
     <View aria-hidden style={[styles.avatar, { width: size, height: size, backgroundColor }]}>
       {icon || !name ? (

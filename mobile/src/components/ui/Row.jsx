@@ -1,8 +1,9 @@
 import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { scaleWithText } from '../../theme/fontScale';
 import { SPACING } from '../../theme/tokens';
 
-/** A wrapping row. With `minItemWidth`, its children share the width and wrap below that size. */
+/** A wrapping row. With `minItemWidth` (at normal text size), its children share the width and wrap below it. */
 export function Row({ children, minItemWidth, style, ...props }) {
   if (minItemWidth === undefined) {
     return (
@@ -11,12 +12,10 @@ export function Row({ children, minItemWidth, style, ...props }) {
       </View>
     );
   }
+  const flexBasis = typeof minItemWidth === 'number' ? scaleWithText(minItemWidth) : minItemWidth;
   return (
     <View style={[styles.row, style]} {...props}>
-      {Children.map(
-        children,
-        (child) => child && <View style={[styles.item, { flexBasis: minItemWidth }]}>{child}</View>,
-      )}
+      {Children.map(children, (child) => child && <View style={[styles.item, { flexBasis }]}>{child}</View>)}
     </View>
   );
 }

@@ -38,7 +38,12 @@ export function Screen({ title, subtitle, actions, isTab, hasBackButton = !isTab
         <View style={styles.header}>
           {hasBackButton && <IconAction icon="arrow-left" label={t('common.back')} onPress={goBack} />}
           <View style={styles.titles}>
-            <AppText role="heading" variant="titleLarge" numberOfLines={subtitle ? 1 : 2}>
+            <AppText
+              role="heading"
+              variant="titleLarge"
+              numberOfLines={subtitle ? 1 : 2}
+              maxFontSizeMultiplier={1.3}
+            >
               {title}
             </AppText>
             {Boolean(subtitle) && (

@@ -1,14 +1,13 @@
 import { useState } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
-import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePullToRefresh } from '../../data/usePullToRefresh';
 import { KeyboardAwareScrollView, KeyboardStickyView } from '../../device/keyboardViews';
 import { SPACING } from '../../theme/tokens';
+import { ContentFooter } from './ContentFooter';
 
 /** A scrolling screen body. `footer` stays in view above the keyboard, and the focused field above the footer. */
 export function ScrollContent({ children, footer, onRefresh }) {
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const refreshProps = usePullToRefresh(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
@@ -17,6 +16,8 @@ export function ScrollContent({ children, footer, onRefresh }) {
     <View style={styles.container}>
       <KeyboardAwareScrollView
         bottomOffset={(footer ? footerHeight : 0) + SPACING.lg}
+        // Lets the keyboard scroll a body that has no controls.
+        tabIndex={0}
         keyboardShouldPersistTaps="handled"
         refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
         style={styles.container}
@@ -25,12 +26,9 @@ export function ScrollContent({ children, footer, onRefresh }) {
       </KeyboardAwareScrollView>
       {footer && (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
-          <View
-            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-            style={[styles.footer, { backgroundColor: colors.page, borderColor: colors.border }]}
-          >
+          <ContentFooter onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
             {footer}
-          </View>
+          </ContentFooter>
         </KeyboardStickyView>
       )}
     </View>
@@ -40,10 +38,4 @@ export function ScrollContent({ children, footer, onRefresh }) {
 const styles = StyleSheet.create({
   container: { flex: 1 },
   content: { padding: SPACING.md, gap: SPACING.md },
-  footer: {
-    paddingHorizontal: SPACING.md,
-    paddingVertical: 12,
-    gap: SPACING.sm,
-    borderTopWidth: StyleSheet.hairlineWidth,
-  },
 });

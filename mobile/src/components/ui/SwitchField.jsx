@@ -1,38 +1,40 @@
 import { StyleSheet, View } from 'react-native';
-import { Switch, useTheme } from 'react-native-paper';
 import { SIZES, SPACING } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { FieldMessage } from './FieldMessage';
+import { SwitchTrack } from './SwitchTrack';
 import { Touchable } from './Touchable';
 
-/** The whole row toggles the switch, which alone is exposed to assistive technology. */
+/** The whole row is the switch, because the track alone is smaller than a touch target. */
 export function SwitchField({ label, hint, error, value, onChange, disabled }) {
-  const { colors } = useTheme();
   return (
-    <View style={styles.row}>
-      <Touchable
-        role="none"
-        accessible={false}
-        tabIndex={-1}
-        disabled={disabled}
-        onPress={() => onChange(!value)}
-        style={styles.texts}
-      >
+    <Touchable
+      role="switch"
+      aria-label={label}
+      aria-checked={Boolean(value)}
+      accessibilityHint={error || hint}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      style={styles.row}
+    >
+      <View style={styles.texts}>
         <AppText variant="bodyLarge">{label}</AppText>
         <FieldMessage hint={hint} error={error} />
-      </Touchable>
-      <Switch
-        aria-label={label}
-        value={value}
-        disabled={disabled}
-        color={colors.primary}
-        onValueChange={onChange}
-      />
-    </View>
+      </View>
+      <View aria-hidden>
+        <SwitchTrack value={value} disabled={disabled} onChange={onChange} />
+      </View>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  texts: { flex: 1, minHeight: SIZES.touchTarget, justifyContent: 'center' },
+  row: {
+    minHeight: SIZES.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    backgroundColor: 'transparent',
+  },
+  texts: { flex: 1 },
 });

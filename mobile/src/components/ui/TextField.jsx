@@ -3,7 +3,7 @@ import { TextInput, useTheme } from 'react-native-paper';
 import { FieldFrame } from './FieldFrame';
 
 export function TextField({ label, hint, error, value, onChange, multiline, ...props }) {
-  const { colors } = useTheme();
+  const { colors, fonts } = useTheme();
   return (
     <FieldFrame label={label} hint={hint} error={error}>
       <TextInput
@@ -15,7 +15,7 @@ export function TextField({ label, hint, error, value, onChange, multiline, ...p
         onChangeText={onChange}
         error={Boolean(error)}
         multiline={multiline}
-        style={{ backgroundColor: colors.card }}
+        style={{ backgroundColor: colors.card, fontSize: fonts.bodyLarge.fontSize }}
         contentStyle={multiline ? styles.multiline : styles.singleLine}
         {...props}
       />

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { scaleWithText } from '../../theme/fontScale';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { IconTile } from '../ui/IconTile';
@@ -25,7 +26,11 @@ export function ModuleTiles() {
     <Panel title={t('workbench.modules')}>
       <View style={styles.grid}>
         {TILES.map(({ name, icon, tone, href }) => (
-          <Touchable key={name} onPress={() => router.push(href)} style={styles.tile}>
+          <Touchable
+            key={name}
+            onPress={() => router.push(href)}
+            style={[styles.tile, { minWidth: scaleWithText(88) }]}
+          >
             <IconTile icon={icon} tone={tone} size={48} />
             <AppText style={styles.label}>{t(`workbench.tiles.${name}`)}</AppText>
           </Touchable>
@@ -38,7 +43,8 @@ export function ModuleTiles() {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.sm },
   tile: {
-    width: '33.33%',
+    flexGrow: 1,
+    flexBasis: '33%',
     alignItems: 'center',
     gap: SPACING.sm,
     paddingVertical: SPACING.sm,

@@ -33,7 +33,6 @@ export function SetupStepRow({ step, onKeepDefault }) {
       </View>
       <ActionButton
         variant="secondary"
-        compact
         label={t('workbench.setup.keep')}
         accessibilityLabel={`${t('workbench.setup.keep')}: ${defaultText}`}
         onPress={onKeepDefault}

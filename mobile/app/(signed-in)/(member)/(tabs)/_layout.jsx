@@ -13,11 +13,7 @@ export default function TabsLayout() {
       tabBar={(props) => (isWide ? null : <BottomTabBar {...props} />)}
       screenOptions={{ headerShown: false }}
       // The key resets each tab's selection and search when the enterprise changes.
-      screenLayout={({ route, children }) => (
-        <TabPage key={enterprise.id} name={route.name}>
-          {children}
-        </TabPage>
-      )}
+      screenLayout={({ children }) => <TabPage key={enterprise.id}>{children}</TabPage>}
     >
       {DESTINATIONS.map(({ name }) => (
         <Tabs.Screen key={name} name={name} />

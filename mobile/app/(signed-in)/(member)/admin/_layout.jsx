@@ -1,18 +1,10 @@
 import { Stack } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../../../src/components/ui/EmptyState';
-import { Screen } from '../../../../src/components/ui/Screen';
-import { ScrollContent } from '../../../../src/components/ui/ScrollContent';
+import { MessageScreen } from '../../../../src/components/ui/MessageScreen';
 import { useEnterprise } from '../../../../src/session/sessionStore';
 
 export default function AdminLayout() {
   const { t } = useTranslation();
   if (useEnterprise().role === 'admin') return <Stack screenOptions={{ headerShown: false }} />;
-  return (
-    <Screen title={t('admin.title')}>
-      <ScrollContent>
-        <EmptyState icon="lock-outline" message={t('admin.adminsOnly')} />
-      </ScrollContent>
-    </Screen>
-  );
+  return <MessageScreen title={t('admin.title')} icon="lock-outline" message={t('admin.adminsOnly')} />;
 }

@@ -7,7 +7,7 @@ export default function HelpChatDetailScreen() {
   const { t } = useTranslation();
   const { helpChatId } = useLocalSearchParams();
   return (
-    <Screen title={t('help.title')}>
+    <Screen title={t('help.title')} isFullWidth>
       <HelpChatDetail key={helpChatId} chatId={helpChatId} />
     </Screen>
   );

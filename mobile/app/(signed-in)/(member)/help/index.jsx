@@ -23,6 +23,7 @@ export default function HelpChatScreen() {
   return (
     <Screen
       title={t('help.title')}
+      isFullWidth
       actions={
         <IconAction icon="history" label={t('help.history')} onPress={() => router.push('/help/history')} />
       }
