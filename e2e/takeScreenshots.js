@@ -2,14 +2,18 @@ import { mkdir } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
 import { chromium } from '@playwright/test';
 import { startTestServer } from '../server/test/testServer.js';
-import { createAppContext } from './support/appContext.js';
+import { findTextProblems } from './screens/findTextProblems.js';
+import { SCREEN_STATES } from './screens/screenStates.js';
+import { groupScreensByPerson, tourScreens } from './screens/screenTour.js';
 import { LAUNCH_OPTIONS } from './support/browser.js';
 
-// Writes screenshots/SCREEN.LOCALE.WIDTH.THEME.png for the sample's screens. Each option is a comma-separated list.
+// Writes screenshots/SCREEN.STATE.LOCALE.WIDTH.THEME.png for the sample's screens, and prints the text problems
+// of each. Every option is a comma-separated list; `screens` holds prefixes of names.
 
 const { values } = parseArgs({
   options: {
     screens: { type: 'string', default: '' },
+    states: { type: 'string', default: Object.keys(SCREEN_STATES).join() },
     locales: { type: 'string', default: 'fr,zh-Hans,zh-Hant,en' },
     widths: { type: 'string', default: '360,390,1280' },
     themes: { type: 'string', default: 'light,dark' },
@@ -17,42 +21,45 @@ const { values } = parseArgs({
   },
 });
 const options = Object.fromEntries(Object.entries(values).map(([name, list]) => [name, list.split(',')]));
+const viewports = options.widths.map((width) => ({ width: Number(width), height: Number(values.height) }));
 
-async function captureScreen(browser, server, screen, locale) {
-  const user = screen.person && (await server.signIn(server.sample.people[screen.person].id));
-  await user?.patch('/me', { locale });
-  const context = await createAppContext(browser, server, user, { locale });
-  const page = await context.newPage();
-  page.on('pageerror', (error) => console.error(`${screen.name}: ${error.message}`));
-  page.on(
-    'console',
-    (message) => message.type() === 'error' && console.error(`${screen.name}: ${message.text()}`),
-  );
-  await page.goto(screen.path, { waitUntil: 'networkidle' });
-  for (const width of options.widths) {
-    for (const theme of options.themes) {
-      await page.setViewportSize({ width: Number(width), height: Number(options.height) });
-      await page.emulateMedia({ colorScheme: theme });
-      await page.evaluate(
-        () => new Promise((resolve) => setTimeout(() => requestIdleCallback(resolve), 200)),
-      );
-      await page.screenshot({ path: `screenshots/${screen.name}.${locale}.${width}.${theme}.png` });
+async function captureScreen({ page, waitUntilIdle }, name) {
+  for (const viewport of viewports) {
+    await page.setViewportSize(viewport);
+    for (const colorScheme of options.themes) {
+      await page.emulateMedia({ colorScheme });
+      await waitUntilIdle();
+      await page.screenshot({ path: `screenshots/${name}.${viewport.width}.${colorScheme}.png` });
+    }
+    for (const { kind, text } of await page.evaluate(findTextProblems))
+      console.log(`${name}.${viewport.width}: ${kind}: ${text.slice(0, 80)}`);
+  }
+}
+
+async function captureScreens(browser, server, stateName, locale) {
+  const { signIn, hasScreen, beforeLoad, afterOpen } = SCREEN_STATES[stateName];
+  const isSelected = ({ name }) => options.screens.some((prefix) => name.startsWith(prefix));
+  const selectedScreens = server.sample.screens.filter(isSelected).filter(hasScreen);
+  const tourOptions = { locale, beforeLoad, viewport: viewports[0], colorScheme: options.themes[0] };
+  for (const [person, screens] of groupScreensByPerson(selectedScreens)) {
+    const user = person && (await signIn(server, person));
+    await user?.patch('/me', { locale });
+    for await (const visit of tourScreens(browser, server, user, screens, tourOptions)) {
+      await afterOpen?.(visit);
+      await captureScreen(visit, `${visit.screen.name}.${stateName}.${locale}`);
+      await visit.page.context().setOffline(false);
     }
   }
-  await context.close();
+  console.log(`Captured ${selectedScreens.length} screens (${stateName}, ${locale}) in screenshots/`);
 }
 
 await mkdir('screenshots', { recursive: true });
 const server = await startTestServer({ hasSample: true, isClockFrozen: false });
 const browser = await chromium.launch(LAUNCH_OPTIONS);
 try {
-  const screens = server.sample.screens.filter(({ name }) =>
-    options.screens.some((prefix) => name.startsWith(prefix)),
-  );
-  for (const screen of screens) {
-    for (const locale of options.locales) await captureScreen(browser, server, screen, locale);
+  for (const stateName of options.states) {
+    for (const locale of options.locales) await captureScreens(browser, server, stateName, locale);
   }
-  console.log(`Captured ${screens.length} screens in screenshots/`);
 } finally {
   await browser.close();
   await server.destroy();
