@@ -132,3 +132,11 @@ test('opening a record clears its notification from the bell', async ({ firm, al
   await getButton(page, 'Back').click();
   await expect(getButton(page, 'Notifications (1)')).toBeVisible();
 });
+
+test("a device does not undo another device's time zone", async ({ alice, openApp }) => {
+  const page = await openApp(alice);
+  await expect.poll(async () => (await alice.get('/me')).timeZone).toBe('Europe/Paris');
+  await alice.patch('/me', { timeZone: 'Asia/Taipei', name: 'Alice Abroad' });
+  await expect(getText(page, 'Hello, Alice Abroad')).toBeVisible();
+  expect((await alice.get('/me')).timeZone).toBe('Asia/Taipei');
+});

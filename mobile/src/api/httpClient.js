@@ -32,6 +32,15 @@ export function isRefusal(error) {
   return error.status >= 400 && error.status < 500;
 }
 
+/** A download asks for bytes, and so receives its refusal as bytes too. */
+function readErrorBody(data) {
+  try {
+    return (data instanceof ArrayBuffer ? JSON.parse(new TextDecoder().decode(data)) : data).error;
+  } catch {
+    return null;
+  }
+}
+
 /** `config` is an axios request config. Resolves with the answer's body, or throws a CallError. */
 export async function sendCall(config) {
   const { serverUrl, token: sessionToken } = useSessionStore.getState();
@@ -49,11 +58,12 @@ export async function sendCall(config) {
     });
   if (response.headers['x-server-time']) recordServerTime(Number(response.headers['x-server-time']));
   if (response.status < 300) return response.data;
+  const error = readErrorBody(response.data);
   // An answer without our error body comes from a proxy in front of the server.
-  if (!response.data?.error?.code) throw new CallError();
+  if (!error?.code) throw new CallError();
   if (response.status === 401 && token === useSessionStore.getState().token)
     await endSession({ isExpired: true });
-  throw new CallError({ ...response.data.error, status: response.status });
+  throw new CallError({ ...error, status: response.status });
 }
 
 async function sendPost(url, data = {}) {

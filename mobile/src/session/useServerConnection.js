@@ -2,12 +2,12 @@ import { useEffect } from 'react';
 import { refreshAllResources, refreshResourcesOnEvent } from '../data/queryClient';
 import { useDeviceStore } from '../device/deviceStore';
 import { useServices } from '../services/servicesContext';
-import { refreshAccount } from './accountActions';
+import { refreshAccount, syncDeviceSettings } from './accountActions';
 import { recordServerTime } from './serverClock';
 import { endSession } from './sessionLifecycle';
 import { useSessionStore } from './sessionStore';
 
-const ACCOUNT_EVENT_TYPES = ['ready', 'enterprise.updated', 'user.updated'];
+const ACCOUNT_EVENT_TYPES = ['enterprise.updated', 'user.updated'];
 
 function handleEvent({ type, data }) {
   if (type === 'unauthenticated') endSession({ isExpired: true });
@@ -16,6 +16,7 @@ function handleEvent({ type, data }) {
   if (type === 'ready') refreshAllResources();
   else refreshResourcesOnEvent(type);
   // On failure the stored account stays in use, and the next connection tries again.
+  if (type === 'ready') syncDeviceSettings().catch(() => {});
   if (ACCOUNT_EVENT_TYPES.includes(type)) refreshAccount().catch(() => {});
 }
 

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { shiftFieldsSchema } from '../attendance/attendanceSchemas.js';
 import { createLineSchema } from '../commonSchemas.js';
-import { isValidTimeZone } from '../time.js';
+import { timeZoneSchema } from '../timeZoneSchema.js';
 
 export const INVITE_CODE_LENGTH = 6;
 export const DEFAULT_GEOFENCE_RADIUS_M = 200;
@@ -23,7 +23,7 @@ export const geofenceSchema = z.object({
 export const enterpriseCreateSchema = z.object({
   name: nameSchema,
   industry: industrySchema,
-  timeZone: z.string().trim().max(64).refine(isValidTimeZone, 'validation.timeZone').default('UTC'),
+  timeZone: timeZoneSchema.default('UTC'),
   currency: currencySchema.default('EUR'),
 });
 

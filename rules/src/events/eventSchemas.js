@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { createIdListSchema, createLineSchema, dateSchema, instantSchema } from '../commonSchemas.js';
 import { DAY_MS, toEpochMs } from '../time.js';
-import { timeZoneSchema } from './timeZoneSchema.js';
+import { timeZoneSchema } from '../timeZoneSchema.js';
 
 export const MAX_ATTENDEE_COUNT = 200;
 export const MAX_EVENT_DAYS = 90;

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { createIdListSchema, dateSchema, idSchema, instantSchema } from '../commonSchemas.js';
 import { DAY_MS, toEpochMs } from '../time.js';
 import { checkEventTiming, MAX_ATTENDEE_COUNT } from './eventSchemas.js';
-import { timeZoneSchema } from './timeZoneSchema.js';
+import { timeZoneSchema } from '../timeZoneSchema.js';
 
 const MAX_SCHEDULE_DAYS = 62;
 // iOS keeps at most 64 pending notifications for an app.

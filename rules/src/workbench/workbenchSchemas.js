@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { timeZoneSchema } from '../events/timeZoneSchema.js';
+import { timeZoneSchema } from '../timeZoneSchema.js';
 
 export const SETUP_STEPS = ['office', 'hours', 'people', 'approvers'];
 

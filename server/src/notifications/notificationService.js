@@ -7,8 +7,14 @@ import { createRateLimiter } from '../platform/rateLimiter.js';
 import { getTranslator } from '../platform/translator.js';
 import { createNotificationStore } from './notificationStore.js';
 
-function renderNotification({ id, enterpriseId, type, values, path, createdAt, readAt }, locale) {
-  const text = getTranslator(locale)(`notifications.${type}`, { replace: values, count: values.count });
+/** Moves each `{ at, timeZone }` among `values` to the reader's `timeZone`, if that is known. */
+function applyTimeZone(values, timeZone) {
+  if (!timeZone) return values;
+  return Object.fromEntries(Object.entries(values).map(([name, value]) => [name, value?.at ? { at: value.at, timeZone } : value]));
+}
+
+function renderNotification({ id, enterpriseId, type, values, path, createdAt, readAt }, { locale, timeZone }) {
+  const text = getTranslator(locale)(`notifications.${type}`, { replace: applyTimeZone(values, timeZone), count: values.count });
   return { id, enterpriseId, type, text, path, createdAt, readAt };
 }
 
@@ -28,7 +34,7 @@ export function createNotificationService({ database, clock, hooks, realtime, se
 
   function enqueueNotificationMail(recipient, { enterpriseId, type, values = {}, path, mailCategory }) {
     if (!recipient.email || store.listMutedCategories(recipient.id).includes(mailCategory)) return;
-    const { text } = renderNotification({ type, values }, recipient.locale);
+    const { text } = renderNotification({ type, values }, recipient);
     const link = new URL(settings.publicUrl + path);
     if (enterpriseId) link.searchParams.set('enterprise', enterpriseId);
     services.mail.enqueueMail({
@@ -53,7 +59,7 @@ export function createNotificationService({ database, clock, hooks, realtime, se
       const notification = { id: createId(), enterpriseId, type, values, path, createdAt, readAt: null };
       store.insertNotification(recipient.id, notification);
       realtime.publishEvent([recipient.id], 'notification.new', {
-        ...renderNotification(notification, recipient.locale),
+        ...renderNotification(notification, recipient),
         isUrgent,
       });
       if (isMailed) enqueueNotificationMail(recipient, notice);
@@ -66,10 +72,11 @@ export function createNotificationService({ database, clock, hooks, realtime, se
   }
 
   function listNotifications(user, query, locale) {
+    const { timeZone } = services.users.getUser(user.id);
     return pageNewestFirst(
       query,
       (page) => store.listNotifications({ userId: user.id, ...page }),
-      (notification) => renderNotification(notification, locale),
+      (notification) => renderNotification(notification, { locale, timeZone }),
     );
   }
 

@@ -1,7 +1,7 @@
 import { shiftFieldsSchema } from '@daybench/rules/attendance/attendanceSchemas';
 import { idSchema, timeSchema } from '@daybench/rules/commonSchemas';
 import { formatWeekday } from '@daybench/rules/formatting';
-import { isValidTimeZone } from '@daybench/rules/time';
+import { timeZoneSchema } from '@daybench/rules/timeZoneSchema';
 import * as z from 'zod';
 import { localizedTextSchema } from '../catalogs/localizedText.js';
 import { pageArray } from '../platform/paging.js';
@@ -12,7 +12,7 @@ const stationSchema = z.object({
   name: localizedTextSchema,
   lat: z.number().min(-85).max(85),
   lng: z.number().min(-180).max(180),
-  timeZone: z.string().refine(isValidTimeZone, 'validation.timeZone'),
+  timeZone: timeZoneSchema,
   openingHours: z
     .array(z.object({ weekdays: shiftFieldsSchema.shape.weekdays, open: timeSchema, close: timeSchema }))
     .min(1),

@@ -25,5 +25,5 @@ export function TileGrid({ remoteTiles, localTile }) {
 }
 
 const styles = StyleSheet.create({
-  grid: { flex: 1, margin: SPACING.sm },
+  grid: { flex: 1, margin: SPACING.sm, overflow: 'hidden' },
 });

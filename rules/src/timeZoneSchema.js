@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { isValidTimeZone } from '../time.js';
+import { isValidTimeZone } from './time.js';
 
 // Checking a name constructs an Intl formatter, which costs more than the rest of a schedule call.
 const canonicalNames = new Map();
@@ -7,6 +7,7 @@ const canonicalNames = new Map();
 /** Outputs the canonical name, so that caches keyed by time zone do not grow with each spelling. */
 export const timeZoneSchema = z
   .string()
+  .trim()
   .max(64)
   .refine((name) => canonicalNames.has(name.toLowerCase()) || isValidTimeZone(name), 'validation.timeZone')
   .transform((name) => {
