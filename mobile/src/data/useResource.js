@@ -61,8 +61,12 @@ export function useResource({
   const pages = isAccessLost || isAwaitingFreshData ? undefined : (query.data?.pages ?? offlinePages);
   const items = useMemo(() => pages?.flatMap((page) => page.items ?? []) ?? [], [pages]);
 
-  function loadMore() {
-    if (query.hasNextPage && !query.isError) query.fetchNextPage({ cancelRefetch: false });
+  async function loadMore() {
+    if (!query.hasNextPage || query.isError) return;
+    const result = await query.fetchNextPage({ cancelRefetch: false });
+    // During a reload, fetchNextPage only waits for that reload, and a list reports its end only once.
+    if (result.hasNextPage && !result.isError && result.data.pages.length === query.data.pages.length)
+      query.fetchNextPage({ cancelRefetch: false });
   }
 
   /** Shows a record that an action has just answered with. */
