@@ -7,7 +7,7 @@ CREATE TABLE users (
   phone TEXT UNIQUE,
   avatar_url TEXT,
   locale TEXT NOT NULL,
-  time_zone TEXT, -- of the device that connected last
+  device_time_zone TEXT, -- of the device that connected last
   name_search_text TEXT NOT NULL DEFAULT '', -- for viewers who may not see the e-mail address and phone number
   search_text TEXT NOT NULL,
   created_at TEXT NOT NULL,

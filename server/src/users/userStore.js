@@ -1,7 +1,7 @@
 import { buildSearchText } from '@daybench/rules/searchText';
 import { listPhoneForms } from './phoneNumbers.js';
 
-const SELECT_USERS = 'SELECT id, name, email, phone, avatar_url AS avatarUrl, locale, time_zone AS timeZone FROM users';
+const SELECT_USERS = 'SELECT id, name, email, phone, avatar_url AS avatarUrl, locale, device_time_zone AS timeZone FROM users';
 
 function addSearchTexts(user) {
   return {
@@ -24,7 +24,7 @@ export function createUserStore(database) {
   const selectDeletedAt = database.prepare('SELECT account_deleted_at FROM users WHERE id = ?').pluck();
   const updateUser = database.prepare(`
     UPDATE users SET name = :name, email = :email, phone = :phone, avatar_url = :avatarUrl, locale = :locale,
-      time_zone = :timeZone, name_search_text = :nameSearchText, search_text = :searchText
+      device_time_zone = :timeZone, name_search_text = :nameSearchText, search_text = :searchText
     WHERE id = :id`);
   const markDeleted = database.prepare('UPDATE users SET account_deleted_at = ? WHERE id = ?');
 
