@@ -46,7 +46,7 @@ export default defineConfig([
     settings: { 'import/ignore': ['node_modules'] },
   },
   {
-    files: ['{server,dev,e2e,bench}/**', '**/*.config.js', 'mobile/{scripts,test}/**', ...TEST_FILES],
+    files: ['{server,dev,e2e,bench}/**', '**/*.config.{js,cjs}', 'mobile/{scripts,test}/**', ...TEST_FILES],
     languageOptions: { globals: globals.node },
   },
   { files: ['mobile/test/**', '**/*.test.jsx'], languageOptions: { globals: globals.jest } },

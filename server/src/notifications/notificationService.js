@@ -10,11 +10,19 @@ import { createNotificationStore } from './notificationStore.js';
 /** Moves each `{ at, timeZone }` among `values` to the reader's `timeZone`, if that is known. */
 function applyTimeZone(values, timeZone) {
   if (!timeZone) return values;
-  return Object.fromEntries(Object.entries(values).map(([name, value]) => [name, value?.at ? { at: value.at, timeZone } : value]));
+  return Object.fromEntries(
+    Object.entries(values).map(([name, value]) => [name, value?.at ? { at: value.at, timeZone } : value]),
+  );
 }
 
-function renderNotification({ id, enterpriseId, type, values, path, createdAt, readAt }, { locale, timeZone }) {
-  const text = getTranslator(locale)(`notifications.${type}`, { replace: applyTimeZone(values, timeZone), count: values.count });
+function renderNotification(
+  { id, enterpriseId, type, values, path, createdAt, readAt },
+  { locale, timeZone },
+) {
+  const text = getTranslator(locale)(`notifications.${type}`, {
+    replace: applyTimeZone(values, timeZone),
+    count: values.count,
+  });
   return { id, enterpriseId, type, text, path, createdAt, readAt };
 }
 

@@ -78,7 +78,13 @@ test("reading a record leaves another user's notification unread", async ({ serv
 
 test("a time is written in the reader's time zone", async ({ firm, alice, bob }) => {
   await bob.patch('/me', { timeZone: 'Asia/Shanghai' });
-  const booking = { title: 'Review', start: '2027-03-02T09:00:00Z', durationMin: 30, mode: 'video', inviteeIds: [bob.id] };
+  const booking = {
+    title: 'Review',
+    start: '2027-03-02T09:00:00Z',
+    durationMin: 30,
+    mode: 'video',
+    inviteeIds: [bob.id],
+  };
   await alice.post(`${firm.path}/meetings`, booking);
   const [{ text }] = (await bob.get('/notifications')).items;
   expect(text).toContain('17:00 (UTC+8)');

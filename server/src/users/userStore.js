@@ -1,7 +1,8 @@
 import { buildSearchText } from '@daybench/rules/searchText';
 import { listPhoneForms } from './phoneNumbers.js';
 
-const SELECT_USERS = 'SELECT id, name, email, phone, avatar_url AS avatarUrl, locale, device_time_zone AS timeZone FROM users';
+const SELECT_USERS =
+  'SELECT id, name, email, phone, avatar_url AS avatarUrl, locale, device_time_zone AS timeZone FROM users';
 
 function addSearchTexts(user) {
   return {
