@@ -40,8 +40,11 @@ export function MessageScroller({ ref, rows, renderRow, onReachOlder, onReachNew
 
   function scrollToRow(key) {
     const element = [...listRef.current.children].find((child) => child.dataset.key === key);
-    anchorRef.current = null;
     element?.scrollIntoView({ block: 'center' });
+    // A window shorter than the viewport fires no scroll event, which would otherwise set the anchor.
+    anchorRef.current = element
+      ? { element, offset: getOffsetFromBottom(viewportRef.current, element) }
+      : null;
     pendingKeyRef.current = element ? null : key;
   }
 
