@@ -19,12 +19,13 @@ async function listSources(bundleDirectory) {
 
 const outputDirectory = await mkdtemp(path.join(tmpdir(), 'daybench-bundles-'));
 try {
-  // Bytecode adds nothing to this check, and its compiler does not run on Arm Linux.
+  // Minifying and bytecode add nothing to this check, and the bytecode compiler does not run on Arm Linux.
   await runExpo([
     'export',
     '--platform',
     'all',
     '--no-bytecode',
+    '--no-minify',
     '--source-maps',
     '--output-dir',
     outputDirectory,
