@@ -15,6 +15,8 @@ const DISABLED_FEATURES = [
   'WebUIOmniboxPopup',
   'WebUIOmniboxAimPopup',
   'PreloadTopChromeWebUI',
+  // Calls then need no multicast, which an isolated network lacks.
+  'WebRtcHideLocalIpsWithMdns',
   // Our switch replaces Playwright's, so its entries that stop background traffic or steady the tests are repeated.
   'AimEnabled',
   'AvoidUnnecessaryBeforeUnloadCheckSync',
