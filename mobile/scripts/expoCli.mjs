@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
 export const APP_DIRECTORY = path.join(import.meta.dirname, '..');
@@ -17,7 +18,11 @@ export function spawnExpo(cliArguments, { cwd = APP_DIRECTORY, env } = {}) {
   });
 }
 
+/** Runs an `export` on every core. Metro's default is a single worker on a 2-core machine. */
 export async function runExpo(cliArguments) {
-  const [exitCode] = await once(spawnExpo(cliArguments), 'exit');
+  const [exitCode] = await once(
+    spawnExpo([...cliArguments, '--max-workers', String(availableParallelism())]),
+    'exit',
+  );
   if (exitCode !== 0) throw new Error(`expo ${cliArguments.join(' ')} exited with code ${exitCode}`);
 }

@@ -11,7 +11,10 @@ import { createNotificationStore } from './notificationStore.js';
 function applyTimeZone(values, timeZone) {
   if (!timeZone) return values;
   return Object.fromEntries(
-    Object.entries(values).map(([name, value]) => [name, value?.timeZone ? { at: value.at, timeZone } : value]),
+    Object.entries(values).map(([name, value]) => [
+      name,
+      value?.timeZone ? { at: value.at, timeZone } : value,
+    ]),
   );
 }
 
