@@ -1,6 +1,6 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { createContext } from './createContext.js';
+import { createExpressServer } from './http/expressServer.js';
 import { createHttpApp } from './http/httpApp.js';
 import { attachSocketServer } from './realtime/socketServer.js';
 
@@ -13,10 +13,9 @@ const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 export async function startServer({ middleware, ...dependencies }) {
   const context = createContext(dependencies);
   const { settings, logger, jobs, services } = context;
-  const httpServer = createServer(
-    { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
-    createHttpApp(context, middleware),
-  );
+  const httpServer = createExpressServer(createHttpApp(context, middleware), {
+    keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS,
+  });
   // Node accepts one connection per event-loop turn. If every turn synced to disk, a rush would fill the backlog.
   httpServer.on('connection', context.postponeCommit);
   const socketServer = attachSocketServer(httpServer, context);
