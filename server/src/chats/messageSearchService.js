@@ -1,3 +1,4 @@
+import { isDiskFullError } from '../platform/errors.js';
 import { buildPage, decodeCursor } from '../platform/paging.js';
 import { buildMatchExpression } from './matchExpression.js';
 import { createMessageSearchStore } from './messageSearchStore.js';
@@ -13,13 +14,22 @@ export function createMessageSearchService({ database, services, write }) {
     if (Number(lastMessageId) % INDEX_BATCH_SIZE === 0) store.indexPending();
   }
 
-  async function listHits(user, { chatId = null, enterpriseId = null, q, cursor, limit }) {
+  function readHits(user, { chatId = null, enterpriseId = null, q, cursor, limit }) {
     const [beforeId] = decodeCursor(cursor, [MAX_MESSAGE_ID]);
-    if (store.hasPending()) await write(store.indexPending);
     const match = buildMatchExpression({ query: q, chatId }, store.listTerms);
     if (!match) return { items: [], next: null };
     const hits = store.listHits({ userId: user.id, chatId, enterpriseId, match, beforeId, limit });
     return buildPage(hits, limit, (hit) => [Number(hit.id)]);
+  }
+
+  async function listHits(user, query) {
+    try {
+      if (store.hasPending()) await write(store.indexPending);
+    } catch (error) {
+      if (!isDiskFullError(error)) throw error;
+      return store.readWithPendingIndexed(() => readHits(user, query));
+    }
+    return readHits(user, query);
   }
 
   async function searchChat(user, chatId, query) {

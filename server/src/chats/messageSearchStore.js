@@ -70,6 +70,18 @@ export function createMessageSearchStore(database) {
     updateProgress.run();
   }
 
+  /** Returns the result of `read()` on a complete index, without writing to disk. */
+  function readWithPendingIndexed(read) {
+    database.exec('BEGIN');
+    try {
+      indexPending();
+      return read();
+    } finally {
+      // SQLITE_FULL rolls back by itself.
+      if (database.inTransaction) database.exec('ROLLBACK');
+    }
+  }
+
   function reindexMessage(messageId) {
     deleteEntry.run(messageId);
     insertEntry.run(messageId);
@@ -79,6 +91,7 @@ export function createMessageSearchStore(database) {
     hasPending: () => Boolean(selectHasPending.get()),
     listTerms,
     indexPending,
+    readWithPendingIndexed,
     reindexMessage,
     listHits: (filter) => selectHits.all(filter).map(toHit),
   };

@@ -1,5 +1,6 @@
 import { Router } from 'express';
 import { createIdempotencyService } from '../idempotency/idempotencyService.js';
+import { listRequiredJobTypes } from '../jobs/jobDependencies.js';
 import { parseInput } from '../platform/errors.js';
 import { createBodyParserFactory } from './jsonBody.js';
 import { getRequestLocale } from './requestLocale.js';
@@ -71,11 +72,12 @@ export function createApiRouter(context) {
     const routeName = `${method.toUpperCase()} ${path}`;
     const parseBody = method === 'get' ? null : createBodyParser(options.maxBodyBytes);
     const runsInsideWrite = method !== 'get' && !options.isAsync;
+    const requiredJobTypes = listRequiredJobTypes(method, path);
 
     router[method](path, async (request, response) => {
       if (parseBody) await parseBody(request, response);
       // No call may observe state that an overdue job is about to change.
-      if (jobs.hasDueJobs()) await jobs.runDueJobs();
+      if (jobs.hasDueJobs()) await jobs.requireDueJobs(requiredJobTypes);
       const call = createCall(routeName, options, request, response);
       const result = await (runsInsideWrite ? call.commit(() => handler(call)) : handler(call));
       if (!response.headersSent) response.status(options.status ?? 200).json(result ?? {});

@@ -61,14 +61,23 @@ export function createJobService({ database, clock, hooks, logger, write }) {
     }
   }
 
-  /** Never rejects, so that reads work while nothing can be committed. The jobs then stay due. */
+  /** Never rejects. While nothing can be committed, it resolves with that error, and the jobs stay due. */
   function runDueJobs() {
     activeRun ??= drainDueJobs()
-      .catch((error) => logger.error({ code: error.code }, `Due jobs were not committed: ${error.message}`))
+      .catch((error) => {
+        logger.error({ code: error.code }, `Due jobs were not committed: ${error.message}`);
+        return error;
+      })
       .finally(() => {
         activeRun = null;
       });
     return activeRun;
+  }
+
+  /** Runs the due jobs, and rejects with the commit's error if one of `requiredTypes` stays due. */
+  async function requireDueJobs(requiredTypes) {
+    const commitError = await runDueJobs();
+    if (commitError && store.hasDueJobOfTypes(clock.now(), requiredTypes)) throw commitError;
   }
 
   return {
@@ -79,5 +88,6 @@ export function createJobService({ database, clock, hooks, logger, write }) {
     isJobScheduled: (type, key) => Boolean(store.findJob(type, key)),
     hasDueJobs,
     runDueJobs,
+    requireDueJobs,
   };
 }

@@ -5,6 +5,9 @@ export function createJobStore(database) {
   const selectDueJobs = database.prepare(
     'SELECT type, key FROM jobs WHERE due_at <= ? ORDER BY due_at LIMIT ?',
   );
+  const selectDueJobOfTypes = database.prepare(
+    'SELECT 1 FROM jobs WHERE due_at <= ? AND type IN (SELECT value FROM json_each(?))',
+  );
   const selectNextDueAt = database.prepare('SELECT min(due_at) FROM jobs').pluck();
   const updateDueAt = database.prepare('UPDATE jobs SET due_at = ? WHERE type = ? AND key = ?');
   const deleteJob = database.prepare('DELETE FROM jobs WHERE type = ? AND key = ?');
@@ -13,6 +16,7 @@ export function createJobStore(database) {
     upsertJob: (job) => upsertJob.run(job),
     findJob: (type, key) => selectJob.get(type, key),
     listDueJobs: (now, limit) => selectDueJobs.all(now, limit),
+    hasDueJobOfTypes: (now, types) => Boolean(selectDueJobOfTypes.get(now, JSON.stringify(types))),
     getNextDueAt: () => selectNextDueAt.get(),
     postponeJob: (type, key, dueAt) => updateDueAt.run(dueAt, type, key),
     deleteJob: (type, key) => deleteJob.run(type, key),
