@@ -1,3 +1,4 @@
+import { formatWeekday } from '@daybench/rules/formatting';
 import { getUtcOffsetMinutes, MINUTE_MS, toEpochMs, toIso } from '@daybench/rules/time';
 import Papa from 'papaparse';
 import { describeDetails } from '../audit/auditDetails.js';
@@ -31,6 +32,10 @@ export function createCsvFormat({ locale, timeZone }) {
       toIso(toEpochMs(at) + getUtcOffsetMinutes(at, timeZone) * MINUTE_MS)
         .slice(0, 19)
         .replace('T', ' '),
+    weekdays: (json) =>
+      JSON.parse(json)
+        .map((weekday) => formatWeekday(weekday, locale))
+        .join(' '),
     code: translateCode,
     ticketEvent(json) {
       const [event, values] = JSON.parse(json);

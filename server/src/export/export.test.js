@@ -1,20 +1,7 @@
-import { unzipSync } from 'fflate';
-import Papa from 'papaparse';
 import { expect, onTestFinished } from 'vitest';
+import { downloadExport, downloadRows } from '../../test/exportDownloads.js';
 import { OFFICE_POSITION, startTestServer } from '../../test/testServer.js';
 import { test } from '../../test/ticketFixtures.js';
-
-/** Resolves with the text of each file in the archive, by its path. */
-async function downloadExport({ admin, path }, { query = '', locale = 'en' } = {}) {
-  const archive = unzipSync(await admin.get(`${path}/export${query}`, { 'Accept-Language': locale }));
-  return Object.fromEntries(
-    Object.entries(archive).map(([name, bytes]) => [name, Buffer.from(bytes).toString()]),
-  );
-}
-
-async function downloadRows(firm, fileName) {
-  return Papa.parse((await downloadExport(firm))[fileName], { header: true, skipEmptyLines: true }).data;
-}
 
 async function createExpense(firm, user, { reason = 'Client visit', ...input } = {}) {
   const receipt = await user.uploadFile('发票 été.txt', `Receipt: ${reason}`);
@@ -116,12 +103,15 @@ test('the eleventh export in a row is refused', async ({ firm }) => {
   await expect(downloadExport(firm)).rejects.toMatchObject({ status: 429 });
 });
 
-test('the export of the sample company holds no untranslated key', async () => {
+test('the exports of the sample hold no untranslated key', async () => {
   const server = await startTestServer({ hasSample: true });
   onTestFinished(server.destroy);
-  const admin = await server.signIn(server.sample.people.camille.id);
-  const [{ id }] = (await admin.get('/enterprises')).items;
-  const files = await downloadExport({ admin, path: `/enterprises/${id}` });
+  const { enterprises, members } = server.context.services;
+  const files = [];
+  for (const { id } of enterprises.listOpenEnterprises()) {
+    const admin = await server.signIn(members.listAdminIds(id)[0]);
+    files.push(await downloadExport({ admin, path: `/enterprises/${id}` }));
+  }
   const keyPattern =
     /\b(export|audit|roles|punch|requests|expenses|tasks|tickets|ticketLog|ledger|devices|alerts|\w+Types)\.(?!csv)\w+|{{/g;
   expect(JSON.stringify(files).match(keyPattern)).toBeNull();

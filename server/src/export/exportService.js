@@ -64,10 +64,10 @@ export function createExportService({ database, clock, services, settings, write
   async function startExport(user, enterpriseId, { filesYear }, locale) {
     services.members.requireAdmin(user, enterpriseId);
     exportLimiter.consumeToken(user.id);
-    const { timeZone } = services.enterprises.getEnterprise(enterpriseId);
+    const { timeZone, isProvider } = services.enterprises.getEnterprise(enterpriseId);
     const scope = { user, enterpriseId, locale, timeZone };
     const attachmentEntries = filesYear ? await listAttachmentEntries(scope, filesYear) : [];
-    const tableEntries = store.tables.map((table) => ({
+    const tableEntries = store.listTables({ isProvider }).map((table) => ({
       name: `${getTranslator(locale)(`export.tables.${table.name}`)}.csv`,
       chunks: generateCsv(scope, table),
       isCompressible: true,
