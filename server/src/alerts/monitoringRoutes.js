@@ -23,7 +23,7 @@ export function registerMonitoringRoutes(api, { alertIntake, monitoring }) {
   );
 
   // Before the body is read, so that only the holder of a token can make the server parse a large one.
-  api.router.use('/alert-hooks', (request, response, next) => {
+  api.use('/alert-hooks', (request, response, next) => {
     monitoring.admitHook(getBearerToken(request));
     next();
   });

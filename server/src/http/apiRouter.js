@@ -4,14 +4,22 @@ import { listRequiredJobTypes } from '../jobs/jobDependencies.js';
 import { parseInput } from '../platform/errors.js';
 import { createBodyParserFactory } from './jsonBody.js';
 import { getRequestLocale } from './requestLocale.js';
+import { createResourceRouters } from './resourceRouters.js';
 
 export function getBearerToken(request) {
   return request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1] ?? '';
 }
 
+function sendJson(response, status, answer) {
+  const json = Buffer.isBuffer(answer) ? answer : Buffer.from(JSON.stringify(answer));
+  const headers = { 'Content-Type': 'application/json; charset=utf-8', 'Content-Length': json.length };
+  response.writeHead(status, headers).end(json);
+}
+
 /**
  * Routes are declared as `api.post(path, options, handler)`. The handler receives
- * `{ user, session, params, query, body, locale, request, response, commit }` and returns the JSON answer.
+ * `{ user, session, params, query, body, locale, request, response, commit }` and returns the JSON answer, as a
+ * value or as a Buffer.
  * Every handler except a GET's runs synchronously inside `write`, and a POST's honours Idempotency-Key.
  *
  * Options:
@@ -26,6 +34,7 @@ export function createApiRouter(context) {
   const { clock, jobs, services, write } = context;
   const idempotency = createIdempotencyService(context);
   const router = Router();
+  const { getRouter, dispatchRequest } = createResourceRouters();
   const createBodyParser = createBodyParserFactory();
   const routes = [];
   const commitWrappers = new Map();
@@ -33,7 +42,7 @@ export function createApiRouter(context) {
   router.use((request, response, next) => {
     response.setHeader('Cache-Control', 'no-store');
     response.setHeader('X-Server-Time', String(clock.now()));
-    next();
+    dispatchRequest(request, response, next);
   });
 
   function createCall(routeName, options, request, response) {
@@ -74,19 +83,21 @@ export function createApiRouter(context) {
     const runsInsideWrite = method !== 'get' && !options.isAsync;
     const requiredJobTypes = listRequiredJobTypes(method, path);
 
-    router[method](path, async (request, response) => {
+    getRouter(path)[method](path, async (request, response) => {
       if (parseBody) await parseBody(request, response);
       // No call may observe state that an overdue job is about to change.
       if (jobs.hasDueJobs()) await jobs.requireDueJobs(requiredJobTypes);
       const call = createCall(routeName, options, request, response);
       const result = await (runsInsideWrite ? call.commit(() => handler(call)) : handler(call));
-      if (!response.headersSent) response.status(options.status ?? 200).json(result ?? {});
+      if (!response.headersSent) sendJson(response, options.status ?? 200, result ?? {});
     });
   }
 
   return {
     router,
     routes,
+    /** Runs `middleware` before the routes under `path` that are declared later. */
+    use: (path, middleware) => getRouter(path).use(path, middleware),
     /** Runs the commits of `routeName` ('METHOD path') as `wrapper(call, operation)`, except on a replay. */
     wrapCommits: (routeName, wrapper) => commitWrappers.set(routeName, wrapper),
     get: (...route) => addRoute('get', ...route),
