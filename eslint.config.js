@@ -12,6 +12,11 @@ const SERVER_IMPORTS = {
 };
 const APP_IMPORTS = { regex: '(^|/)mobile/', message: 'This layer may not import the app.' };
 const ROUTE_IMPORTS = { regex: '\\.\\./app/', message: 'Nothing may import a route.' };
+const RESOURCE_IMPORTS = { regex: '/useResource$', message: "Load data through an area's hook." };
+const COMPONENT_IMPORTS = {
+  regex: '/components/',
+  message: 'Hooks and api modules may not import components.',
+};
 const STORE_IMPORTS = { regex: 'Store\\.js$', message: 'Routes call services, not stores.' };
 const OTHER_AREA_IMPORTS = {
   regex: '^\\.\\./.+(Store|Routes)\\.js$',
@@ -26,6 +31,7 @@ function restrictImports(files, patterns) {
   };
 }
 
+const APP_PATTERNS = [ADAPTER_IMPORTS, SERVER_IMPORTS, ROUTE_IMPORTS];
 const SERVER_PATTERNS = [APP_IMPORTS, ADAPTER_IMPORTS, OTHER_AREA_IMPORTS];
 
 export default defineConfig([
@@ -53,7 +59,8 @@ export default defineConfig([
   restrictImports(['rules/**/*.js'], [APP_IMPORTS, ADAPTER_IMPORTS, SERVER_IMPORTS]),
   restrictImports(['adapters/**/*.{js,jsx}'], [APP_IMPORTS, SERVER_IMPORTS]),
   restrictImports(['mobile/index.js'], [SERVER_IMPORTS]),
-  restrictImports(['mobile/{app,src}/**/*.{js,jsx}'], [ADAPTER_IMPORTS, SERVER_IMPORTS, ROUTE_IMPORTS]),
+  restrictImports(['mobile/src/**/*.js'], [...APP_PATTERNS, COMPONENT_IMPORTS]),
+  restrictImports(['mobile/{app,src}/**/*.jsx'], [...APP_PATTERNS, RESOURCE_IMPORTS]),
   restrictImports(['server/**/*.js'], SERVER_PATTERNS),
   restrictImports(['server/**/*Routes.js'], [...SERVER_PATTERNS, STORE_IMPORTS]),
   {

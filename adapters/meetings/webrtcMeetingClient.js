@@ -1,3 +1,4 @@
+import { createEventEmitter } from '../eventEmitter';
 import { createAudioOutput } from './audioOutput';
 import { createLocalMedia } from './localMedia';
 import { createPeer } from './peer';
@@ -12,7 +13,7 @@ const STATUSES_BY_SEVERITY = ['failed', 'reconnecting', 'connecting'];
  * names over `realtime`, and does not know whether they lead to other participants or to a media server.
  */
 export function createWebrtcMeetingClient(realtime) {
-  const listeners = new Set();
+  const { emitEvent, subscribe } = createEventEmitter();
   const peersById = new Map();
   const audioOutput = createAudioOutput();
   const localMedia = createLocalMedia({
@@ -24,10 +25,6 @@ export function createWebrtcMeetingClient(realtime) {
   let stopSpeechDetector = null;
 
   const listPeers = () => [...peersById.values()];
-
-  function emitEvent(event) {
-    for (const listener of listeners) listener(event);
-  }
 
   function applyLocalMedia() {
     const { tracks, isFrontCamera } = localMedia.getOutgoingMedia();
@@ -112,13 +109,6 @@ export function createWebrtcMeetingClient(realtime) {
     disconnectPeers();
     localMedia.closeAllDevices();
     audioOutput.release();
-  }
-
-  function subscribe(listener) {
-    listeners.add(listener);
-    return () => {
-      listeners.delete(listener);
-    };
   }
 
   realtime.subscribe(handleCommand);

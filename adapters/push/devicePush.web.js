@@ -1,3 +1,4 @@
+import { createEventEmitter } from '../eventEmitter';
 import { createReminderTimers } from './reminderTimers';
 
 // The Notification API is missing over plain HTTP, and in Safari on iOS outside an installed app.
@@ -5,11 +6,8 @@ const isPermissionGranted = () => globalThis.Notification?.permission === 'grant
 
 /** Implements the app's PushService interface with the browser's notifications. */
 export function createDevicePush() {
-  const listeners = new Set();
-
-  function emitAction(action, reminder) {
-    for (const listener of listeners) listener({ action, reminder });
-  }
+  const { emitEvent, subscribe } = createEventEmitter();
+  const emitAction = (action, reminder) => emitEvent({ action, reminder });
 
   function showReminder(reminder) {
     if (!isPermissionGranted()) return emitAction('blocked', reminder);
@@ -26,18 +24,11 @@ export function createDevicePush() {
     }
   }
 
-  function onNotification(listener) {
-    listeners.add(listener);
-    return () => {
-      listeners.delete(listener);
-    };
-  }
-
   return {
     ...createReminderTimers(showReminder),
     firesWhenClosed: false,
     register: async () => (await globalThis.Notification?.requestPermission()) === 'granted',
     isRegistered: async () => isPermissionGranted(),
-    onNotification,
+    onNotification: subscribe,
   };
 }

@@ -1,4 +1,5 @@
 import { CLOSE_UNAUTHENTICATED, SOCKET_PATH } from '@daybench/rules/socketProtocol';
+import { createEventEmitter } from '../eventEmitter';
 
 function createTransportError(code) {
   return Object.assign(new Error(`Socket frame was not acknowledged: ${code}`), { code });
@@ -12,7 +13,7 @@ export function createSocketRealtime({
   minReconnectDelayMs = 500,
   maxReconnectDelayMs = 10_000,
 } = {}) {
-  const listeners = new Set();
+  const { emitEvent, subscribe } = createEventEmitter();
   const pendingFrames = new Map();
   let credentials = null;
   let socket = null;
@@ -25,10 +26,6 @@ export function createSocketRealtime({
   function setStateTimer(callback, delayMs) {
     clearTimeout(stateTimer);
     stateTimer = setTimeout(callback, delayMs);
-  }
-
-  function emitEvent(type, data) {
-    for (const listener of [...listeners]) listener({ type, data });
   }
 
   function takePendingFrame(id) {
@@ -48,7 +45,7 @@ export function createSocketRealtime({
     isReady = false;
     for (const id of [...pendingFrames.keys()])
       takePendingFrame(id).reject(createTransportError('disconnected'));
-    if (wasReady) emitEvent('disconnected');
+    if (wasReady) emitEvent({ type: 'disconnected' });
   }
 
   function scheduleReconnect() {
@@ -64,7 +61,7 @@ export function createSocketRealtime({
     setStateTimer(sendHeartbeat, heartbeatIntervalMs);
     // A lost heartbeat needs no handling here, because the ack timeout reconnects.
     send('ping').then(
-      (data) => emitEvent('heartbeat', data),
+      (data) => emitEvent({ type: 'heartbeat', data }),
       () => {},
     );
   }
@@ -77,13 +74,13 @@ export function createSocketRealtime({
       failureCount = 0;
       setStateTimer(sendHeartbeat, heartbeatIntervalMs);
     }
-    emitEvent(type, data);
+    emitEvent({ type, data });
   }
 
   function handleClose({ code }) {
     if (code !== CLOSE_UNAUTHENTICATED) return scheduleReconnect();
     disconnect();
-    emitEvent('unauthenticated');
+    emitEvent({ type: 'unauthenticated' });
   }
 
   function openSocket() {
@@ -124,13 +121,6 @@ export function createSocketRealtime({
   function checkConnection() {
     if (isReady) sendHeartbeat();
     else if (credentials && !socket) openSocket();
-  }
-
-  function subscribe(listener) {
-    listeners.add(listener);
-    return () => {
-      listeners.delete(listener);
-    };
   }
 
   return { connect, disconnect, checkConnection, isConnected: () => isReady, send, subscribe };

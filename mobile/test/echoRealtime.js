@@ -1,11 +1,9 @@
+import { createEventEmitter } from '@daybench/adapters/eventEmitter';
+
 /** An in-memory Realtime that acknowledges each frame and echoes it as an event. `emitEvent` injects one. */
 export function createEchoRealtime() {
-  const listeners = new Set();
+  const { emitEvent, subscribe } = createEventEmitter();
   let isConnected = false;
-
-  function emitEvent(type, data) {
-    for (const listener of [...listeners]) listener({ type, data });
-  }
 
   return {
     emitEvent,
@@ -18,14 +16,9 @@ export function createEchoRealtime() {
     checkConnection() {},
     isConnected: () => isConnected,
     async send(type, data) {
-      emitEvent(type, data);
+      emitEvent({ type, data });
       return data;
     },
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => {
-        listeners.delete(listener);
-      };
-    },
+    subscribe,
   };
 }

@@ -1,21 +1,15 @@
+import { createEventEmitter } from '@daybench/adapters/eventEmitter';
 import { createReminderTimers } from '@daybench/adapters/push/reminderTimers';
 import { showInfoToast } from '@daybench/mobile/src/feedback/toasts';
 
 /** A PushService that shows each reminder as an in-app toast. */
 export function createStandInPush() {
-  const listeners = new Set();
+  const { emitEvent, subscribe } = createEventEmitter();
 
   function showReminder(reminder) {
-    showInfoToast([reminder.title, reminder.body].filter(Boolean).join(' · '), () => {
-      for (const listener of listeners) listener({ action: 'opened', reminder });
-    });
-  }
-
-  function onNotification(listener) {
-    listeners.add(listener);
-    return () => {
-      listeners.delete(listener);
-    };
+    showInfoToast([reminder.title, reminder.body].filter(Boolean).join(' · '), () =>
+      emitEvent({ action: 'opened', reminder }),
+    );
   }
 
   return {
@@ -23,6 +17,6 @@ export function createStandInPush() {
     firesWhenClosed: false,
     register: async () => true,
     isRegistered: async () => true,
-    onNotification,
+    onNotification: subscribe,
   };
 }

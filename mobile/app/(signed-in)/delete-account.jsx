@@ -5,7 +5,7 @@ import { Panel } from '../../src/components/ui/Panel';
 import { Screen } from '../../src/components/ui/Screen';
 import { ScrollContent } from '../../src/components/ui/ScrollContent';
 import { SubmitError } from '../../src/components/ui/SubmitError';
-import { useConfirmedSubmit } from '../../src/contacts/useConfirmedSubmit';
+import { useConfirmedSubmit } from '../../src/data/useConfirmedSubmit';
 import { deleteOwnAccount } from '../../src/profile/accountDeletion';
 import { useCurrentUser } from '../../src/session/sessionStore';
 

@@ -1,6 +1,7 @@
-import { getAlert, listAlerts } from '../api/alertApi';
+import { getAlert, getUnreadAlertCount, listAlerts } from '../api/alertApi';
 import { getMonitoring } from '../api/monitoringApi';
 import { useResource } from '../data/useResource';
+import { useEnterprise } from '../session/sessionStore';
 
 // Owning a device or having an open ticket for it decides which alerts a member sees.
 export const ALERT_EVENTS = [
@@ -30,4 +31,15 @@ export function useMonitoring(enterpriseId) {
 
 export function useAlert(alertId) {
   return useResource({ key: ['alert', alertId], load: () => getAlert(alertId), refreshOn: ALERT_EVENTS });
+}
+
+/** The number of unresolved alerts in the selected enterprise that the user has not opened. */
+export function useUnreadAlertCount() {
+  const enterprise = useEnterprise();
+  const { data } = useResource({
+    key: ['unreadAlertCount'],
+    load: () => getUnreadAlertCount(enterprise.id),
+    refreshOn: ALERT_EVENTS,
+  });
+  return data?.unreadCount ?? 0;
 }

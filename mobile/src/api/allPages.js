@@ -1,13 +1,10 @@
 import { MAX_PAGE_SIZE } from '@daybench/rules/commonSchemas';
 
-/** Joins every page of a list whose size the server limits. `loadPage` takes `{ cursor, limit }`. */
+/** Joins the items of every page, under the first page's other fields. `loadPage` takes `{ cursor, limit }`. */
 export async function loadAllPages(loadPage) {
-  const items = [];
-  let cursor = null;
+  const pages = [];
   do {
-    const page = await loadPage({ cursor, limit: MAX_PAGE_SIZE });
-    items.push(...page.items);
-    cursor = page.next;
-  } while (cursor);
-  return { items, next: null };
+    pages.push(await loadPage({ cursor: pages.at(-1)?.next, limit: MAX_PAGE_SIZE }));
+  } while (pages.at(-1).next);
+  return { ...pages[0], items: pages.flatMap((page) => page.items), next: null };
 }

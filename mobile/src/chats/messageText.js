@@ -46,8 +46,3 @@ export function describeMessage({ body, attachment, deletedAt }, t) {
   if (body) return body.replace(/\s+/g, ' ');
   return attachment.kind === 'file' ? attachment.name : t(`chats.attachmentKinds.${attachment.kind}`);
 }
-
-export function formatDuration(durationMs) {
-  const seconds = Math.round(durationMs / 1000);
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
-}

@@ -1,12 +1,6 @@
-import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { useDeviceStore } from '../device/deviceStore';
+import { useIsOnScreen } from '../navigation/useIsOnScreen';
 import { updateUnreadRange } from './unreadRange';
-
-function useIsOnScreen() {
-  const isForeground = useDeviceStore((state) => state.isForeground);
-  return useIsFocused() && isForeground;
-}
 
 /** Returns `recordVisibleMessage(message)`. The newest such message is read once the user can see the screen. */
 export function useReadTracking(conversation) {

@@ -1,13 +1,8 @@
-import { MAX_PAGE_SIZE } from '@daybench/rules/commonSchemas';
 import { useState } from 'react';
+import { loadAllPages } from '../api/allPages';
 import { listMonitoredEnterprises } from '../api/monitoringApi';
 import { useResource } from '../data/useResource';
 import { useEnterprise } from '../session/sessionStore';
-
-async function loadCustomers(cursor) {
-  const { items, next } = await listMonitoredEnterprises({ cursor, limit: MAX_PAGE_SIZE });
-  return next ? [...items, ...(await loadCustomers(next))] : items;
-}
 
 /** Whose devices and alerts are shown: the selected enterprise's or, for provider staff, a monitored customer's. */
 export function useMonitoringScope() {
@@ -15,7 +10,7 @@ export function useMonitoringScope() {
   const [selectedId, selectEnterprise] = useState(null);
   const { items: customers } = useResource({
     key: ['monitoredEnterprises'],
-    load: async () => ({ items: await loadCustomers() }),
+    load: () => loadAllPages(listMonitoredEnterprises),
     refreshOn: ['monitoring.updated'],
     isEnabled: Boolean(enterprise.isProvider),
   });

@@ -65,11 +65,11 @@ test('a moved event replaces its reminder', async () => {
       .listReminders()
       .filter(({ path }) => path === event.occurrence.path)
       .map(({ body }) => body);
-  realtime.emitEvent('event.updated', event);
+  realtime.emitEvent({ type: 'event.updated', data: event });
   await waitFor(() => expect(listBodies()).toEqual([expect.stringContaining('3 March')]));
 
   await updateEvent(event.id, null, { start: '2027-03-05T11:00:00Z', end: '2027-03-05T12:00:00Z' });
-  realtime.emitEvent('event.updated', event);
+  realtime.emitEvent({ type: 'event.updated', data: event });
   await waitFor(() => expect(listBodies()).toEqual([expect.stringContaining('5 March')]));
 });
 

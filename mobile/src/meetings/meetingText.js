@@ -1,5 +1,4 @@
 import { getEndTime } from '@daybench/rules/meetings/meetingRules';
-import { HOUR_MS, toIso } from '@daybench/rules/time';
 
 export const MODE_ICONS = { video: 'video-outline', voice: 'phone-outline' };
 
@@ -20,9 +19,4 @@ export function describeMeetingTime(meeting, formatInstant, dateStyle) {
 
 export function describeCallOutcome({ reason, error }, t) {
   return error ? error.message : t(`call.outcomes.${reason}`);
-}
-
-/** Returns 'mm:ss', or 'HH:mm:ss' from one hour. */
-export function formatElapsedTime(durationMs) {
-  return toIso(Math.max(0, durationMs)).slice(durationMs < HOUR_MS ? 14 : 11, 19);
 }

@@ -1,16 +1,14 @@
-import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { markRecordNotificationsRead } from '../api/inboxApi';
 import { useRealtimeEvent } from '../data/useRealtimeEvent';
-import { useDeviceStore } from '../device/deviceStore';
+import { useIsOnScreen } from '../navigation/useIsOnScreen';
 
 // After a failure the notifications stay unread in the inbox, which needs no error message.
 const markRead = (path) => markRecordNotificationsRead(path).catch(() => {});
 
 /** Marks the notifications of the record at `path` as read while that record is on screen. */
 export function useMarkRecordRead(path) {
-  const isFocused = useIsFocused();
-  const isVisible = useDeviceStore((state) => state.isForeground) && isFocused;
+  const isVisible = useIsOnScreen();
 
   useEffect(() => {
     if (isVisible) markRead(path);

@@ -1,3 +1,5 @@
+import { MODE_ICONS } from '../meetings/meetingText';
+
 const APPEARANCE_BY_KIND = {
   event: { icon: 'calendar-blank-outline', tone: 'primary' },
   meeting: { icon: 'video-outline', tone: 'primary' },
@@ -8,14 +10,12 @@ const APPEARANCE_BY_KIND = {
   workingDay: { icon: 'briefcase-outline', tone: 'warning' },
 };
 
-export const MEETING_ICONS = { video: 'video-outline', voice: 'phone-outline' };
-
 /** Returns `{ icon, tone, textStyle }` of a schedule entry. */
 export function getEntryAppearance({ kind, response, meetingMode }) {
   const { icon, tone } = APPEARANCE_BY_KIND[kind];
   if (response === 'declined')
     return { icon, tone: 'neutral', textStyle: { textDecorationLine: 'line-through' } };
-  return { icon: MEETING_ICONS[meetingMode] ?? icon, tone };
+  return { icon: MODE_ICONS[meetingMode] ?? icon, tone };
 }
 
 export function getEntryKey({ kind, id, date, startDate }) {

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { replaceAlertToken, revokeAlertToken } from '../../api/monitoringApi';
-import { useSubmit } from '../../data/useSubmit';
-import { confirmAction } from '../../feedback/confirmation';
+import { useConfirmedSubmit } from '../../data/useConfirmedSubmit';
 import { useFormatter } from '../../i18n/useFormatter';
 import { ActionButton } from '../ui/ActionButton';
 import { AppText } from '../ui/AppText';
@@ -17,13 +16,13 @@ export function AlertTokenPanel({ enterpriseId, monitoring: { tokenCreatedAt, to
   const { t } = useTranslation();
   const { formatInstant } = useFormatter();
   const [newToken, setNewToken] = useState();
-  const change = useSubmit((changeToken) => changeToken(enterpriseId), {
+  const change = useConfirmedSubmit((changeToken) => changeToken(enterpriseId), {
     onSuccess: ({ token }) => setNewToken(token),
   });
 
-  async function confirmChange(confirmLabel, changeToken) {
+  function confirmChange(confirmLabel, changeToken) {
     const question = { title: t('monitoring.token'), message: t('monitoring.changeWarning'), confirmLabel };
-    if (await confirmAction({ ...question, isDestructive: true })) change.submit(changeToken);
+    change.confirm(question, changeToken);
   }
 
   return (

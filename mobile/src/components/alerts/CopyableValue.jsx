@@ -1,26 +1,19 @@
-import { setStringAsync } from 'expo-clipboard';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { showSuccessToast } from '../../feedback/toasts';
+import { copyText } from '../../device/copyText';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { IconAction } from '../ui/IconAction';
 
 export function CopyableValue({ value, copyLabel }) {
-  const { t } = useTranslation();
   const { colors } = useTheme();
-
-  async function copyValue() {
-    if (await setStringAsync(value)) showSuccessToast(t('common.copied'));
-  }
 
   return (
     <View style={[styles.box, { backgroundColor: colors.mutedPanel, borderColor: colors.border }]}>
       <AppText selectable style={styles.value}>
         {value}
       </AppText>
-      <IconAction icon="content-copy" tone="primary" label={copyLabel} onPress={copyValue} />
+      <IconAction icon="content-copy" tone="primary" label={copyLabel} onPress={() => copyText(value)} />
     </View>
   );
 }

@@ -3,15 +3,14 @@ import { StyleSheet } from 'react-native';
 import { DAY_STATUS_STYLES } from '../../attendance/dayDescription';
 import { SPACING } from '../../theme/tokens';
 import { Icon } from '../ui/Icon';
-import { MonthGrid } from '../ui/MonthGrid';
-import { MonthSwitcher } from '../ui/MonthSwitcher';
+import { MonthCalendar } from '../ui/MonthCalendar';
 import { Panel } from '../ui/Panel';
 import { Legend } from './Legend';
 
 /** The month of `selectedDate`, coloured by the status of `days`. */
 export function AttendanceCalendar({ days, today, selectedDate, onSelect }) {
   const { t } = useTranslation();
-  const month = selectedDate.slice(0, 7);
+
   const describeStatus = (status) => ({
     ...DAY_STATUS_STYLES[status],
     label: t(`attendance.statuses.${status}`),
@@ -26,12 +25,7 @@ export function AttendanceCalendar({ days, today, selectedDate, onSelect }) {
 
   return (
     <Panel style={styles.panel}>
-      <MonthSwitcher
-        month={month}
-        onChange={(nextMonth) => onSelect(today.startsWith(nextMonth) ? today : `${nextMonth}-01`)}
-      />
-      <MonthGrid
-        month={month}
+      <MonthCalendar
         today={today}
         selectedDate={selectedDate}
         describeDay={describeDay}

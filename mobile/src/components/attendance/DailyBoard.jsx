@@ -1,12 +1,14 @@
 import { BOARD_GROUPS } from '@daybench/rules/attendance/boardGroups';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useAttendance } from '../../attendance/attendanceResources';
 import { useFormatter } from '../../i18n/useFormatter';
+import { SIZES } from '../../theme/tokens';
+import { DateSwitcher } from '../ui/DateSwitcher';
 import { Panel } from '../ui/Panel';
 import { ResourceList } from '../ui/ResourceList';
 import { Row } from '../ui/Row';
-import { DateSwitcher } from './DateSwitcher';
 import { FigureTile } from './FigureTile';
 import { MemberDayRow } from './MemberDayRow';
 
@@ -51,7 +53,7 @@ export function DailyBoard({ date, today, onDateChange }) {
       renderItem={(day) => <MemberDayRow day={day} listDate={date} />}
       header={
         <>
-          <DateSwitcher date={date} onChange={onDateChange} />
+          <DateSwitcher date={date} onChange={onDateChange} style={styles.switcher} />
           {board.data && (
             <Panel>
               <Row minItemWidth={80}>{['all', ...BOARD_GROUPS].map(renderTile)}</Row>
@@ -63,3 +65,7 @@ export function DailyBoard({ date, today, onDateChange }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  switcher: { maxWidth: SIZES.listPane },
+});

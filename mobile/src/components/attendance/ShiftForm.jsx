@@ -1,9 +1,8 @@
 import { namedShiftSchema } from '@daybench/rules/attendance/attendanceSchemas';
 import { useTranslation } from 'react-i18next';
 import { deleteShift } from '../../api/workScheduleApi';
+import { useConfirmedSubmit } from '../../data/useConfirmedSubmit';
 import { useServerForm } from '../../data/useServerForm';
-import { useSubmit } from '../../data/useSubmit';
-import { confirmAction } from '../../feedback/confirmation';
 import { showSuccessToast } from '../../feedback/toasts';
 import { goBack } from '../../navigation/navigationActions';
 import { useEnterprise } from '../../session/sessionStore';
@@ -39,17 +38,13 @@ export function ShiftForm({ shift, saveShift }) {
     closeForm(t('shifts.deleted'));
   }
 
-  const deletion = useSubmit(deleteShift, { onSuccess: handleDeleted });
+  const deletion = useConfirmedSubmit(deleteShift, { onSuccess: handleDeleted });
 
-  async function confirmDeletion() {
-    const question = {
-      title: t('shifts.deleteTitle', { name: shift.name }),
-      message: t('shifts.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    };
-    if (await confirmAction(question)) deletion.submit(shift.id);
-  }
+  const question = {
+    title: t('shifts.deleteTitle', { name: shift.name }),
+    message: t('shifts.deleteMessage'),
+    confirmLabel: t('common.delete'),
+  };
 
   const deleteButton = shift.id && (
     <ActionButton
@@ -57,7 +52,7 @@ export function ShiftForm({ shift, saveShift }) {
       isDestructive
       label={t('common.delete')}
       isBusy={deletion.isSubmitting}
-      onPress={confirmDeletion}
+      onPress={() => deletion.confirm(question, shift.id)}
     />
   );
 

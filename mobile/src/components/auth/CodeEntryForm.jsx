@@ -1,15 +1,14 @@
-import { codeSignInSchema, MIN_PASSWORD_LENGTH, passwordResetSchema } from '@daybench/rules/auth/authSchemas';
+import { codeSignInSchema, passwordResetSchema } from '@daybench/rules/auth/authSchemas';
 import { useTranslation } from 'react-i18next';
 import { requestCode, resetPassword, signInWithCode } from '../../api/signInApi';
 import { useServerForm } from '../../data/useServerForm';
 import { useBackButton } from '../../navigation/useBackButton';
 import { startSession } from '../../session/sessionLifecycle';
 import { ActionButton } from '../ui/ActionButton';
-import { FormField } from '../ui/FormField';
 import { Panel } from '../ui/Panel';
-import { PasswordField } from '../ui/PasswordField';
 import { SubmitError } from '../ui/SubmitError';
 import { CodeField } from './CodeField';
+import { NewPasswordField } from './NewPasswordField';
 import { ResendCodeButton } from './ResendCodeButton';
 
 export function CodeEntryForm({ flow, updateFlow }) {
@@ -27,16 +26,7 @@ export function CodeEntryForm({ flow, updateFlow }) {
   return (
     <Panel title={t(isReset ? 'auth.resetTitle' : 'auth.codeTitle')}>
       <CodeField form={form} identifier={identifier} />
-      {isReset && (
-        <FormField
-          form={form}
-          name="password"
-          component={PasswordField}
-          isNew
-          label={t('auth.newPassword')}
-          hint={t('auth.passwordHint', { limit: MIN_PASSWORD_LENGTH })}
-        />
-      )}
+      {isReset && <NewPasswordField form={form} />}
       <SubmitError submission={form} />
       <ActionButton
         label={t(isReset ? 'auth.saveAndSignIn' : 'auth.signIn')}

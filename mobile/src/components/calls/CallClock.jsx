@@ -1,9 +1,9 @@
 import { SECOND_MS } from '@daybench/rules/time';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../ui/AppText';
+import { formatTimer } from '../../i18n/formatTimer';
 import { useCallStore } from '../../meetings/callStore';
-import { formatElapsedTime } from '../../meetings/meetingText';
 import { useNow } from '../../session/serverClock';
+import { AppText } from '../ui/AppText';
 
 /** The time spent in the call. Takes the props of AppText. */
 export function CallClock(textProps) {
@@ -14,8 +14,6 @@ export function CallClock(textProps) {
     (state) => state.serverStatus !== 'connected' || state.mediaStatus === 'connecting',
   );
   return (
-    <AppText {...textProps}>
-      {isConnecting ? t('call.connecting') : formatElapsedTime(now - joinedAt)}
-    </AppText>
+    <AppText {...textProps}>{isConnecting ? t('call.connecting') : formatTimer(now - joinedAt)}</AppText>
   );
 }

@@ -2,13 +2,13 @@ import { listMemberIds } from '@daybench/rules/meetings/meetingRules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { updateMeeting } from '../../api/meetingApi';
-import { MemberRow } from '../meetings/MemberRow';
+import { useSubmit } from '../../data/useSubmit';
+import { useCurrentUser } from '../../session/sessionStore';
+import { InviteeRow } from '../meetings/InviteeRow';
 import { PeoplePicker } from '../people/PeoplePicker';
 import { ActionButton } from '../ui/ActionButton';
 import { AppDialog } from '../ui/AppDialog';
 import { SubmitError } from '../ui/SubmitError';
-import { useSubmit } from '../../data/useSubmit';
-import { useCurrentUser } from '../../session/sessionStore';
 
 export function CallPeopleDialog({ meeting, onClose }) {
   const { t } = useTranslation();
@@ -42,7 +42,7 @@ export function CallPeopleDialog({ meeting, onClose }) {
     <AppDialog title={t('call.people')} isList actions={canInvite && inviteButton} onClose={onClose}>
       <SubmitError submission={invitation} />
       {[meeting.host, ...meeting.invitees].map((member) => (
-        <MemberRow key={member.userId} meeting={meeting} member={member} />
+        <InviteeRow key={member.userId} meeting={meeting} member={member} />
       ))}
     </AppDialog>
   );

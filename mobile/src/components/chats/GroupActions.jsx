@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { addGroupMembers, leaveGroup } from '../../api/conversationApi';
+import { useConfirmedSubmit } from '../../data/useConfirmedSubmit';
 import { useSubmit } from '../../data/useSubmit';
-import { confirmAction } from '../../feedback/confirmation';
 import { SPACING } from '../../theme/tokens';
 import { PeoplePicker } from '../people/PeoplePicker';
 import { ActionButton } from '../ui/ActionButton';
@@ -21,17 +21,14 @@ export function GroupActions({ chat, isOwner, onLeave }) {
       people.map(({ userId }) => userId),
     ),
   );
-  const departure = useSubmit(leaveGroup, { onSuccess: onLeave });
+  const departure = useConfirmedSubmit(leaveGroup, { onSuccess: onLeave });
   const closeDialog = () => setDialogName(null);
 
-  async function confirmLeaving() {
-    const question = {
-      title: t('chats.leave'),
-      message: t('chats.leaveMessage'),
-      confirmLabel: t('chats.leaveConfirm'),
-    };
-    if (await confirmAction({ ...question, isDestructive: true })) departure.submit(chat.id);
-  }
+  const question = {
+    title: t('chats.leave'),
+    message: t('chats.leaveMessage'),
+    confirmLabel: t('chats.leaveConfirm'),
+  };
 
   return (
     <View style={styles.actions}>
@@ -58,7 +55,7 @@ export function GroupActions({ chat, isOwner, onLeave }) {
           icon="logout"
           label={t('chats.leave')}
           isBusy={departure.isSubmitting}
-          onPress={confirmLeaving}
+          onPress={() => departure.confirm(question, chat.id)}
         />
       </Row>
       <SubmitError submission={addition} />

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { removeGroupMember } from '../../api/conversationApi';
-import { useSubmit } from '../../data/useSubmit';
-import { confirmAction } from '../../feedback/confirmation';
+import { useConfirmedSubmit } from '../../data/useConfirmedSubmit';
 import { useCurrentUser } from '../../session/sessionStore';
 import { SPACING } from '../../theme/tokens';
 import { IconAction } from '../ui/IconAction';
@@ -18,14 +17,17 @@ export function MembersSheet({ chat, onLeave, onClose }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const user = useCurrentUser();
-  const removal = useSubmit((userId) => removeGroupMember(chat.id, userId));
+  const removal = useConfirmedSubmit((userId) => removeGroupMember(chat.id, userId));
   const followsSource = chat.sourceType !== 'none';
   const ownerId = followsSource ? null : chat.ownerId;
 
-  async function confirmRemoval({ userId, name }) {
-    const question = { title: t('common.removeNamed', { name }), message: t('chats.removeMessage') };
-    if (await confirmAction({ ...question, confirmLabel: t('chats.remove'), isDestructive: true }))
-      removal.submit(userId);
+  function confirmRemoval({ userId, name }) {
+    const question = {
+      title: t('common.removeNamed', { name }),
+      message: t('chats.removeMessage'),
+      confirmLabel: t('chats.remove'),
+    };
+    removal.confirm(question, userId);
   }
 
   function renderMember({ item: member }) {

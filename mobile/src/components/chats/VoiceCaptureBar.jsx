@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { formatDuration } from '../../chats/messageText';
 import { useVoiceCapture } from '../../chats/useVoiceCapture';
 import { showErrorToast } from '../../feedback/toasts';
+import { formatTimer } from '../../i18n/formatTimer';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
@@ -37,7 +37,7 @@ export function VoiceCaptureBar({ onSend, onClose }) {
       />
       <Icon name="record" tone="error" />
       <AppText variant="bodyLarge" style={styles.status}>
-        {t('chats.recording', { duration: formatDuration(durationMs) })}
+        {t('chats.recording', { duration: formatTimer(durationMs) })}
       </AppText>
       <IconAction
         isFilled

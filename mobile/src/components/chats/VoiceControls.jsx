@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { formatDuration } from '../../chats/messageText';
+import { formatTimer } from '../../i18n/formatTimer';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { IconAction } from '../ui/IconAction';
@@ -22,7 +22,7 @@ export function VoiceControls({ durationMs, positionMs = 0, isPlaying, disabled,
       <View style={[styles.track, { backgroundColor: colors.strongBorder }]}>
         <View style={[styles.progress, { width, backgroundColor: colors.readMark }]} />
       </View>
-      <AppText variant="labelMedium">{formatDuration(positionMs || durationMs)}</AppText>
+      <AppText variant="labelMedium">{formatTimer(positionMs || durationMs)}</AppText>
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { copyText, openExternalLink } from '../../contacts/deviceActions';
+import { copyText } from '../../device/copyText';
+import { openLink } from '../../device/openLink';
 import { IconAction } from '../ui/IconAction';
 import { ListRow } from '../ui/ListRow';
 import { RowWithAction } from './RowWithAction';
@@ -26,7 +27,7 @@ export function AddressRow({ kind, value, text = value }) {
         title={text}
         subtitle={t(`contacts.${kind}`)}
         trailing={null}
-        onPress={() => openExternalLink(link)}
+        onPress={() => openLink(link)}
       />
     </RowWithAction>
   );

@@ -1,9 +1,7 @@
 import { listChildDepartments } from '@daybench/rules/contacts/departmentTree';
-import { NO_DEPARTMENT } from '@daybench/rules/members/memberSchemas';
 import { useTranslation } from 'react-i18next';
-import { listMembers } from '../../api/memberApi';
 import { toMemberEntry } from '../../contacts/directoryEntries';
-import { useDepartments, useDirectoryResource } from '../../contacts/directoryResources';
+import { useDepartmentMembers, useDepartments } from '../../contacts/directoryResources';
 import { useFormatter } from '../../i18n/useFormatter';
 import { EmptyState } from '../ui/EmptyState';
 import { ResourceContent } from '../ui/ResourceContent';
@@ -17,9 +15,7 @@ export function DepartmentBrowser({ departmentId, onOpenParent, onDeleted, ...ro
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
   const departments = useDepartments();
-  const members = useDirectoryResource(['departmentMembers', departmentId], (enterpriseId, page) =>
-    listMembers(enterpriseId, { ...page, departmentId: departmentId ?? NO_DEPARTMENT }),
-  );
+  const members = useDepartmentMembers(departmentId);
   const department = departments.items.find(({ id }) => id === departmentId);
   const children = listChildDepartments(departments.items, departmentId);
 

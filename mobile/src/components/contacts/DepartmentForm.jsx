@@ -1,8 +1,8 @@
 import { departmentCreateSchema } from '@daybench/rules/contacts/contactSchemas';
 import { useTranslation } from 'react-i18next';
 import { createDepartment, updateDepartment } from '../../api/directoryApi';
-import { closeSavedForm } from '../../contacts/formCompletion';
 import { useServerForm } from '../../data/useServerForm';
+import { closeSavedForm } from '../../navigation/closeSavedForm';
 import { useEnterprise } from '../../session/sessionStore';
 import { PeopleField } from '../people/PeopleField';
 import { FormContent } from '../ui/FormContent';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { deleteDepartment, moveMembers } from '../../api/directoryApi';
 import { joinDetails } from '../../contacts/directoryEntries';
-import { useConfirmedSubmit } from '../../contacts/useConfirmedSubmit';
+import { useConfirmedSubmit } from '../../data/useConfirmedSubmit';
 import { useSubmit } from '../../data/useSubmit';
 import { useEnterprise } from '../../session/sessionStore';
 import { SPACING } from '../../theme/tokens';

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { isIncomingRequest } from '../../friends/friendStatus';
-import { useFriends } from '../../friends/useFriends';
+import { useIncomingRequestCount } from '../../friends/friendResources';
 import { useIsWide } from '../../navigation/useIsWide';
 import { SPACING } from '../../theme/tokens';
 import { FriendList } from '../friends/FriendList';
@@ -22,7 +21,7 @@ export function DirectoryPane({ selectedId, onOpen }) {
   const [searchText, setSearchText] = useState('');
   const [view, setView] = useState('organisation');
   const [departmentId, setDepartmentId] = useState(null);
-  const requestCount = useFriends('pending').items.filter(isIncomingRequest).length;
+  const requestCount = useIncomingRequestCount();
 
   function openEntry(entry) {
     if (!isWide || entry.kind !== 'department') return onOpen(entry);

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { searchDirectory } from '../../api/directoryApi';
 import { useDirectorySearch } from '../../contacts/directoryResources';
 import { ResourceList } from '../ui/ResourceList';
 import { EntryRow } from './EntryRow';
 
 export function DirectorySearchResults({ searchText, ...rowProps }) {
   const { t } = useTranslation();
-  const results = useDirectorySearch('directory', searchDirectory, searchText);
+  const results = useDirectorySearch(searchText);
   const getChip = ({ kind }) => kind !== 'member' && { label: t(`contacts.kinds.${kind}`) };
   return (
     <ResourceList

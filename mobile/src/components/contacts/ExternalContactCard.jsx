@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { deleteExternalContact } from '../../api/directoryApi';
-import { openExternalLink } from '../../contacts/deviceActions';
 import { useExternalContact } from '../../contacts/directoryResources';
+import { openLink } from '../../device/openLink';
 import { ListRow } from '../ui/ListRow';
 import { Panel } from '../ui/Panel';
 import { ResourceContent } from '../ui/ResourceContent';
@@ -25,12 +25,12 @@ export function ExternalContactCard({ id, onDeleted }) {
               <CardAction
                 icon="phone-outline"
                 label={t('contacts.call')}
-                onPress={() => openExternalLink(`tel:${phone}`)}
+                onPress={() => openLink(`tel:${phone}`)}
               />
               <CardAction
                 icon="message-text-outline"
                 label={t('contacts.sms')}
-                onPress={() => openExternalLink(`sms:${phone}`)}
+                onPress={() => openLink(`sms:${phone}`)}
               />
             </Row>
           )}

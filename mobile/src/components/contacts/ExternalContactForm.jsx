@@ -2,8 +2,8 @@ import { externalContactCreateSchema } from '@daybench/rules/contacts/contactSch
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { createExternalContact, updateExternalContact } from '../../api/directoryApi';
-import { closeSavedForm } from '../../contacts/formCompletion';
 import { useServerForm } from '../../data/useServerForm';
+import { closeSavedForm } from '../../navigation/closeSavedForm';
 import { useEnterprise } from '../../session/sessionStore';
 import { FormContent } from '../ui/FormContent';
 import { FormField } from '../ui/FormField';

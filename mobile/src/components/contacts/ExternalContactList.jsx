@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { listExternalContacts } from '../../api/directoryApi';
-import { useDirectoryResource } from '../../contacts/directoryResources';
+import { useExternalContacts } from '../../contacts/directoryResources';
 import { useEnterprise } from '../../session/sessionStore';
 import { ResourceList } from '../ui/ResourceList';
 import { EntryRow } from './EntryRow';
@@ -9,7 +8,7 @@ import { EntryRow } from './EntryRow';
 export function ExternalContactList(rowProps) {
   const { t } = useTranslation();
   const isAdmin = useEnterprise().role === 'admin';
-  const contacts = useDirectoryResource(['externalContacts'], listExternalContacts);
+  const contacts = useExternalContacts();
   const addAction = {
     actionLabel: t('externalContacts.add'),
     onAction: () => router.push('/admin/external-contact'),

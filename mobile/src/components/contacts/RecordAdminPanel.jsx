@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useConfirmedSubmit } from '../../contacts/useConfirmedSubmit';
+import { useConfirmedSubmit } from '../../data/useConfirmedSubmit';
 import { useEnterprise } from '../../session/sessionStore';
 import { ListRow } from '../ui/ListRow';
 import { Panel } from '../ui/Panel';

@@ -2,8 +2,8 @@ import { MAX_TEAM_MEMBER_COUNT, teamCreateSchema } from '@daybench/rules/contact
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { createTeam, updateTeam } from '../../api/directoryApi';
-import { closeSavedForm } from '../../contacts/formCompletion';
 import { useServerForm } from '../../data/useServerForm';
+import { closeSavedForm } from '../../navigation/closeSavedForm';
 import { useEnterprise } from '../../session/sessionStore';
 import { PeopleField } from '../people/PeopleField';
 import { FormContent } from '../ui/FormContent';

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { listTeams } from '../../api/directoryApi';
-import { useDirectoryResource } from '../../contacts/directoryResources';
+import { useTeams } from '../../contacts/directoryResources';
 import { useEnterprise } from '../../session/sessionStore';
 import { ResourceList } from '../ui/ResourceList';
 import { EntryRow } from './EntryRow';
@@ -9,7 +8,7 @@ import { EntryRow } from './EntryRow';
 export function TeamList(rowProps) {
   const { t } = useTranslation();
   const isAdmin = useEnterprise().role === 'admin';
-  const teams = useDirectoryResource(['teams'], listTeams);
+  const teams = useTeams();
   const toEntry = (team) => ({
     ...team,
     kind: 'team',

@@ -1,10 +1,8 @@
 import { getWarrantyStatus } from '@daybench/rules/devices/warranty';
-import { getZonedDate } from '@daybench/rules/time';
 import { useTranslation } from 'react-i18next';
+import { useEnterpriseDate } from '../../attendance/useEnterpriseDate';
 import { DEVICE_ICONS } from '../../devices/deviceIcons';
 import { useFormatter } from '../../i18n/useFormatter';
-import { useNow } from '../../session/serverClock';
-import { useEnterprise } from '../../session/sessionStore';
 import { DetailItem } from '../ui/DetailItem';
 import { Panel } from '../ui/Panel';
 import { Row } from '../ui/Row';
@@ -16,7 +14,7 @@ const WARRANTY_TONES = { active: 'success', ending: 'warning', expired: 'neutral
 export function DeviceSummary({ device }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
-  const today = getZonedDate(useNow(), useEnterprise().timeZone);
+  const today = useEnterpriseDate();
   const warrantyStatus = getWarrantyStatus(device, today);
   const renderDate = (field) =>
     device[field] && (

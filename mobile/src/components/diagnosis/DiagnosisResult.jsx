@@ -2,7 +2,7 @@ import { buildDiagnosis } from '@daybench/rules/help/diagnosis';
 import { useTranslation } from 'react-i18next';
 import { useOwnDevice } from '../../devices/deviceResources';
 import { describeCauseReason, describeDiagnosedProblem } from '../../help/diagnosisText';
-import { openTicketForm } from '../../help/openTicketForm';
+import { openTicketForm } from '../../tickets/openTicketForm';
 import { StepList } from '../help/StepList';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';

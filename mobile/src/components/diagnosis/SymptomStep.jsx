@@ -1,7 +1,7 @@
 import { MAX_SYMPTOM_COUNT } from '@daybench/rules/help/helpSchemas';
 import { useTranslation } from 'react-i18next';
 import { useHelpArticles } from '../../help/helpResources';
-import { openTicketForm } from '../../help/openTicketForm';
+import { openTicketForm } from '../../tickets/openTicketForm';
 import { Notice } from '../ui/Notice';
 import { OptionRow } from '../ui/OptionRow';
 import { Panel } from '../ui/Panel';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { leaveEnterprise } from '../../api/enterpriseApi';
 import { joinDetails } from '../../contacts/directoryEntries';
-import { useConfirmedSubmit } from '../../contacts/useConfirmedSubmit';
+import { useConfirmedSubmit } from '../../data/useConfirmedSubmit';
 import { enterEnterprise } from '../../navigation/navigationActions';
 import { refreshAccount } from '../../session/accountActions';
 import { RowWithAction } from '../contacts/RowWithAction';

@@ -4,9 +4,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { attachMeeting, detachMeeting, openEventChat } from '../../api/eventApi';
 import { useOpenChat } from '../../chats/useOpenChat';
+import { useConfirmedSubmit } from '../../data/useConfirmedSubmit';
 import { useSubmit } from '../../data/useSubmit';
-import { confirmAction } from '../../feedback/confirmation';
-import { MEETING_ICONS } from '../../schedule/entryAppearance';
+import { MODE_ICONS } from '../../meetings/meetingText';
 import { useDayFormatter } from '../../schedule/useDayFormatter';
 import { ActionMenu } from '../ui/ActionMenu';
 import { ListRow } from '../ui/ListRow';
@@ -20,27 +20,22 @@ export function EventLinks({ event, isOwner }) {
   const [isChoosingMode, setIsChoosingMode] = useState(false);
   const chatOpening = useOpenChat(openEventChat);
   const attachment = useSubmit((mode) => attachMeeting(event.id, mode));
-  const detachment = useSubmit(() => detachMeeting(event.id));
+  const detachment = useConfirmedSubmit(() => detachMeeting(event.id));
   const { isAllDay, isCancelled, end } = event.occurrence;
   const hasMeeting = event.meetingId !== null;
   const canChat = event.attendees.length > 0;
   const canAttachMeeting = isOwner && !hasMeeting && !isAllDay && !isCancelled && toEpochMs(end) > now;
-  const modeItems = Object.entries(MEETING_ICONS).map(([mode, icon]) => ({
+  const modeItems = Object.entries(MODE_ICONS).map(([mode, icon]) => ({
     label: t(`events.meetingModes.${mode}`),
     icon,
     onPress: () => attachment.submit(mode),
   }));
 
-  async function confirmDetachment() {
-    const label = t('events.detachMeeting');
-    const question = {
-      title: label,
-      message: t('events.detachWarning'),
-      confirmLabel: label,
-      isDestructive: true,
-    };
-    if (await confirmAction(question)) detachment.submit();
-  }
+  const question = {
+    title: t('events.detachMeeting'),
+    message: t('events.detachWarning'),
+    confirmLabel: t('events.detachMeeting'),
+  };
 
   if (!canChat && !hasMeeting && !canAttachMeeting) return null;
   return (
@@ -65,7 +60,7 @@ export function EventLinks({ event, isOwner }) {
         )}
         {hasMeeting && (
           <ListRow
-            icon={MEETING_ICONS[event.meetingMode]}
+            icon={MODE_ICONS[event.meetingMode]}
             tone="primary"
             title={t(`events.meetingModes.${event.meetingMode}`)}
             subtitle={formatDayAndTime(event.meetingStart)}
@@ -77,7 +72,7 @@ export function EventLinks({ event, isOwner }) {
             icon="link-variant-off"
             title={t('events.detachMeeting')}
             trailing={null}
-            onPress={confirmDetachment}
+            onPress={() => detachment.confirm(question)}
           />
         )}
       </Panel>

@@ -2,8 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { cancelEvent } from '../../api/eventApi';
-import { useSubmit } from '../../data/useSubmit';
-import { confirmAction } from '../../feedback/confirmation';
+import { useConfirmedSubmit } from '../../data/useConfirmedSubmit';
 import { goBack } from '../../navigation/navigationActions';
 import { ActionButton } from '../ui/ActionButton';
 import { ActionMenu } from '../ui/ActionMenu';
@@ -14,7 +13,7 @@ import { SubmitError } from '../ui/SubmitError';
 export function OwnerActions({ event }) {
   const { t } = useTranslation();
   const [pendingAction, setPendingAction] = useState(null);
-  const cancellation = useSubmit((occurrenceDate) => cancelEvent(event.id, occurrenceDate), {
+  const cancellation = useConfirmedSubmit((occurrenceDate) => cancelEvent(event.id, occurrenceDate), {
     onSuccess: () => goBack('/schedule'),
   });
 
@@ -23,15 +22,14 @@ export function OwnerActions({ event }) {
     router.push(occurrenceDate ? `${path}?occurrence=${occurrenceDate}` : path);
   }
 
-  async function confirmCancellation(occurrenceDate) {
+  function confirmCancellation(occurrenceDate) {
     const question = {
       title: event.repeat && !occurrenceDate ? t('events.cancelSeriesTitle') : t('events.cancelTitle'),
       message: t('events.cancelWarning'),
       confirmLabel: t('events.cancel'),
       cancelLabel: t('events.keep'),
-      isDestructive: true,
     };
-    if (await confirmAction(question)) cancellation.submit(occurrenceDate);
+    cancellation.confirm(question, occurrenceDate);
   }
 
   function startAction(title, runAction) {

@@ -1,8 +1,6 @@
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDeviceStore } from '../../device/deviceStore';
 import { openAppSettings } from '../../device/systemSettings';
-import { queueReminderSync } from '../../events/reminderSync';
+import { useNotificationPermission } from '../../notifications/useNotificationPermission';
 import { useServices } from '../../services/servicesContext';
 import { Notice } from '../ui/Notice';
 
@@ -10,21 +8,9 @@ import { Notice } from '../ui/Notice';
 export function ReminderPermissionNotice() {
   const { t } = useTranslation();
   const { push } = useServices();
-  const isForeground = useDeviceStore((state) => state.isForeground);
-  const [isGranted, setIsGranted] = useState(true);
-  const [hasAsked, setHasAsked] = useState(false);
+  const { isGranted, hasAsked, requestPermission } = useNotificationPermission();
 
-  useEffect(() => {
-    if (isForeground && push.firesWhenClosed) push.isRegistered().then(setIsGranted);
-  }, [push, isForeground]);
-
-  async function requestPermission() {
-    setIsGranted(await push.register());
-    setHasAsked(true);
-    queueReminderSync(push);
-  }
-
-  if (isGranted) return null;
+  if (!push.firesWhenClosed || isGranted !== false) return null;
   return (
     <Notice
       icon="bell-off-outline"

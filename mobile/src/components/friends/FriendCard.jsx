@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { acceptFriend, getFriend, removeFriend } from '../../api/friendApi';
-import { useConfirmedSubmit } from '../../contacts/useConfirmedSubmit';
-import { useResource } from '../../data/useResource';
+import { acceptFriend, removeFriend } from '../../api/friendApi';
+import { useConfirmedSubmit } from '../../data/useConfirmedSubmit';
 import { useSubmit } from '../../data/useSubmit';
+import { useFriend } from '../../friends/friendResources';
 import { getFriendChip, isIncomingRequest } from '../../friends/friendStatus';
 import { CardHeader } from '../contacts/CardHeader';
 import { PersonActions } from '../contacts/PersonActions';
@@ -16,11 +16,7 @@ import { SubmitError } from '../ui/SubmitError';
 
 export function FriendCard({ id, onDeleted }) {
   const { t } = useTranslation();
-  const resource = useResource({
-    key: ['friend', id],
-    load: () => getFriend(id),
-    refreshOn: ['friend.updated'],
-  });
+  const resource = useFriend(id);
   const acceptance = useSubmit(() => acceptFriend(id), { onSuccess: resource.setData });
   const removal = useConfirmedSubmit(() => removeFriend(id), { onSuccess: () => onDeleted() });
 

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { useFriends } from '../../friends/friendResources';
 import { getFriendChip } from '../../friends/friendStatus';
-import { useFriends } from '../../friends/useFriends';
 import { EntryRow } from '../contacts/EntryRow';
 import { ResourceList } from '../ui/ResourceList';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, Share } from 'react-native';
-import { copyText } from '../../contacts/deviceActions';
+import { copyText } from '../../device/copyText';
 import { buildInviteLinks } from '../../invitations/inviteLinks';
 import { useQrImageExport } from '../../qr/useQrImageExport';
 import { useSessionStore } from '../../session/sessionStore';

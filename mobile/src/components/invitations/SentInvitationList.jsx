@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { listSentInvitations, resendInvitation, revokeInvitation } from '../../api/invitationApi';
+import { resendInvitation, revokeInvitation } from '../../api/invitationApi';
 import { joinDetails } from '../../contacts/directoryEntries';
-import { DIRECTORY_EVENTS, useDirectorySearch } from '../../contacts/directoryResources';
+import { useSentInvitations } from '../../contacts/directoryResources';
 import { useSubmit } from '../../data/useSubmit';
 import { showInvitationToast } from '../../invitations/invitationToast';
 import { SPACING } from '../../theme/tokens';
@@ -20,9 +20,7 @@ import { SubmitError } from '../ui/SubmitError';
 export function SentInvitationList({ searchText }) {
   const { t } = useTranslation();
   const [menuInvitation, setMenuInvitation] = useState(null);
-  const invitations = useDirectorySearch('sentInvitations', listSentInvitations, searchText, {
-    refreshOn: ['invitation.updated', ...DIRECTORY_EVENTS],
-  });
+  const invitations = useSentInvitations(searchText);
   const resend = useSubmit(resendInvitation, { onSuccess: showInvitationToast });
   const revocation = useSubmit(revokeInvitation);
 

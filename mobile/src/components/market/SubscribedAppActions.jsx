@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { endSubscription } from '../../api/marketApi';
-import { openExternalLink } from '../../contacts/deviceActions';
-import { useConfirmedSubmit } from '../../contacts/useConfirmedSubmit';
+import { useConfirmedSubmit } from '../../data/useConfirmedSubmit';
+import { openLink } from '../../device/openLink';
 import { ActionButton } from '../ui/ActionButton';
 import { SubmitError } from '../ui/SubmitError';
 
@@ -16,7 +16,7 @@ export function SubscribedAppActions({ app }) {
   return (
     <>
       {app.url && (
-        <ActionButton icon="open-in-new" label={t('market.open')} onPress={() => openExternalLink(app.url)} />
+        <ActionButton icon="open-in-new" label={t('market.open')} onPress={() => openLink(app.url)} />
       )}
       <SubmitError submission={ending} />
       {app.requestId && (

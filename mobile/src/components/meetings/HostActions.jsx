@@ -1,29 +1,19 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { cancelMeeting } from '../../api/meetingApi';
+import { useConfirmedSubmit } from '../../data/useConfirmedSubmit';
 import { ActionButton } from '../ui/ActionButton';
 import { Row } from '../ui/Row';
 import { SubmitError } from '../ui/SubmitError';
-import { useSubmit } from '../../data/useSubmit';
-import { confirmAction } from '../../feedback/confirmation';
 
 export function HostActions({ meeting, onChanged }) {
   const { t } = useTranslation();
-  const cancellation = useSubmit(() => cancelMeeting(meeting.id), { onSuccess: onChanged });
+  const cancellation = useConfirmedSubmit(() => cancelMeeting(meeting.id), { onSuccess: onChanged });
   const isLive = meeting.status === 'live';
   const label = isLive ? t('meetings.end') : t('meetings.cancel');
 
-  async function confirmCancellation() {
-    const message = isLive ? t('meetings.endWarning') : t('meetings.cancelWarning');
-    const question = {
-      title: label,
-      message,
-      confirmLabel: label,
-      cancelLabel: t('meetings.keep'),
-      isDestructive: true,
-    };
-    if (await confirmAction(question)) cancellation.submit();
-  }
+  const message = isLive ? t('meetings.endWarning') : t('meetings.cancelWarning');
+  const question = { title: label, message, confirmLabel: label, cancelLabel: t('meetings.keep') };
 
   if (meeting.sourceType && !isLive) return null;
   return (
@@ -41,7 +31,7 @@ export function HostActions({ meeting, onChanged }) {
           isDestructive
           label={label}
           isBusy={cancellation.isSubmitting}
-          onPress={confirmCancellation}
+          onPress={() => cancellation.confirm(question)}
         />
       </Row>
       <SubmitError submission={cancellation} />

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { listHandoverItems, readmitMember } from '../../api/memberApi';
-import { useDirectoryResource } from '../../contacts/directoryResources';
-import { useSubmit } from '../../data/useSubmit';
-import { confirmAction } from '../../feedback/confirmation';
+import { readmitMember } from '../../api/memberApi';
+import { useHandoverItems } from '../../contacts/directoryResources';
+import { useConfirmedSubmit } from '../../data/useConfirmedSubmit';
 import { useFormatter } from '../../i18n/useFormatter';
 import { EmptyState } from '../ui/EmptyState';
 import { ListRow } from '../ui/ListRow';
@@ -17,20 +16,15 @@ export function FormerMemberDetail({ member }) {
   const { t } = useTranslation();
   const { formatInstant } = useFormatter();
   const { enterpriseId, userId, name, avatarUrl, leftAt } = member;
-  const handover = useDirectoryResource(['handover', userId], () => listHandoverItems(enterpriseId, userId));
-  const readmission = useSubmit(() => readmitMember(enterpriseId, userId));
+  const handover = useHandoverItems(userId);
+  const readmission = useConfirmedSubmit(() => readmitMember(enterpriseId, userId));
 
-  async function confirmReadmission() {
-    const label = t('members.readmit');
-    if (
-      await confirmAction({
-        title: label,
-        message: t('members.readmitWarning', { name }),
-        confirmLabel: label,
-      })
-    )
-      readmission.submit();
-  }
+  const question = {
+    title: t('members.readmit'),
+    message: t('members.readmitWarning', { name }),
+    confirmLabel: t('members.readmit'),
+    isDestructive: false,
+  };
 
   function renderHandover({ items }) {
     if (items.length === 0) return <EmptyState icon="check-circle-outline" message={t('handover.empty')} />;
@@ -50,7 +44,7 @@ export function FormerMemberDetail({ member }) {
           tone="primary"
           title={t('members.readmit')}
           trailing={null}
-          onPress={confirmReadmission}
+          onPress={() => readmission.confirm(question)}
         />
       </Panel>
       <SubmitError submission={readmission} />

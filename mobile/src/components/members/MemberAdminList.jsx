@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { listFormerMembers, listMembers } from '../../api/memberApi';
 import { joinDetails, toMemberEntry } from '../../contacts/directoryEntries';
-import { useDirectorySearch } from '../../contacts/directoryResources';
+import { useMembers } from '../../contacts/directoryResources';
 import { useFormatter } from '../../i18n/useFormatter';
 import { EntryRow } from '../contacts/EntryRow';
 import { ResourceList } from '../ui/ResourceList';
@@ -10,11 +9,7 @@ import { ResourceList } from '../ui/ResourceList';
 export function MemberAdminList({ isFormer, searchText }) {
   const { t } = useTranslation();
   const { formatInstant } = useFormatter();
-  const members = useDirectorySearch(
-    isFormer ? 'formerMembers' : 'activeMembers',
-    isFormer ? listFormerMembers : listMembers,
-    searchText,
-  );
+  const members = useMembers({ isFormer, searchText });
 
   function renderMember(member) {
     const detail = isFormer

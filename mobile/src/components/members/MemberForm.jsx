@@ -1,9 +1,9 @@
 import { memberUpdateSchema, ROLES } from '@daybench/rules/members/memberSchemas';
 import { useTranslation } from 'react-i18next';
 import { removeMember, updateMember } from '../../api/memberApi';
-import { closeSavedForm } from '../../contacts/formCompletion';
-import { useConfirmedSubmit } from '../../contacts/useConfirmedSubmit';
+import { useConfirmedSubmit } from '../../data/useConfirmedSubmit';
 import { useServerForm } from '../../data/useServerForm';
+import { closeSavedForm } from '../../navigation/closeSavedForm';
 import { useCurrentUser, useEnterprise } from '../../session/sessionStore';
 import { DepartmentField } from '../contacts/DepartmentField';
 import { ChoiceChips } from '../ui/ChoiceChips';

@@ -1,8 +1,6 @@
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDeviceStore } from '../../device/deviceStore';
 import { CAN_OPEN_SETTINGS, openAppSettings } from '../../device/systemSettings';
-import { useServices } from '../../services/servicesContext';
+import { useNotificationPermission } from '../../notifications/useNotificationPermission';
 import { ActionButton } from '../ui/ActionButton';
 import { AppText } from '../ui/AppText';
 import { Notice } from '../ui/Notice';
@@ -10,20 +8,7 @@ import { Panel } from '../ui/Panel';
 
 export function DeviceNotificationPanel() {
   const { t } = useTranslation();
-  const { push } = useServices();
-  const isForeground = useDeviceStore((state) => state.isForeground);
-  const [isGranted, setIsGranted] = useState(null);
-  const [hasAsked, setHasAsked] = useState(false);
-
-  // Checked again on return from the system's settings.
-  useEffect(() => {
-    if (isForeground) push.isRegistered().then(setIsGranted);
-  }, [push, isForeground]);
-
-  async function requestPermission() {
-    setIsGranted(await push.register());
-    setHasAsked(true);
-  }
+  const { isGranted, hasAsked, requestPermission } = useNotificationPermission();
 
   return (
     <Panel title={t('notifications.onDevice')}>

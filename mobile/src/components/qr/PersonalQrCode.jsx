@@ -1,8 +1,8 @@
 import { SECOND_MS, toEpochMs } from '@daybench/rules/time';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { issueQrCode } from '../../api/friendApi';
-import { useResource } from '../../data/useResource';
+import { formatTimer } from '../../i18n/formatTimer';
+import { usePersonalQrCode } from '../../qr/qrResources';
 import { useQrImageExport } from '../../qr/useQrImageExport';
 import { useNow } from '../../session/serverClock';
 import { ActionButton } from '../ui/ActionButton';
@@ -14,15 +14,11 @@ import { StatusChip } from '../ui/StatusChip';
 import { SubmitError } from '../ui/SubmitError';
 import { QrImage } from './QrImage';
 
-function formatCountdown(totalSeconds) {
-  return `${Math.floor(totalSeconds / 60)}:${String(totalSeconds % 60).padStart(2, '0')}`;
-}
-
 /** The user's QR code with the id `nonce`, until it expires. */
 export function PersonalQrCode({ nonce, onRenew }) {
   const { t } = useTranslation();
   const now = useNow(SECOND_MS);
-  const resource = useResource({ key: ['qrCode', nonce], load: () => issueQrCode(nonce), isTransient: true });
+  const resource = usePersonalQrCode(nonce);
   const { imageRef, saving } = useQrImageExport('daybench-qr.png');
 
   function renderCode({ payload, expiresAt }) {
@@ -40,7 +36,7 @@ export function PersonalQrCode({ nonce, onRenew }) {
       <>
         <QrImage ref={imageRef} text={payload} label={t('qr.mine')} />
         <StatusChip
-          label={t('qr.expiresIn', { time: formatCountdown(remainingSeconds) })}
+          label={t('qr.expiresIn', { time: formatTimer(remainingSeconds * SECOND_MS) })}
           tone={remainingSeconds < 60 ? 'warning' : 'neutral'}
           style={styles.countdown}
         />

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Path, Rect, Svg } from 'react-native-svg';
-import { useResource } from '../../data/useResource';
-import { buildQrPath } from '../../qr/qrPath';
+import { useQrPath } from '../../qr/qrResources';
 import { MEDIA_COLORS, RADIUS } from '../../theme/tokens';
 import { ResourceView } from '../ui/ResourceView';
 
@@ -9,7 +8,7 @@ const SIZE = 240;
 
 /** Black on white in both themes, because many scanners cannot read an inverted code. */
 export function QrImage({ text, label, ref }) {
-  const resource = useResource({ key: ['qrPath', text], load: () => buildQrPath(text), isTransient: true });
+  const resource = useQrPath(text);
   return (
     <View style={styles.frame}>
       <ResourceView resource={resource}>

@@ -1,24 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { deleteDraft } from '../../api/requestApi';
-import { useSubmit } from '../../data/useSubmit';
-import { confirmAction } from '../../feedback/confirmation';
+import { useConfirmedSubmit } from '../../data/useConfirmedSubmit';
 import { ActionButton } from '../ui/ActionButton';
 import { SubmitError } from '../ui/SubmitError';
 
 export function DeleteDraftButton({ requestId, onDeleted }) {
   const { t } = useTranslation();
-  const deletion = useSubmit(deleteDraft, { onSuccess: onDeleted });
+  const deletion = useConfirmedSubmit(deleteDraft, { onSuccess: onDeleted });
   const label = t('requests.deleteDraft');
 
-  async function confirmDeletion() {
-    const question = {
-      title: label,
-      message: t('requests.deleteDraftWarning'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    };
-    if (await confirmAction(question)) deletion.submit(requestId);
-  }
+  const question = {
+    title: label,
+    message: t('requests.deleteDraftWarning'),
+    confirmLabel: t('common.delete'),
+  };
 
   return (
     <>
@@ -28,7 +23,7 @@ export function DeleteDraftButton({ requestId, onDeleted }) {
         isDestructive
         label={label}
         isBusy={deletion.isSubmitting}
-        onPress={confirmDeletion}
+        onPress={() => deletion.confirm(question, requestId)}
       />
     </>
   );

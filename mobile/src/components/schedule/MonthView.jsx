@@ -4,8 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useFormatter } from '../../i18n/useFormatter';
 import { getEntryAppearance, getEntryTitle } from '../../schedule/entryAppearance';
 import { SPACING } from '../../theme/tokens';
-import { MonthGrid } from '../ui/MonthGrid';
-import { MonthSwitcher } from '../ui/MonthSwitcher';
+import { MonthCalendar } from '../ui/MonthCalendar';
 import { Panel } from '../ui/Panel';
 import { ResourceView } from '../ui/ResourceView';
 import { ScrollContent } from '../ui/ScrollContent';
@@ -19,7 +18,6 @@ const DAY_KINDS = ['dayOff', 'workingDay', 'leave'];
 export function MonthView({ schedule, date, today, onSelect }) {
   const { t } = useTranslation();
   const { viewerTimeZone, formatDate } = useFormatter();
-  const month = date.slice(0, 7);
 
   function describeDay(cellDate) {
     const entries = listDayEntries(schedule.items, cellDate, viewerTimeZone);
@@ -42,17 +40,7 @@ export function MonthView({ schedule, date, today, onSelect }) {
   return (
     <ScrollContent onRefresh={schedule.reload}>
       <Panel style={styles.calendar}>
-        <MonthSwitcher
-          month={month}
-          onChange={(nextMonth) => onSelect(today.startsWith(nextMonth) ? today : `${nextMonth}-01`)}
-        />
-        <MonthGrid
-          month={month}
-          today={today}
-          selectedDate={date}
-          describeDay={describeDay}
-          onSelect={onSelect}
-        />
+        <MonthCalendar today={today} selectedDate={date} describeDay={describeDay} onSelect={onSelect} />
       </Panel>
       <ResourceView resource={schedule}>
         {() => <AgendaPanel title={formatDate(date, 'longDate')} entries={schedule.items} date={date} />}

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { showErrorToast } from '../../feedback/toasts';
-import { openTicketForm } from '../../help/openTicketForm';
 import { openDirections } from '../../stations/directions';
 import { SPACING } from '../../theme/tokens';
+import { openTicketForm } from '../../tickets/openTicketForm';
 import { ActionButton } from '../ui/ActionButton';
 import { Panel } from '../ui/Panel';
 import { Row } from '../ui/Row';
@@ -11,13 +10,17 @@ import { StationRow } from './StationRow';
 
 export function SelectedStationCard({ station, now }) {
   const { t } = useTranslation();
-  const showDirections = () => openDirections(station).catch(() => showErrorToast(t('stations.noMapApp')));
+
   const createTicket = () => openTicketForm({ stationId: station.id, stationName: station.name });
   return (
     <Panel isList>
       <StationRow station={station} now={now} />
       <Row minItemWidth={130} style={styles.actions}>
-        <ActionButton variant="secondary" label={t('stations.directions')} onPress={showDirections} />
+        <ActionButton
+          variant="secondary"
+          label={t('stations.directions')}
+          onPress={() => openDirections(station)}
+        />
         <ActionButton label={t('stations.newTicket')} onPress={createTicket} />
       </Row>
     </Panel>

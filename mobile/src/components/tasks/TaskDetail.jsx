@@ -2,8 +2,8 @@ import { canEditTask } from '@daybench/rules/tasks/taskRules';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { deleteTask, updateTask } from '../../api/taskListApi';
+import { useConfirmedSubmit } from '../../data/useConfirmedSubmit';
 import { useSubmit } from '../../data/useSubmit';
-import { confirmAction } from '../../feedback/confirmation';
 import { useMarkRecordRead } from '../../notifications/useMarkRecordRead';
 import { useCurrentUser, useEnterprise } from '../../session/sessionStore';
 import { useTask, useTaskActivity } from '../../tasks/taskResources';
@@ -26,17 +26,13 @@ export function TaskDetail({ taskId, onDeleted }) {
   const activity = useTaskActivity(taskId);
   useMarkRecordRead(`/tasks/${taskId}`);
   const statusChange = useSubmit((status) => updateTask(taskId, { status }), { onSuccess: resource.setData });
-  const deletion = useSubmit(() => deleteTask(taskId), { onSuccess: onDeleted });
+  const deletion = useConfirmedSubmit(() => deleteTask(taskId), { onSuccess: onDeleted });
 
-  async function confirmDeletion() {
-    const question = {
-      title: t('tasks.deleteTitle'),
-      message: t('tasks.deleteWarning'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    };
-    if (await confirmAction(question)) deletion.submit();
-  }
+  const question = {
+    title: t('tasks.deleteTitle'),
+    message: t('tasks.deleteWarning'),
+    confirmLabel: t('common.delete'),
+  };
 
   const menuItems = [
     {
@@ -44,7 +40,12 @@ export function TaskDetail({ taskId, onDeleted }) {
       icon: 'pencil-outline',
       onPress: () => router.push(`/tasks/${taskId}/edit`),
     },
-    { label: t('common.delete'), icon: 'trash-can-outline', isDestructive: true, onPress: confirmDeletion },
+    {
+      label: t('common.delete'),
+      icon: 'trash-can-outline',
+      isDestructive: true,
+      onPress: () => deletion.confirm(question),
+    },
   ];
 
   function renderFooter({ status }) {

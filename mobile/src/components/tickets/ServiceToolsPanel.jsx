@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useUnreadAlertCount } from '../../alerts/useUnreadAlertCount';
+import { useUnreadAlertCount } from '../../alerts/alertResources';
 import { CountBadge } from '../ui/CountBadge';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';

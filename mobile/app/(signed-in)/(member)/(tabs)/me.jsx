@@ -7,8 +7,7 @@ import { Panel } from '../../../../src/components/ui/Panel';
 import { Screen } from '../../../../src/components/ui/Screen';
 import { ScrollContent } from '../../../../src/components/ui/ScrollContent';
 import { confirmAction } from '../../../../src/feedback/confirmation';
-import { isIncomingRequest } from '../../../../src/friends/friendStatus';
-import { useFriends } from '../../../../src/friends/useFriends';
+import { useIncomingRequestCount } from '../../../../src/friends/friendResources';
 import { LANGUAGE_NAMES } from '../../../../src/i18n/i18n';
 import { useReceivedInvitations } from '../../../../src/invitations/useReceivedInvitations';
 import { signOut } from '../../../../src/session/accountActions';
@@ -22,7 +21,7 @@ export default function MeScreen() {
   const enterprise = useEnterprise();
   const appearance = usePreferenceStore((state) => state.appearance);
   const invitationCount = useReceivedInvitations().items.length;
-  const requestCount = useFriends('pending').items.filter(isIncomingRequest).length;
+  const requestCount = useIncomingRequestCount();
 
   async function confirmSignOut() {
     const question = {

@@ -9,7 +9,7 @@ import { FormField } from '../../../../src/components/ui/FormField';
 import { Panel } from '../../../../src/components/ui/Panel';
 import { Screen } from '../../../../src/components/ui/Screen';
 import { SubmitError } from '../../../../src/components/ui/SubmitError';
-import { useConfirmedSubmit } from '../../../../src/contacts/useConfirmedSubmit';
+import { useConfirmedSubmit } from '../../../../src/data/useConfirmedSubmit';
 import { useEnterpriseForm } from '../../../../src/enterprises/useEnterpriseForm';
 import { refreshAccount } from '../../../../src/session/accountActions';
 import { useEnterprise } from '../../../../src/session/sessionStore';

@@ -9,25 +9,16 @@ import { Screen } from '../../../../src/components/ui/Screen';
 import { ScrollContent } from '../../../../src/components/ui/ScrollContent';
 import { StatusChip } from '../../../../src/components/ui/StatusChip';
 import { SubmitError } from '../../../../src/components/ui/SubmitError';
-import { useResource } from '../../../../src/data/useResource';
 import { useSubmit } from '../../../../src/data/useSubmit';
+import { usePlans } from '../../../../src/enterprises/usePlans';
 import { useFormatter } from '../../../../src/i18n/useFormatter';
 import { useServices } from '../../../../src/services/servicesContext';
-
-async function loadPlans(billing) {
-  const [products, { productId }] = await Promise.all([billing.products(), billing.status()]);
-  return { products, productId };
-}
 
 export default function PlanScreen() {
   const { t } = useTranslation();
   const { billing } = useServices();
-  const { formatMoney, locale } = useFormatter();
-  const plans = useResource({
-    key: ['plans', locale],
-    load: () => loadPlans(billing),
-    isEnabled: Boolean(billing),
-  });
+  const { formatMoney } = useFormatter();
+  const plans = usePlans();
   const purchase = useSubmit((productId) => billing.purchase(productId));
   if (!billing) return <Redirect href="/admin" />;
 

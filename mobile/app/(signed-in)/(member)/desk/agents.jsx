@@ -8,8 +8,8 @@ import { PersonAvatar } from '../../../../src/components/ui/PersonAvatar';
 import { ResourceList } from '../../../../src/components/ui/ResourceList';
 import { Screen } from '../../../../src/components/ui/Screen';
 import { SubmitError } from '../../../../src/components/ui/SubmitError';
+import { useConfirmedSubmit } from '../../../../src/data/useConfirmedSubmit';
 import { useSubmit } from '../../../../src/data/useSubmit';
-import { confirmAction } from '../../../../src/feedback/confirmation';
 import { useAgents, useProvider } from '../../../../src/provider/providerResources';
 import { useEnterprise } from '../../../../src/session/sessionStore';
 
@@ -19,17 +19,19 @@ export default function AgentsScreen() {
   const provider = useProvider().data?.provider;
   const agents = useAgents();
   const [isPicking, setIsPicking] = useState(false);
-  const roleChange = useSubmit(({ userId, role }) => updateMember(enterprise.id, userId, { role }));
+  const setRole = (userId, role) => updateMember(enterprise.id, userId, { role });
+  const addition = useSubmit((userId) => setRole(userId, 'agent'));
+  const removal = useConfirmedSubmit((userId) => setRole(userId, 'member'));
+  const failedChange = [addition, removal].find(({ error }) => error);
   const canManage = provider?.id === enterprise.id && provider.role === 'admin';
 
-  async function confirmRemoval({ userId, name }) {
+  function confirmRemoval({ userId, name }) {
     const question = {
       title: t('common.removeNamed', { name }),
       message: t('desk.removeAgentWarning'),
       confirmLabel: t('desk.removeAgent'),
-      isDestructive: true,
     };
-    if (await confirmAction(question)) roleChange.submit({ userId, role: 'member' });
+    removal.confirm(question, userId);
   }
 
   function renderAgent(agent) {
@@ -62,7 +64,7 @@ export default function AgentsScreen() {
     >
       <ResourceList
         resource={agents}
-        header={roleChange.error && <SubmitError submission={roleChange} />}
+        header={failedChange && <SubmitError submission={failedChange} />}
         getKey={(agent) => agent.userId}
         renderItem={renderAgent}
       />
@@ -71,7 +73,7 @@ export default function AgentsScreen() {
           title={t('desk.addAgent')}
           maxCount={1}
           excludedIds={agents.items.map((agent) => agent.userId)}
-          onConfirm={([{ userId }]) => roleChange.submit({ userId, role: 'agent' })}
+          onConfirm={([{ userId }]) => addition.submit(userId)}
           onClose={() => setIsPicking(false)}
         />
       )}

@@ -9,21 +9,16 @@ import { Panel } from '../../../../src/components/ui/Panel';
 import { Screen } from '../../../../src/components/ui/Screen';
 import { ScrollContent } from '../../../../src/components/ui/ScrollContent';
 import { SubmitError } from '../../../../src/components/ui/SubmitError';
-import { closeSavedForm } from '../../../../src/contacts/formCompletion';
-import { useConfirmedSubmit } from '../../../../src/contacts/useConfirmedSubmit';
-import { storeUser, useCurrentUser } from '../../../../src/session/sessionStore';
-
-function closeWithProfile(profile) {
-  storeUser(profile);
-  closeSavedForm();
-}
+import { useConfirmedSubmit } from '../../../../src/data/useConfirmedSubmit';
+import { closeProfileForm } from '../../../../src/profile/closeProfileForm';
+import { useCurrentUser } from '../../../../src/session/sessionStore';
 
 export default function IdentifierScreen() {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const kind = useLocalSearchParams().kind === 'phone' ? 'phone' : 'email';
   const [pendingIdentifier, setPendingIdentifier] = useState(null);
-  const removal = useConfirmedSubmit(() => removeIdentifier(kind), { onSuccess: closeWithProfile });
+  const removal = useConfirmedSubmit(() => removeIdentifier(kind), { onSuccess: closeProfileForm });
   const removeLabel = t('common.removeNamed', { name: user[kind] });
   const question = {
     title: removeLabel,
@@ -37,7 +32,7 @@ export default function IdentifierScreen() {
         {pendingIdentifier ? (
           <IdentifierCodeForm
             identifier={pendingIdentifier}
-            onConfirmed={closeWithProfile}
+            onConfirmed={closeProfileForm}
             onCancel={() => setPendingIdentifier(null)}
           />
         ) : (

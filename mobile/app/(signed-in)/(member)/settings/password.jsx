@@ -1,6 +1,7 @@
-import { MIN_PASSWORD_LENGTH, passwordChangeSchema } from '@daybench/rules/auth/authSchemas';
+import { passwordChangeSchema } from '@daybench/rules/auth/authSchemas';
 import { useTranslation } from 'react-i18next';
 import { changePassword } from '../../../../src/api/profileApi';
+import { NewPasswordField } from '../../../../src/components/auth/NewPasswordField';
 import { AppText } from '../../../../src/components/ui/AppText';
 import { FormContent } from '../../../../src/components/ui/FormContent';
 import { FormField } from '../../../../src/components/ui/FormField';
@@ -8,25 +9,18 @@ import { Panel } from '../../../../src/components/ui/Panel';
 import { PasswordField } from '../../../../src/components/ui/PasswordField';
 import { Screen } from '../../../../src/components/ui/Screen';
 import { useServerForm } from '../../../../src/data/useServerForm';
-import { showSuccessToast } from '../../../../src/feedback/toasts';
-import { goBack } from '../../../../src/navigation/navigationActions';
-import { storeUser, useCurrentUser } from '../../../../src/session/sessionStore';
+import { closeProfileForm } from '../../../../src/profile/closeProfileForm';
+import { useCurrentUser } from '../../../../src/session/sessionStore';
 
 export default function PasswordScreen() {
   const { t } = useTranslation();
   const { hasPassword } = useCurrentUser();
 
-  function handleSaved(user) {
-    storeUser(user);
-    showSuccessToast(t('common.saved'));
-    goBack();
-  }
-
   const form = useServerForm({
     schema: passwordChangeSchema,
     defaultValues: { currentPassword: hasPassword ? '' : undefined, password: '' },
     action: changePassword,
-    onSuccess: handleSaved,
+    onSuccess: closeProfileForm,
   });
 
   return (
@@ -42,14 +36,7 @@ export default function PasswordScreen() {
               label={t('auth.currentPassword')}
             />
           )}
-          <FormField
-            form={form}
-            name="password"
-            component={PasswordField}
-            isNew
-            label={t('auth.newPassword')}
-            hint={t('auth.passwordHint', { limit: MIN_PASSWORD_LENGTH })}
-          />
+          <NewPasswordField form={form} />
         </Panel>
       </FormContent>
     </Screen>

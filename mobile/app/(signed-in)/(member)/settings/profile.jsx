@@ -10,8 +10,8 @@ import { FormField } from '../../../../src/components/ui/FormField';
 import { ListRow } from '../../../../src/components/ui/ListRow';
 import { Panel } from '../../../../src/components/ui/Panel';
 import { Screen } from '../../../../src/components/ui/Screen';
-import { closeSavedForm } from '../../../../src/contacts/formCompletion';
 import { useServerForm } from '../../../../src/data/useServerForm';
+import { closeSavedForm } from '../../../../src/navigation/closeSavedForm';
 import { refreshAccount } from '../../../../src/session/accountActions';
 import { useCurrentUser, useEnterprise } from '../../../../src/session/sessionStore';
 

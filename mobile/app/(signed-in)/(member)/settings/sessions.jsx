@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { deleteOtherSessions, deleteSession, listSessions } from '../../../../src/api/profileApi';
+import { deleteOtherSessions, deleteSession } from '../../../../src/api/profileApi';
 import { ActionButton } from '../../../../src/components/ui/ActionButton';
 import { AppText } from '../../../../src/components/ui/AppText';
 import { IconAction } from '../../../../src/components/ui/IconAction';
@@ -9,14 +9,14 @@ import { ResourceList } from '../../../../src/components/ui/ResourceList';
 import { Screen } from '../../../../src/components/ui/Screen';
 import { StatusChip } from '../../../../src/components/ui/StatusChip';
 import { SubmitError } from '../../../../src/components/ui/SubmitError';
-import { useResource } from '../../../../src/data/useResource';
 import { useSubmit } from '../../../../src/data/useSubmit';
 import { useFormatter } from '../../../../src/i18n/useFormatter';
+import { useSessions } from '../../../../src/profile/useSessions';
 
 export default function SessionsScreen() {
   const { t } = useTranslation();
   const { formatInstant } = useFormatter();
-  const sessions = useResource({ key: ['sessions'], load: listSessions });
+  const sessions = useSessions();
   const ending = useSubmit((sessionId) => (sessionId ? deleteSession(sessionId) : deleteOtherSessions()));
 
   function renderSession({ id, deviceName, createdAt, lastUsedAt, isCurrent }) {

@@ -9,25 +9,24 @@ import { ResourceContent } from '../../../../../src/components/ui/ResourceConten
 import { Screen } from '../../../../../src/components/ui/Screen';
 import { ScrollContent } from '../../../../../src/components/ui/ScrollContent';
 import { SubmitError } from '../../../../../src/components/ui/SubmitError';
-import { useSubmit } from '../../../../../src/data/useSubmit';
+import { useConfirmedSubmit } from '../../../../../src/data/useConfirmedSubmit';
 import { useDevice } from '../../../../../src/devices/deviceResources';
-import { confirmAction } from '../../../../../src/feedback/confirmation';
-import { openTicketForm } from '../../../../../src/help/openTicketForm';
 import { goBack } from '../../../../../src/navigation/navigationActions';
 import { useEnterprise } from '../../../../../src/session/sessionStore';
+import { openTicketForm } from '../../../../../src/tickets/openTicketForm';
 
 export default function DeviceScreen() {
   const { t } = useTranslation();
   const { deviceId } = useLocalSearchParams();
   const enterprise = useEnterprise();
   const resource = useDevice(deviceId);
-  const deletion = useSubmit(() => deleteDevice(deviceId), { onSuccess: () => goBack('/devices') });
+  const deletion = useConfirmedSubmit(() => deleteDevice(deviceId), { onSuccess: () => goBack('/devices') });
 
-  async function confirmDeletion() {
-    const question = { title: t('devices.delete'), message: t('devices.deleteWarning') };
-    if (await confirmAction({ ...question, confirmLabel: t('common.delete'), isDestructive: true }))
-      deletion.submit();
-  }
+  const question = {
+    title: t('devices.delete'),
+    message: t('devices.deleteWarning'),
+    confirmLabel: t('common.delete'),
+  };
 
   const menuItems = [
     {
@@ -35,7 +34,12 @@ export default function DeviceScreen() {
       icon: 'pencil-outline',
       onPress: () => router.push(`/devices/${deviceId}/edit`),
     },
-    { label: t('devices.delete'), icon: 'delete-outline', isDestructive: true, onPress: confirmDeletion },
+    {
+      label: t('devices.delete'),
+      icon: 'delete-outline',
+      isDestructive: true,
+      onPress: () => deletion.confirm(question),
+    },
   ];
   // A ticket is raised in the selected enterprise, which for provider staff is not the device's.
   const footer = resource.data?.enterpriseId === enterprise.id && (

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { CallAgainButton } from '../../../../../src/components/meetings/CallAgainButton';
 import { CapacityNotice } from '../../../../../src/components/meetings/CapacityNotice';
 import { HostActions } from '../../../../../src/components/meetings/HostActions';
+import { InviteeRow } from '../../../../../src/components/meetings/InviteeRow';
 import { JoinButton } from '../../../../../src/components/meetings/JoinButton';
+import { MeetingSourceLink } from '../../../../../src/components/meetings/MeetingSourceLink';
 import { MeetingSummary } from '../../../../../src/components/meetings/MeetingSummary';
-import { MemberRow } from '../../../../../src/components/meetings/MemberRow';
-import { SourceLink } from '../../../../../src/components/meetings/SourceLink';
 import { Panel } from '../../../../../src/components/ui/Panel';
 import { ResourceContent } from '../../../../../src/components/ui/ResourceContent';
 import { Screen } from '../../../../../src/components/ui/Screen';
@@ -37,10 +37,12 @@ export default function MeetingScreen() {
         {!isEnded && meeting.hostId === user.id && (
           <HostActions meeting={meeting} onChanged={resource.setData} />
         )}
-        {meeting.sourceType && <SourceLink sourceType={meeting.sourceType} sourceId={meeting.sourceId} />}
+        {meeting.sourceType && (
+          <MeetingSourceLink sourceType={meeting.sourceType} sourceId={meeting.sourceId} />
+        )}
         <Panel isList title={t('meetings.personCount', { count: members.length })}>
           {members.map((member) => (
-            <MemberRow key={member.userId} meeting={meeting} member={member} />
+            <InviteeRow key={member.userId} meeting={meeting} member={member} />
           ))}
         </Panel>
       </ScrollContent>

@@ -7,7 +7,7 @@ import { StatusChip } from '../ui/StatusChip';
 
 const ATTENDANCE_TONES = { seated: 'success', ringing: 'primary', missed: 'warning' };
 
-export function MemberRow({ meeting, member }) {
+export function InviteeRow({ meeting, member }) {
   const { t } = useTranslation();
   const attendance = hasSeat(meeting, member.userId) ? 'seated' : member.attendance;
   return (

@@ -8,7 +8,7 @@ const SOURCES = {
   ticket: { icon: 'ticket-outline', pathPrefix: '/tickets/' },
 };
 
-export function SourceLink({ sourceType, sourceId }) {
+export function MeetingSourceLink({ sourceType, sourceId }) {
   const { t } = useTranslation();
   const { icon, pathPrefix } = SOURCES[sourceType];
   return (
