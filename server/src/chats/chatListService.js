@@ -1,9 +1,7 @@
 import { splitSearchTerms } from '@daybench/rules/searchText';
 import { NotFoundError } from '../platform/errors.js';
-import { buildPage, decodeCursor, MAX_SORT_KEY } from '../platform/paging.js';
+import { buildJsonPage, decodeCursor, MAX_SORT_KEY } from '../platform/paging.js';
 import { createChatListStore } from './chatListStore.js';
-
-const getSortKey = (chat) => [Number(chat.isPinned), chat.activeAt, Number(chat.id)];
 
 export function createChatListService({ database }) {
   const store = createChatListStore(database);
@@ -15,17 +13,17 @@ export function createChatListService({ database }) {
     return chat;
   }
 
-  function listChats(user, { enterpriseId = null, filter, q, cursor, limit }) {
+  function listChatsAsJson(user, { enterpriseId = null, filter, q, cursor, limit }) {
     const [beforePinned, beforeActiveAt, beforeId] = decodeCursor(cursor, [1, MAX_SORT_KEY, 0]);
     const page = { beforePinned, beforeActiveAt, beforeId, limit };
-    const chats = store.listChats({
+    const sortKeys = store.listSortKeys({
       userId: user.id,
       enterpriseId,
       filter,
       terms: splitSearchTerms(q),
       ...page,
     });
-    return buildPage(chats, limit, getSortKey);
+    return buildJsonPage(sortKeys, limit, (chatIds) => store.serializeChats(chatIds, user.id));
   }
 
   /** Muted chats do not count. */
@@ -33,5 +31,5 @@ export function createChatListService({ database }) {
     return { unreadCount: store.sumUnread(user.id, enterpriseId) };
   }
 
-  return { requireChat, listChats, getUnreadCount };
+  return { requireChat, listChatsAsJson, getUnreadCount };
 }

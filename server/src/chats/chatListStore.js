@@ -1,116 +1,71 @@
-import { EXCERPT_LENGTH, summarizeMessage } from '@daybench/rules/chats/messageSummary';
+import { EXCERPT_LENGTH } from '@daybench/rules/chats/messageSummary';
 import { buildSearchText } from '@daybench/rules/searchText';
 import { IS_IN_SCOPE, LAST_SEQUENCE } from './chatMemberStore.js';
 
 const UNREAD_COUNT = 'coalesce(latest.sequence, 0) - read_sequence - skipped_count';
 const ACTIVE_AT = 'coalesce(latest.sent_at, chats.created_at)';
-
-const SELECT_CHATS = `
-  SELECT chats.id, kind, chats.enterprise_id, coalesce(peer.name, title), peer_id, peer.avatar_url, owner_id,
-    source_type, source_id, source_path, chats.revision, joined_sequence, is_pinned, is_muted,
-    ${ACTIVE_AT} AS activeAt, coalesce(latest.sequence, 0), ${UNREAD_COUNT},
-    EXISTS (
-      SELECT 1 FROM message_mentions
-      WHERE user_id = member.user_id AND chat_id = member.chat_id AND sequence > read_sequence
-    ),
-    (SELECT group_concat(user_id) FROM chat_members WHERE chat_id = member.chat_id),
-    latest.id, latest.sender_id, (SELECT name FROM users WHERE id = latest.sender_id),
-    substr(latest.body, 1, ${EXCERPT_LENGTH}), latest.details
-  FROM chat_members AS member
+const CHAT_JOINS = `
   JOIN chats ON chats.id = member.chat_id
   LEFT JOIN users AS peer ON peer.id = peer_id
-  LEFT JOIN messages AS latest ON latest.chat_id = member.chat_id AND latest.sequence = ${LAST_SEQUENCE}
-  WHERE member.user_id = :userId`;
+  LEFT JOIN messages AS latest
+    ON latest.id = (SELECT id FROM messages WHERE chat_id = member.chat_id ORDER BY sequence DESC LIMIT 1)`;
 
-function toLastMessage([id, senderId, senderName, body, details], sequence, sentAt) {
-  return summarizeMessage({
-    id: String(id),
-    sequence,
-    senderId,
-    senderName,
-    sentAt,
-    body,
-    ...JSON.parse(details),
-  });
-}
+const toJsonBoolean = (condition) => `json(iif(${condition}, 'true', 'false'))`;
 
-function toChat([
-  id,
-  kind,
-  enterpriseId,
-  title,
-  peerId,
-  avatarUrl,
-  ownerId,
-  sourceType,
-  sourceId,
-  sourcePath,
-  revision,
-  joinedSequence,
-  isPinned,
-  isMuted,
-  activeAt,
-  lastSequence,
-  unread,
-  isMentioned,
-  memberIds,
-  ...messageColumns
-]) {
-  return {
-    id: String(id),
-    kind,
-    enterpriseId,
-    title,
-    peerId,
-    avatarUrl,
-    ownerId,
-    sourceType,
-    sourceId,
-    sourcePath,
-    revision,
-    joinedSequence,
-    isPinned: Boolean(isPinned),
-    isMuted: Boolean(isMuted),
-    activeAt,
-    lastSequence,
-    unread,
-    isMentioned: Boolean(isMentioned),
-    memberIds: memberIds.split(','),
-    lastMessage: lastSequence > joinedSequence ? toLastMessage(messageColumns, lastSequence, activeAt) : null,
-  };
-}
+const IS_MENTIONED = `EXISTS (
+  SELECT 1 FROM message_mentions
+  WHERE user_id = member.user_id AND chat_id = member.chat_id AND sequence > read_sequence)`;
+
+const EXCERPT_JSON = `json_object(
+  'id', CAST(latest.id AS TEXT), 'sequence', latest.sequence, 'senderId', latest.sender_id,
+  'senderName', (SELECT name FROM users WHERE id = latest.sender_id), 'sentAt', latest.sent_at,
+  'body', substr(latest.body, 1, ${EXCERPT_LENGTH}))`;
+
+// json_patch leaves out the optional fields that are null. It is slow, so plain text does without it.
+const LAST_MESSAGE_JSON = `iif(details IS NULL, ${EXCERPT_JSON}, json_patch(${EXCERPT_JSON}, json_object(
+  'deletedAt', details ->> 'deletedAt',
+  'attachment', iif(details -> 'attachment' IS NULL, NULL,
+    json_object('kind', details ->> '$.attachment.kind', 'name', details ->> '$.attachment.name')))))`;
+
+const CHAT_JSON = `json_object(
+  'id', CAST(chats.id AS TEXT), 'kind', kind, 'enterpriseId', chats.enterprise_id,
+  'title', coalesce(peer.name, title), 'peerId', peer_id, 'avatarUrl', peer.avatar_url, 'ownerId', owner_id,
+  'sourceType', source_type, 'sourceId', source_id, 'sourcePath', source_path, 'revision', chats.revision,
+  'joinedSequence', joined_sequence, 'isPinned', ${toJsonBoolean('is_pinned')},
+  'isMuted', ${toJsonBoolean('is_muted')}, 'activeAt', ${ACTIVE_AT}, 'lastSequence', coalesce(latest.sequence, 0),
+  'unread', ${UNREAD_COUNT}, 'isMentioned', ${toJsonBoolean(IS_MENTIONED)},
+  'memberIds', (SELECT json_group_array(user_id) FROM chat_members WHERE chat_id = member.chat_id),
+  'lastMessage', iif(latest.sequence > joined_sequence, ${LAST_MESSAGE_JSON}, NULL))`;
 
 /** Chats as one member sees them. */
 export function createChatListStore(database) {
   database.function('fold_chat_title', { deterministic: true }, (title) => buildSearchText([title]));
-  const selectChat = database.prepare(`${SELECT_CHATS} AND member.chat_id = :chatId`).raw();
-  const selectPage = database
-    .prepare(
-      `${SELECT_CHATS} AND ${IS_IN_SCOPE}
+  const selectSortKeys = database.prepare(`
+    SELECT is_pinned, ${ACTIVE_AT} AS active_at, chats.id FROM chat_members AS member ${CHAT_JOINS}
+    WHERE member.user_id = :userId AND ${IS_IN_SCOPE}
       AND (:filter IN ('all', kind) OR (:filter = 'unread' AND ${UNREAD_COUNT} > 0))
       AND (:terms = '[]' OR NOT EXISTS (
         SELECT 1 FROM json_each(:terms) WHERE instr(fold_chat_title(coalesce(peer.name, title)), value) = 0))
       AND (is_pinned, ${ACTIVE_AT}, chats.id) < (:beforePinned, :beforeActiveAt, :beforeId)
-    ORDER BY is_pinned DESC, activeAt DESC, chats.id DESC LIMIT :limit + 1`,
-    )
-    .raw();
-  const sumUnread = database
-    .prepare(
-      `
+    ORDER BY is_pinned DESC, active_at DESC, chats.id DESC LIMIT :limit + 1`);
+  const selectChatsJson = database.prepare(`
+    SELECT CAST(json_group_array(${CHAT_JSON}) AS BLOB) FROM json_each(?) AS listed
+    CROSS JOIN chat_members AS member ON member.chat_id = listed.value AND member.user_id = ? ${CHAT_JOINS}`);
+  const sumUnread = database.prepare(`
     SELECT coalesce(sum(${LAST_SEQUENCE} - read_sequence - skipped_count), 0)
     FROM chat_members AS member JOIN chats ON chats.id = chat_id
-    WHERE user_id = :userId AND NOT is_muted AND ${IS_IN_SCOPE}`,
-    )
-    .pluck();
+    WHERE user_id = :userId AND NOT is_muted AND ${IS_IN_SCOPE}`);
 
-  function findChat(chatId, userId) {
-    const row = selectChat.get({ chatId, userId });
-    return row && toChat(row);
+  /** Returns the JSON array, in the order of `chatIds`, of those chats that `userId` is a member of. */
+  function serializeChats(chatIds, userId) {
+    return selectChatsJson.pluck().get(JSON.stringify(chatIds), userId);
   }
 
   return {
-    findChat,
-    listChats: (filter) => selectPage.all({ ...filter, terms: JSON.stringify(filter.terms) }).map(toChat),
-    sumUnread: (userId, enterpriseId) => sumUnread.get({ userId, enterpriseId }),
+    serializeChats,
+    findChat: (chatId, userId) => JSON.parse(serializeChats([chatId], userId))[0],
+    /** Lists `[isPinned, activeAt, chatId]`. */
+    listSortKeys: (filter) => selectSortKeys.raw().all({ ...filter, terms: JSON.stringify(filter.terms) }),
+    sumUnread: (userId, enterpriseId) => sumUnread.pluck().get({ userId, enterpriseId }),
   };
 }

@@ -8,7 +8,7 @@ import {
 } from '@daybench/rules/chats/chatSchemas';
 
 export function registerChatRoutes(api, { chats, chatGroups, chatList }) {
-  api.get('/chats', { query: chatQuerySchema }, ({ user, query }) => chatList.listChats(user, query));
+  api.get('/chats', { query: chatQuerySchema }, ({ user, query }) => chatList.listChatsAsJson(user, query));
   api.post('/chats', { body: chatCreateSchema, status: 201 }, ({ user, body }) =>
     chats.createChat(user, body),
   );

@@ -1,3 +1,4 @@
+import { transcode } from 'node:buffer';
 import { FieldError } from './errors.js';
 
 /** Sorts after every id and ISO instant: the initial cursor value of a descending list. */
@@ -28,6 +29,21 @@ export function buildPage(rows, limit, getSortKey = (row) => [row.id]) {
   if (rows.length <= limit) return { items: rows, next: null };
   const items = rows.slice(0, limit);
   return { items, next: Buffer.from(JSON.stringify(getSortKey(items.at(-1)))).toString('base64url') };
+}
+
+/**
+ * Returns a page as the bytes of its JSON, which SQLite builds several times faster than the driver builds rows.
+ * Each of `sortKeys` ends with a row's id, and `serializeItems(ids)` returns the bytes of their JSON array.
+ */
+export function buildJsonPage(sortKeys, limit, serializeItems) {
+  const { items, next } = buildPage(sortKeys, limit, (sortKey) => sortKey);
+  // Transcoding replaces unpaired surrogates, which the driver stores as invalid UTF-8.
+  const itemsJson = transcode(serializeItems(items.map((sortKey) => sortKey.at(-1))), 'utf8', 'utf8');
+  return Buffer.concat([
+    Buffer.from('{"items":'),
+    itemsJson,
+    Buffer.from(`,"next":${JSON.stringify(next)}}`),
+  ]);
 }
 
 /** Pages by descending id. `selectRows({ beforeId, limit })` returns up to `limit + 1` rows. */

@@ -1,6 +1,6 @@
 import { TASK_STATUSES } from '@daybench/rules/tasks/taskSchemas';
 import { toMatchQuery } from '../platform/fullTextSearch.js';
-import { buildPage, decodeCursor } from '../platform/paging.js';
+import { buildJsonPage, decodeCursor } from '../platform/paging.js';
 import { createTaskListStore } from './taskListStore.js';
 
 function listStatuses(statusFilter) {
@@ -11,11 +11,10 @@ function listStatuses(statusFilter) {
 export function createTaskListService({ database, clock, services }) {
   const store = createTaskListStore(database);
 
-  /** Returns the page as JSON text. */
   function listTasksAsJson(user, enterpriseId, { scope, status, q = '', cursor, limit }) {
     const { role } = services.members.requireMember(user, enterpriseId);
     const [afterSortKey, afterRowId] = decodeCursor(cursor, [0, 0]);
-    const rows = store.listTaskRows({
+    const sortKeys = store.listSortKeys({
       scope: scope === 'all' && role !== 'admin' ? 'involved' : scope,
       statuses: listStatuses(status),
       matchQuery: toMatchQuery(q),
@@ -25,8 +24,7 @@ export function createTaskListService({ database, clock, services }) {
       afterRowId,
       limit,
     });
-    const { items, next } = buildPage(rows, limit, (row) => row.slice(1));
-    return `{"items":[${items.map(([taskJson]) => taskJson).join(',')}],"next":${JSON.stringify(next)}}`;
+    return buildJsonPage(sortKeys, limit, store.serializeTasks);
   }
 
   return {

@@ -34,6 +34,9 @@ function buildSearchKeysSql(conditions, statuses) {
 
 export function createTaskListStore(database) {
   const pageStatements = new Map();
+  const selectTasksJson = database.prepare(`
+    SELECT CAST(json_group_array(${TASK_JSON}) AS BLOB)
+    FROM json_each(?) AS listed CROSS JOIN tasks ON row_id = listed.value ${TASK_JOINS}`);
   const countOpen = database.prepare(`
     SELECT count(*) AS openCount, count(*) FILTER (WHERE sort_key <= :now) AS overdueCount ${FROM_OPEN_TASKS}`);
   const selectOpen = database.prepare(`SELECT id, title ${FROM_OPEN_TASKS}`);
@@ -41,23 +44,20 @@ export function createTaskListStore(database) {
     SELECT id, title, due ${FROM_OPEN_TASKS} AND sort_key >= :start AND sort_key < :end
     ORDER BY sort_key LIMIT :limit`);
 
-  /** Lists `[taskJson, sortKey, rowId]`. `scope` is a key of SCOPE_CONDITIONS; `statuses` are TASK_STATUSES. */
-  function listTaskRows({ scope, statuses, ...parameters }) {
+  /** Lists `[sortKey, rowId]`. `scope` is a key of SCOPE_CONDITIONS; `statuses` are TASK_STATUSES. */
+  function listSortKeys({ scope, statuses, ...parameters }) {
     const buildKeysSql = parameters.matchQuery ? buildSearchKeysSql : buildListKeysSql;
     const keysSql = buildKeysSql(SCOPE_CONDITIONS[scope], statuses);
     if (!pageStatements.has(keysSql)) {
-      const statement = database.prepare(`
-        SELECT ${TASK_JSON}, page.sort_key, page.row_id
-        FROM (${keysSql} ORDER BY sort_key, row_id LIMIT :limit + 1) AS page
-        CROSS JOIN tasks ON tasks.row_id = page.row_id ${TASK_JOINS}
-        ORDER BY page.sort_key, page.row_id`);
+      const statement = database.prepare(`${keysSql} ORDER BY sort_key, row_id LIMIT :limit + 1`);
       pageStatements.set(keysSql, statement.raw());
     }
     return pageStatements.get(keysSql).all(parameters);
   }
 
   return {
-    listTaskRows,
+    listSortKeys,
+    serializeTasks: (rowIds) => selectTasksJson.pluck().get(JSON.stringify(rowIds)),
     countOpenTasks: (filter) => countOpen.get(filter),
     listOpenTasks: (filter) => selectOpen.all(filter),
     listDueTasks: (filter) => selectDue.all(filter),

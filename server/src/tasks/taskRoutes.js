@@ -8,11 +8,8 @@ import {
 } from '@daybench/rules/tasks/taskSchemas';
 
 export function registerTaskRoutes(api, { tasks, taskLists, taskActivity }) {
-  api.get(
-    '/enterprises/:enterpriseId/tasks',
-    { query: taskQuerySchema },
-    ({ user, params, query, response }) =>
-      response.type('json').send(taskLists.listTasksAsJson(user, params.enterpriseId, query)),
+  api.get('/enterprises/:enterpriseId/tasks', { query: taskQuerySchema }, ({ user, params, query }) =>
+    taskLists.listTasksAsJson(user, params.enterpriseId, query),
   );
   api.post(
     '/enterprises/:enterpriseId/tasks',

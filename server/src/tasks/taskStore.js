@@ -1,7 +1,6 @@
 import { toIndexedText } from '../platform/fullTextSearch.js';
 import { getTaskSortKey } from './taskOrder.js';
 
-// SQLite builds JSON text several times faster than the driver builds row objects.
 export const TASK_JSON = `json_object(
   'id', tasks.id, 'enterpriseId', enterprise_id, 'title', title, 'description', description, 'due', due,
   'status', status, 'checklist', json(checklist), 'creatorId', creator_id, 'creatorName', creator.name,
