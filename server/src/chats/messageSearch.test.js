@@ -1,6 +1,7 @@
 import { expect } from 'vitest';
 import { createDirectChat, createGroup, fillChat, sendMessage } from '../../test/chatFixtures.js';
 import { test } from '../../test/fixtures.js';
+import { CHAT_TOKEN_PREFIX } from './matchExpression.js';
 
 async function searchBodies(user, query, path = '/messages') {
   return (await user.get(`${path}?q=${encodeURIComponent(query)}`)).items.map(({ body }) => body);
@@ -36,6 +37,12 @@ test('search covers my chats only, or one of them', async ({ firm, alice, bob })
   expect(await searchBodies(bob, 'budget')).toEqual(['Budget two', 'Budget one']);
   expect(await searchBodies(firm.admin, 'budget')).toEqual(['Budget two']);
   expect(await searchBodies(bob, 'budget', `/chats/${chat.id}/messages`)).toEqual(['Budget one']);
+});
+
+test("search does not match the token that names a message's chat", async ({ firm, alice, bob }) => {
+  const chat = await createDirectChat(firm, alice, bob);
+  await sendMessage(alice, chat, 'Budget');
+  expect(await searchBodies(bob, CHAT_TOKEN_PREFIX + chat.id)).toEqual([]);
 });
 
 test.for([true, false])(

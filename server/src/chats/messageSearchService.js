@@ -7,8 +7,13 @@ const INDEX_BATCH_SIZE = 100;
 const MAX_MESSAGE_ID = 2 ** 42;
 
 /** Messages are indexed in batches, because FTS5 writes a segment per savepoint. A search indexes the remainder. */
-export function createMessageSearchService({ database, services, write }) {
+export function createMessageSearchService({ database, hooks, services, write }) {
   const store = createMessageSearchStore(database);
+
+  // A migration may have emptied the index.
+  hooks.on('server.starting', () => {
+    if (store.hasPending()) store.indexPending();
+  });
 
   function indexFullBatch(lastMessageId) {
     if (Number(lastMessageId) % INDEX_BATCH_SIZE === 0) store.indexPending();

@@ -1,5 +1,6 @@
 import { toIndexedText } from '../platform/fullTextSearch.js';
 import { IS_IN_SCOPE } from './chatMemberStore.js';
+import { CHAT_TOKEN_PREFIX } from './matchExpression.js';
 import { MESSAGE_COLUMNS, toMessage } from './messageStore.js';
 
 // An index entry's rowid is its message id followed by the low bits of its chat id. A search thereby discards
@@ -10,8 +11,8 @@ const ENTRY_ID = `(id << ${CHAT_BIT_COUNT}) | (chat_id & ${CHAT_MASK})`;
 const LAST_INDEXED_ID = '(SELECT message_id FROM message_search_progress)';
 
 const INSERT_ENTRIES = `
-  INSERT INTO message_search (rowid, chat, text)
-  SELECT ${ENTRY_ID}, 'chat' || chat_id, fold_message_text(concat_ws(' ', body,
+  INSERT INTO message_search (rowid, text)
+  SELECT ${ENTRY_ID}, '${CHAT_TOKEN_PREFIX}' || chat_id || ' ' || fold_message_text(concat_ws(' ', body,
     iif(details ->> '$.attachment.kind' = 'file', details ->> '$.attachment.name', NULL)))
   FROM messages WHERE NOT is_deleted`;
 
