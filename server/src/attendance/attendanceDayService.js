@@ -32,26 +32,31 @@ export function createAttendanceDayService({ database, clock, services }) {
     };
   }
 
+  function listUserIds({ enterpriseId, userId }) {
+    return userId ? [userId] : services.members.listPresentAndFormerIds(enterpriseId);
+  }
+
   /**
    * Yields `{ person, days, overtime }` for the member `filter.userId` or, without one, for every member and leaver.
-   * `people`, entries of `listMemberHistory`, narrows that to a page.
+   * `userIds` narrows that to a page.
    * One person's days are built at a time, and other calls run in between, so a large enterprise delays nobody.
    */
-  async function* evaluateMembers(filter, { people, hasPunchDetails = false } = {}) {
+  async function* evaluateMembers(filter, { userIds, hasPunchDetails = false } = {}) {
     const getPlans = loadPlans(filter);
     const listPunches = hasPunchDetails ? store.listMemberPunches : store.listMemberPunchTimes;
     const firstPunchInstant = store.findFirstPunchInstant(filter.enterpriseId);
     const firstPunchTime = firstPunchInstant ? toEpochMs(firstPunchInstant) : Infinity;
     const now = clock.now();
-    const members = people ?? services.members.listMemberHistory(filter.enterpriseId, filter.userId);
 
-    for await (const person of iterateInTimeSlices(members)) {
-      const personFilter = { ...filter, userId: person.userId };
+    for await (const userId of iterateInTimeSlices(userIds ?? listUserIds(filter))) {
+      const person = services.members.findMemberHistory(filter.enterpriseId, userId);
+      if (!person) continue;
+      const personFilter = { ...filter, userId };
       const punchesByDate = groupBy(listPunches(personFilter), ({ workDay }) => workDay);
       const leaveRanges = services.leave.listApprovedLeave(personFilter);
       const overtime = services.overtime.listApprovedOvertime(personFilter);
       const memberships = person.periods.map(toMembership);
-      const days = getPlans(person.userId).map((plan) => {
+      const days = getPlans(userId).map((plan) => {
         const punches = punchesByDate.get(plan.date) ?? [];
         const overtimeHours = sumHoursOnDate(overtime, plan.date);
         return evaluateDay({ plan, punches, leaveRanges, overtimeHours, memberships, firstPunchTime, now });

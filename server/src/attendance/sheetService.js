@@ -76,15 +76,11 @@ export function createSheetService({ services }) {
   async function exportMonth(user, enterpriseId, { month, cursor, limit }) {
     services.members.requireAdmin(user, enterpriseId);
     const [afterUserId] = decodeCursor(cursor, ['']);
-    const remainingPeople = services.members
-      .listMemberHistory(enterpriseId)
-      .filter(({ userId }) => userId > afterUserId)
-      .sort((first, second) => (first.userId < second.userId ? -1 : 1));
-    const { items: people, next } = buildPage(remainingPeople, limit, ({ userId }) => [userId]);
+    const remainingIds = services.members.pagePresentAndFormerIds(enterpriseId, afterUserId, limit);
+    const { items: userIds, next } = buildPage(remainingIds, limit, (userId) => [userId]);
 
     const filter = { enterpriseId, ...getMonthRange(month) };
     const pendingCorrections = services.attendanceDays.listPendingCorrections(filter);
-    const userIds = people.map(({ userId }) => userId);
     const balances = services.allowances.computeBalances(enterpriseId, userIds, Number(month.slice(0, 4)));
 
     function exportPerson({ person, days, overtime }) {
@@ -99,7 +95,7 @@ export function createSheetService({ services }) {
         balances: balances.filter(isOwnRecord),
       };
     }
-    const members = evaluateMonth({ enterpriseId, month }, { people, hasPunchDetails: true });
+    const members = evaluateMonth({ enterpriseId, month }, { userIds, hasPunchDetails: true });
     const items = [];
     for await (const member of members) items.push(exportPerson(member));
     return { items, next };

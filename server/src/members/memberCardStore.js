@@ -8,10 +8,6 @@ const CARD_COLUMNS = `
   user_id AS userId, memberships.enterprise_id AS enterpriseId, users.name, users.avatar_url AS avatarUrl,
   iif(status = 'active', users.email, NULL) AS email, iif(status = 'active', users.phone, NULL) AS phone,
   role, title, department_id AS departmentId, departments.name AS departmentName, status, left_at AS leftAt`;
-const SELECT_HISTORY = `
-  SELECT user_id AS userId, users.name, users.avatar_url AS avatarUrl, title, departments.name AS departmentName,
-    status, joined_at AS joinedAt, left_at AS leftAt
-  ${FROM_MEMBERS}`;
 
 export function createMemberCardStore(database) {
   const preparePage = ({ condition, sortKey = 'sort_key' }) =>
@@ -31,23 +27,27 @@ export function createMemberCardStore(database) {
     sortKey: 'users.name_search_text',
   });
   const selectCard = database.prepare(`SELECT ${CARD_COLUMNS} ${FROM_MEMBERS} AND user_id = :userId`);
-  const selectHistory = database.prepare(`${SELECT_HISTORY} ORDER BY sort_key, user_id`);
-  const selectUserHistory = database.prepare(`${SELECT_HISTORY} AND user_id = :userId`);
+  const selectHistory = database.prepare(`
+    SELECT user_id AS userId, users.name, users.avatar_url AS avatarUrl, title, departments.name AS departmentName,
+      status, joined_at AS joinedAt, left_at AS leftAt
+    ${FROM_MEMBERS} AND user_id = :userId`);
   const selectEarlierPeriods = database.prepare(`
-    SELECT user_id AS memberId, joined_at AS joinedAt, left_at AS leftAt FROM membership_periods
-    WHERE enterprise_id = :enterpriseId AND (:userId IS NULL OR user_id = :userId) ORDER BY joined_at DESC`);
+    SELECT joined_at AS joinedAt, left_at AS leftAt FROM membership_periods
+    WHERE enterprise_id = ? AND user_id = ? ORDER BY joined_at`);
+  const selectIdsByName = database
+    .prepare('SELECT user_id FROM memberships WHERE enterprise_id = ? ORDER BY sort_key, user_id')
+    .pluck();
+  const selectIdPage = database
+    .prepare(
+      'SELECT user_id FROM memberships WHERE enterprise_id = ? AND user_id > ? ORDER BY user_id LIMIT ? + 1',
+    )
+    .pluck();
 
-  function listMemberHistory(enterpriseId, userId = null) {
-    const filter = { enterpriseId, userId };
-    const membersById = new Map();
-    for (const { joinedAt, leftAt, ...member } of (userId ? selectUserHistory : selectHistory).all(filter)) {
-      member.periods = [{ joinedAt, leftAt }];
-      membersById.set(member.userId, member);
-    }
-    for (const { memberId, ...period } of selectEarlierPeriods.all(filter)) {
-      membersById.get(memberId).periods.unshift(period);
-    }
-    return [...membersById.values()];
+  function findMemberHistory(enterpriseId, userId) {
+    const row = selectHistory.get({ enterpriseId, userId });
+    if (!row) return undefined;
+    const { joinedAt, leftAt, ...member } = row;
+    return { ...member, periods: [...selectEarlierPeriods.all(enterpriseId, userId), { joinedAt, leftAt }] };
   }
 
   return {
@@ -55,6 +55,9 @@ export function createMemberCardStore(database) {
     listMembers: (filter) => selectPage.all(filter),
     listDepartmentMembers: (filter) => selectDepartmentPage.all(filter),
     listFormerMembers: (filter) => selectFormerPage.all(filter),
-    listMemberHistory,
+    findMemberHistory,
+    listPresentAndFormerIds: (enterpriseId) => selectIdsByName.all(enterpriseId),
+    pagePresentAndFormerIds: (enterpriseId, afterUserId, limit) =>
+      selectIdPage.all(enterpriseId, afterUserId, limit),
   };
 }

@@ -75,8 +75,12 @@ export function createMemberService({ database, clock, hooks, services }) {
     listMemberIds: store.listMemberIds,
     listAdminIds: store.listAdminIds,
     listEnterpriseIds: store.listEnterpriseIds,
-    /** Lists present and former members in name order, or only `userId`, each with all `periods`, oldest first. */
-    listMemberHistory: cardStore.listMemberHistory,
+    /** Returns a present or former member with all their `periods`, oldest first. */
+    findMemberHistory: cardStore.findMemberHistory,
+    /** In name order. */
+    listPresentAndFormerIds: cardStore.listPresentAndFormerIds,
+    /** In id order. */
+    pagePresentAndFormerIds: cardStore.pagePresentAndFormerIds,
     countMembers: store.countMembers,
     isPresentOrFormerColleague: store.isPresentOrFormerColleague,
     requireMember,

@@ -49,14 +49,12 @@ describe('readmission', () => {
     await alice.post(`${firm.path}/leave`);
     await server.advanceTime(DAY_MS);
     await firm.admin.post(`${getMemberPath(firm, alice)}/readmit`);
-    expect(server.context.services.members.listMemberHistory(firm.id, alice.id)).toMatchObject([
-      {
-        periods: [
-          { leftAt: '2027-03-01T07:55:00.000Z' },
-          { joinedAt: '2027-03-02T07:55:00.000Z', leftAt: null },
-        ],
-      },
-    ]);
+    expect(server.context.services.members.findMemberHistory(firm.id, alice.id)).toMatchObject({
+      periods: [
+        { leftAt: '2027-03-01T07:55:00.000Z' },
+        { joinedAt: '2027-03-02T07:55:00.000Z', leftAt: null },
+      ],
+    });
   });
 
   test('does not add someone who was never a member', async ({ firm, outsider }) => {
