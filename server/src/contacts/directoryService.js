@@ -1,7 +1,7 @@
 import { pageByName } from '../members/nameSearch.js';
 import { createDirectoryStore } from './directoryStore.js';
 
-export function createDirectoryService({ database, realtime, services }) {
+export function createDirectoryService({ database, services }) {
   const store = createDirectoryStore(database);
 
   /** One search over members, departments, teams, external contacts and the caller's friends. */
@@ -11,9 +11,7 @@ export function createDirectoryService({ database, realtime, services }) {
   }
 
   function publishDirectoryUpdate(enterpriseId) {
-    realtime.publishEvent(services.members.listMemberIds(enterpriseId), 'directory.updated', {
-      enterpriseId,
-    });
+    services.broadcasts.broadcastEvent(enterpriseId, 'directory.updated', { enterpriseId });
   }
 
   return { searchDirectory, publishDirectoryUpdate };

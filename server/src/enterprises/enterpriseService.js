@@ -10,7 +10,7 @@ import { createEnterpriseStore } from './enterpriseStore.js';
 // 0, O, 1 and I are left out, because they are easily confused.
 const INVITE_CODE_ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
 
-export function createEnterpriseService({ database, clock, hooks, realtime, services }) {
+export function createEnterpriseService({ database, clock, hooks, services }) {
   const store = createEnterpriseStore(database);
   const creationLimiter = createRateLimiter(clock, { capacity: 200, refillIntervalMs: HOUR_MS });
   const userGuessLimiter = createRateLimiter(clock, { capacity: 10, refillIntervalMs: 5 * MINUTE_MS });
@@ -47,9 +47,7 @@ export function createEnterpriseService({ database, clock, hooks, realtime, serv
 
   /** Tells members to reload the enterprise, its rules and its member list. */
   function publishEnterpriseUpdate(enterpriseId) {
-    realtime.publishEvent(services.members.listMemberIds(enterpriseId), 'enterprise.updated', {
-      id: enterpriseId,
-    });
+    services.broadcasts.broadcastEvent(enterpriseId, 'enterprise.updated', { id: enterpriseId });
   }
 
   function createEnterprise(user, input) {

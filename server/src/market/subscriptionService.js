@@ -8,7 +8,7 @@ function localizeRequest({ appNames, ...request }, locale) {
   return { ...request, appName: appNames[locale] };
 }
 
-export function createSubscriptionService({ database, clock, realtime, services }) {
+export function createSubscriptionService({ database, clock, services }) {
   const store = createSubscriptionStore(database);
 
   /** An admin sees every request, and anyone else their own. */
@@ -27,10 +27,7 @@ export function createSubscriptionService({ database, clock, realtime, services 
   function publishChange(user, requestId, { type, recipientIds }) {
     const request = store.findRequest(requestId);
     const { enterpriseId, appId, appNames } = request;
-    realtime.publishEvent(services.members.listMemberIds(enterpriseId), 'subscription.updated', {
-      enterpriseId,
-      appId,
-    });
+    services.broadcasts.broadcastEvent(enterpriseId, 'subscription.updated', { enterpriseId, appId });
     services.notifications.notifyUsers({
       userIds: recipientIds.filter((id) => id !== user.id),
       enterpriseId,

@@ -1,8 +1,3 @@
-import { MAX_GROUP_MEMBERS } from '@daybench/rules/chats/chatSchemas';
-
-// The events of a chat never exceed this, and so stay in order. Larger ones only tell a whole enterprise to reload.
-const MAX_RECIPIENTS_PER_TURN = MAX_GROUP_MEMBERS;
-
 /** The areas' view of the socket: who is connected, which frames are accepted, and publishing events. */
 export function createRealtimeService({ afterCommit }) {
   const connectionsByUserId = new Map();
@@ -33,11 +28,8 @@ export function createRealtimeService({ afterCommit }) {
 
   /** Sends an event that stands for no stored change to every connection of `userIds`. */
   function sendEvent(userIds, type, data) {
-    const recipientIds = [...new Set(userIds)];
-    const laterIds = recipientIds.splice(MAX_RECIPIENTS_PER_TURN);
-    if (laterIds.length > 0) setImmediate(sendEvent, laterIds, type, data);
     let frameText;
-    for (const userId of recipientIds) {
+    for (const userId of new Set(userIds)) {
       for (const connection of getConnections(userId)) {
         frameText ??= JSON.stringify({ type, data });
         connection.sendText(frameText);
@@ -55,6 +47,7 @@ export function createRealtimeService({ afterCommit }) {
     addConnection,
     removeConnection,
     getConnections,
+    isConnected: (userId) => connectionsByUserId.has(userId),
     defineFrame,
     sendEvent,
     publishEvent,

@@ -76,9 +76,13 @@ export function createAllowanceService({ database, clock, realtime, services }) 
 
   /** A null `userId` concerns every member. */
   function publishChange(enterpriseId, userId) {
-    const { listAdminIds, listMemberIds } = services.members;
-    const viewerIds = userId ? [userId, ...listAdminIds(enterpriseId)] : listMemberIds(enterpriseId);
-    realtime.publishEvent(viewerIds, 'allowance.updated', { enterpriseId, userId });
+    const data = { enterpriseId, userId };
+    if (!userId) return services.broadcasts.broadcastEvent(enterpriseId, 'allowance.updated', data);
+    realtime.publishEvent(
+      [userId, ...services.members.listAdminIds(enterpriseId)],
+      'allowance.updated',
+      data,
+    );
   }
 
   function saveAllowance(user, enterpriseId, allowance) {

@@ -1,0 +1,33 @@
+const BATCH_SIZE = 25;
+const BATCH_INTERVAL_MS = 250;
+
+/** Events for a whole enterprise. Each open app answers one by reloading several lists, so they go out in batches. */
+export function createBroadcastService({ afterCommit, hooks, realtime, services }) {
+  const pendingIdsByEvent = new Map();
+
+  hooks.on('server.stopping', () => pendingIdsByEvent.forEach((pendingIds) => pendingIds.clear()));
+
+  function sendBatch(eventKey) {
+    const { enterpriseId, type, data } = JSON.parse(eventKey);
+    const pendingIds = pendingIdsByEvent.get(eventKey);
+    for (const userId of [...pendingIds].slice(0, BATCH_SIZE)) {
+      pendingIds.delete(userId);
+      if (services.members.findMember(enterpriseId, userId)) realtime.sendEvent([userId], type, data);
+    }
+    if (pendingIds.size > 0) setTimeout(sendBatch, BATCH_INTERVAL_MS, eventKey);
+    else pendingIdsByEvent.delete(eventKey);
+  }
+
+  /** Call inside `write`. A member who still awaits an equal event gets only one. */
+  function broadcastEvent(enterpriseId, type, data) {
+    afterCommit(() => {
+      const eventKey = JSON.stringify({ enterpriseId, type, data });
+      const pendingIds = pendingIdsByEvent.get(eventKey);
+      const connectedIds = services.members.listMemberIds(enterpriseId).filter(realtime.isConnected);
+      pendingIdsByEvent.set(eventKey, new Set([...(pendingIds ?? []), ...connectedIds]));
+      if (!pendingIds) sendBatch(eventKey);
+    });
+  }
+
+  return { broadcastEvent };
+}
