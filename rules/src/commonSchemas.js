@@ -10,10 +10,13 @@ const MAX_DATE = '2200-01-01';
 
 const isInSupportedRange = (isoText) => isoText >= MIN_DATE && isoText < MAX_DATE;
 
+/** Half of a cut emoji would be stored as invalid UTF-8. */
+const replaceUnpairedSurrogates = (text) => text.replace(/[\uD800-\uDFFF]/gu, '\uFFFD');
+
 function createTextSchema(normalizeText, minLength, maxLength) {
   return z
     .string()
-    .overwrite((text) => normalizeText(text.normalize('NFC')).trim())
+    .overwrite((text) => normalizeText(replaceUnpairedSurrogates(text).normalize('NFC')).trim())
     .check(({ value, issues }) => {
       // Code points, so that a supplementary-plane character counts once.
       const { length } = [...value];

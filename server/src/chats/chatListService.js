@@ -1,6 +1,6 @@
 import { splitSearchTerms } from '@daybench/rules/searchText';
 import { NotFoundError } from '../platform/errors.js';
-import { buildJsonPage, decodeCursor, MAX_SORT_KEY } from '../platform/paging.js';
+import { buildIdPage, decodeCursor, MAX_SORT_KEY } from '../platform/paging.js';
 import { createChatListStore } from './chatListStore.js';
 
 export function createChatListService({ database }) {
@@ -23,7 +23,7 @@ export function createChatListService({ database }) {
       terms: splitSearchTerms(q),
       ...page,
     });
-    return buildJsonPage(sortKeys, limit, (chatIds) => store.serializeChats(chatIds, user.id));
+    return store.serializePage(buildIdPage(sortKeys, limit), user.id);
   }
 
   /** Muted chats do not count. */

@@ -1,5 +1,6 @@
 import { EXCERPT_LENGTH } from '@daybench/rules/chats/messageSummary';
 import { buildSearchText } from '@daybench/rules/searchText';
+import { buildJsonPageSql } from '../platform/paging.js';
 import { IS_IN_SCOPE, LAST_SEQUENCE } from './chatMemberStore.js';
 
 const UNREAD_COUNT = 'coalesce(latest.sequence, 0) - read_sequence - skipped_count';
@@ -48,22 +49,25 @@ export function createChatListStore(database) {
         SELECT 1 FROM json_each(:terms) WHERE instr(fold_chat_title(coalesce(peer.name, title)), value) = 0))
       AND (is_pinned, ${ACTIVE_AT}, chats.id) < (:beforePinned, :beforeActiveAt, :beforeId)
     ORDER BY is_pinned DESC, active_at DESC, chats.id DESC LIMIT :limit + 1`);
-  const selectChatsJson = database.prepare(`
-    SELECT CAST(json_group_array(${CHAT_JSON}) AS BLOB) FROM json_each(?) AS listed
-    CROSS JOIN chat_members AS member ON member.chat_id = listed.value AND member.user_id = ? ${CHAT_JOINS}`);
+  const selectJsonPage = database.prepare(`
+    ${buildJsonPageSql(CHAT_JSON)}
+    CROSS JOIN chat_members AS member ON member.chat_id = listed.value AND member.user_id = :userId ${CHAT_JOINS}`);
   const sumUnread = database.prepare(`
     SELECT coalesce(sum(${LAST_SEQUENCE} - read_sequence - skipped_count), 0)
     FROM chat_members AS member JOIN chats ON chats.id = chat_id
     WHERE user_id = :userId AND NOT is_muted AND ${IS_IN_SCOPE}`);
 
-  /** Returns the JSON array, in the order of `chatIds`, of those chats that `userId` is a member of. */
-  function serializeChats(chatIds, userId) {
-    return selectChatsJson.pluck().get(JSON.stringify(chatIds), userId);
+  function serializePage(idPage, userId) {
+    return selectJsonPage.pluck().get({ ...idPage, userId });
+  }
+
+  function findChat(chatId, userId) {
+    return JSON.parse(serializePage({ ids: JSON.stringify([chatId]), next: null }, userId)).items[0];
   }
 
   return {
-    serializeChats,
-    findChat: (chatId, userId) => JSON.parse(serializeChats([chatId], userId))[0],
+    serializePage,
+    findChat,
     /** Lists `[isPinned, activeAt, chatId]`. */
     listSortKeys: (filter) => selectSortKeys.raw().all({ ...filter, terms: JSON.stringify(filter.terms) }),
     sumUnread: (userId, enterpriseId) => sumUnread.pluck().get({ userId, enterpriseId }),

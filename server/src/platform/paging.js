@@ -1,4 +1,3 @@
-import { transcode } from 'node:buffer';
 import { FieldError } from './errors.js';
 
 /** Sorts after every id and ISO instant: the initial cursor value of a descending list. */
@@ -31,19 +30,17 @@ export function buildPage(rows, limit, getSortKey = (row) => [row.id]) {
   return { items, next: Buffer.from(JSON.stringify(getSortKey(items.at(-1)))).toString('base64url') };
 }
 
-/**
- * Returns a page as the bytes of its JSON, which SQLite builds several times faster than the driver builds rows.
- * Each of `sortKeys` ends with a row's id, and `serializeItems(ids)` returns the bytes of their JSON array.
- */
-export function buildJsonPage(sortKeys, limit, serializeItems) {
+/** The SQL for the bytes of a page's JSON, which SQLite builds several times faster than the driver builds rows. */
+export function buildJsonPageSql(itemJson) {
+  return `
+    SELECT CAST(json_object('items', json_group_array(${itemJson}), 'next', :next) AS BLOB)
+    FROM json_each(:ids) AS listed`;
+}
+
+/** Returns the parameters of `buildJsonPageSql`. Each of `sortKeys` ends with the id of its row. */
+export function buildIdPage(sortKeys, limit) {
   const { items, next } = buildPage(sortKeys, limit, (sortKey) => sortKey);
-  // Transcoding replaces unpaired surrogates, which the driver stores as invalid UTF-8.
-  const itemsJson = transcode(serializeItems(items.map((sortKey) => sortKey.at(-1))), 'utf8', 'utf8');
-  return Buffer.concat([
-    Buffer.from('{"items":'),
-    itemsJson,
-    Buffer.from(`,"next":${JSON.stringify(next)}}`),
-  ]);
+  return { ids: JSON.stringify(items.map((sortKey) => sortKey.at(-1))), next };
 }
 
 /** Pages by descending id. `selectRows({ beforeId, limit })` returns up to `limit + 1` rows. */

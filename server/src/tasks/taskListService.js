@@ -1,6 +1,6 @@
 import { TASK_STATUSES } from '@daybench/rules/tasks/taskSchemas';
 import { toMatchQuery } from '../platform/fullTextSearch.js';
-import { buildJsonPage, decodeCursor } from '../platform/paging.js';
+import { buildIdPage, decodeCursor } from '../platform/paging.js';
 import { createTaskListStore } from './taskListStore.js';
 
 function listStatuses(statusFilter) {
@@ -24,7 +24,7 @@ export function createTaskListService({ database, clock, services }) {
       afterRowId,
       limit,
     });
-    return buildJsonPage(sortKeys, limit, store.serializeTasks);
+    return store.serializePage(buildIdPage(sortKeys, limit));
   }
 
   return {

@@ -1,3 +1,4 @@
+import { buildJsonPageSql } from '../platform/paging.js';
 import { TASK_JOINS, TASK_JSON } from './taskStore.js';
 
 // A task is in a scope when any of its conditions holds.
@@ -34,9 +35,8 @@ function buildSearchKeysSql(conditions, statuses) {
 
 export function createTaskListStore(database) {
   const pageStatements = new Map();
-  const selectTasksJson = database.prepare(`
-    SELECT CAST(json_group_array(${TASK_JSON}) AS BLOB)
-    FROM json_each(?) AS listed CROSS JOIN tasks ON row_id = listed.value ${TASK_JOINS}`);
+  const selectJsonPage = database.prepare(`
+    ${buildJsonPageSql(TASK_JSON)} CROSS JOIN tasks ON row_id = listed.value ${TASK_JOINS}`);
   const countOpen = database.prepare(`
     SELECT count(*) AS openCount, count(*) FILTER (WHERE sort_key <= :now) AS overdueCount ${FROM_OPEN_TASKS}`);
   const selectOpen = database.prepare(`SELECT id, title ${FROM_OPEN_TASKS}`);
@@ -57,7 +57,7 @@ export function createTaskListStore(database) {
 
   return {
     listSortKeys,
-    serializeTasks: (rowIds) => selectTasksJson.pluck().get(JSON.stringify(rowIds)),
+    serializePage: (idPage) => selectJsonPage.pluck().get(idPage),
     countOpenTasks: (filter) => countOpen.get(filter),
     listOpenTasks: (filter) => selectOpen.all(filter),
     listDueTasks: (filter) => selectDue.all(filter),
