@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { ApiError, FieldError } from '../platform/errors.js';
+import { limitChunkedBody } from './chunkedBody.js';
 
 const MULTIPART_OVERHEAD_BYTES = 64 * 1024;
 const DISK_SYSTEM_CALLS = ['open', 'write'];
@@ -9,8 +10,8 @@ const DISK_SYSTEM_CALLS = ['open', 'write'];
 export async function saveMultipartFile({ request, response }, filePath, maxBytes) {
   const createSizeError = () =>
     new ApiError(413, 'fileTooLarge', { values: { limit: maxBytes / 1024 / 1024 } });
-  if (Number(request.headers['content-length']) > maxBytes + MULTIPART_OVERHEAD_BYTES)
-    throw createSizeError();
+  const maxBodyBytes = maxBytes + MULTIPART_OVERHEAD_BYTES;
+  if (Number(request.headers['content-length']) > maxBodyBytes) throw createSizeError();
 
   // Loaded on first use, because it adds to the idle server's memory.
   const { default: multer } = await import('multer');
@@ -21,12 +22,11 @@ export async function saveMultipartFile({ request, response }, filePath, maxByte
   // Without fieldNestingDepth, a field named like `a[4294967294]` makes multer build and walk a sparse array.
   const limits = { fileSize: maxBytes, files: 1, fields: 10, fieldSize: 1024, fieldNestingDepth: 0 };
   const parseBody = promisify(multer({ storage, limits, defParamCharset: 'utf8' }).single('file'));
-  try {
-    await parseBody(request, response);
-  } catch (error) {
+  const reading = parseBody(request, response).catch((error) => {
     if (DISK_SYSTEM_CALLS.includes(error.syscall)) throw error;
     throw error.code === 'LIMIT_FILE_SIZE' ? createSizeError() : new ApiError(400, 'unreadable');
-  }
+  });
+  await limitChunkedBody(request, reading, { maxBytes: maxBodyBytes, createError: createSizeError });
   if (!request.file?.size) throw new FieldError('file', 'fileMissing');
   // React Native percent-encodes a part's filename, so the app sends the real one in the field `name`.
   return typeof request.body.name === 'string' ? request.body.name : request.file.originalname;
