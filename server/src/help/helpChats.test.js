@@ -158,3 +158,10 @@ describe('Talk to agent', () => {
     ]);
   });
 });
+
+test('a reply is kept after the provider has closed', async ({ provider, alice, queuedPath }) => {
+  await provider.admin.post(`${queuedPath}/messages`, { body: 'Which printer?' });
+  await provider.admin.delete(provider.path);
+  const { messages } = await alice.post(`${queuedPath}/messages`, { body: 'The large one' });
+  expect(messages.at(-1).body).toBe('The large one');
+});

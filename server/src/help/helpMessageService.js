@@ -20,15 +20,15 @@ export function createHelpMessageService({ services }) {
         userIds: [chat.userId],
         enterpriseId: chat.enterpriseId,
       });
-    } else if (chat.agentId) {
+      return;
+    }
+    // The provider may have closed its enterprise since an agent answered.
+    const provider = services.provider.findProvider();
+    if (chat.agentId && provider) {
       const userIds = services.provider.findStaffMember(chat.agentId)
         ? [chat.agentId]
         : services.provider.listStaffIds();
-      services.notifications.notifyUsers({
-        ...notice,
-        userIds,
-        enterpriseId: services.provider.findProvider().id,
-      });
+      services.notifications.notifyUsers({ ...notice, userIds, enterpriseId: provider.id });
     }
   }
 
