@@ -44,11 +44,11 @@ export function createReassignmentService({ database, hooks, services }) {
   }
 
   function transferWaitingSteps({ user, fromUserId, toUserId, id, reason }) {
-    const { steps } = services.requestViews.requireRequest(user, id);
-    for (const step of steps.filter(
-      ({ approverId, decision }) => approverId === fromUserId && decision === 'waiting',
-    )) {
-      reassignStep(user, id, { step: step.order, approverId: toUserId, comment: reason });
+    const request = services.requestViews.requireRequest(user, id);
+    services.approverRules.assertEligibleApprovers(request, [toUserId], 'toUserId');
+    for (const step of request.steps) {
+      if (step.approverId === fromUserId && step.decision === 'waiting')
+        reassignStep(user, id, { step: step.order, approverId: toUserId, comment: reason });
     }
   }
 

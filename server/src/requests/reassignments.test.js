@@ -55,3 +55,10 @@ test("a leaver's waiting step is handed over", async ({ firm, bob, carol, reques
   await firm.admin.post(handoverPath, { kind, id, toUserId: carol.id, reason: 'Bob left' });
   expect(await listRequestIds(carol, firm, 'view=pending')).toEqual([request.id]);
 });
+
+test('a hand-over to the requester is refused on its own field', async ({ firm, alice, bob, request }) => {
+  const input = { kind: 'request', id: request.id, toUserId: alice.id, reason: 'Bob is away' };
+  await expect(firm.admin.post(`${firm.path}/members/${bob.id}/handover`, input)).rejects.toMatchObject({
+    fields: { toUserId: expect.any(String) },
+  });
+});
