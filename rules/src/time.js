@@ -56,7 +56,8 @@ export function getUtcOffsetMinutes(instant, timeZone) {
   return offsetCache.get(cacheKey);
 }
 
-function toWallClockIso(instant, timeZone) {
+/** The date and time that clocks in `timeZone` read at `instant`, written as if they were UTC. */
+export function toWallClockIso(instant, timeZone) {
   return toIso(toEpochMs(instant) + getUtcOffsetMinutes(instant, timeZone) * MINUTE_MS);
 }
 

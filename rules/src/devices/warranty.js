@@ -1,6 +1,6 @@
 import { addDaysToDate } from '../time.js';
 
-export const WARRANTY_WARNING_DAYS = 60;
+const WARRANTY_WARNING_DAYS = 60;
 
 /** Returns 'active', 'ending' or 'expired' as of the date `today`, or null without a `warrantyEndDate`. */
 export function getWarrantyStatus({ warrantyEndDate }, today) {

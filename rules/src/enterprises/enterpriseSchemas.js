@@ -14,7 +14,7 @@ const currencySchema = z
   .toUpperCase()
   .regex(/^[A-Z]{3}$/, 'validation.currency');
 
-export const geofenceSchema = z.object({
+const geofenceSchema = z.object({
   lat: z.number('validation.number').min(-90).max(90),
   lng: z.number('validation.number').min(-180).max(180),
   radiusM: z.number('validation.number').min(10).max(50_000),

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { createIdListSchema, createLineSchema, dateSchema, instantSchema } from '../commonSchemas.js';
+import { MEETING_MODES } from '../meetings/meetingSchemas.js';
 import { DAY_MS, toEpochMs } from '../time.js';
 import { timeZoneSchema } from '../timeZoneSchema.js';
 
@@ -68,4 +69,4 @@ export const occurrenceUpdateSchema = z.strictObject(occurrenceFields).partial()
 
 export const eventQuerySchema = z.object({ occurrence: dateSchema.optional() });
 export const occurrenceParamsSchema = z.object({ eventId: z.string(), date: dateSchema });
-export const eventMeetingSchema = z.object({ mode: z.enum(['video', 'voice']).default('video') });
+export const eventMeetingSchema = z.object({ mode: z.enum(MEETING_MODES).default('video') });

@@ -1,11 +1,11 @@
 import { MINUTE_MS, SECOND_MS, toEpochMs } from '../time.js';
 
 export const MAX_PARTICIPANT_COUNT = 16;
-export const JOIN_WINDOW_MIN = 10;
+const JOIN_WINDOW_MIN = 10;
 export const SEAT_TIMEOUT_MS = 60 * SECOND_MS;
 export const RING_TIMEOUT_MS = 45 * SECOND_MS;
 
-export function getOpeningTime({ start }) {
+function getOpeningTime({ start }) {
   return toEpochMs(start) - JOIN_WINDOW_MIN * MINUTE_MS;
 }
 

@@ -1,13 +1,12 @@
 import * as z from 'zod';
 import {
-  createIdListSchema,
   createLineSchema,
   createParagraphSchema,
   idSchema,
   instantSchema,
   searchQuerySchema,
 } from '../commonSchemas.js';
-import { MAX_ATTACHMENT_COUNT } from '../files/fileLimits.js';
+import { attachmentIdsSchema } from '../files/fileLimits.js';
 
 export const TASK_STATUSES = ['todo', 'doing', 'done'];
 export const TASK_SCOPES = ['all', 'assigned', 'created'];
@@ -21,7 +20,7 @@ const taskFields = {
   assigneeId: idSchema.optional(),
   due: instantSchema.nullable(),
   checklist: z.array(checklistItemSchema).max(MAX_CHECKLIST_LENGTH),
-  attachments: createIdListSchema(0, MAX_ATTACHMENT_COUNT),
+  attachments: attachmentIdsSchema,
 };
 
 export const taskCreateSchema = z.object({

@@ -1,7 +1,7 @@
 // A `viewer` is `{ userId, customerRole, providerRole }`: a person's membership roles in the ticket's
 // enterprise and in the provider, each undefined without an active membership.
 
-export const STAFF_ROLES = ['admin', 'agent'];
+const STAFF_ROLES = ['admin', 'agent'];
 
 /** Lists the roles through which `viewer` sees `ticket`. A 'candidate' is staff who could claim it. */
 export function listTicketRoles(ticket, { userId, customerRole, providerRole }) {

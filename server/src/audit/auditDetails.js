@@ -1,4 +1,4 @@
-import { formatDate } from '@daybench/rules/formatting';
+import { formatDate, formatWeekday } from '@daybench/rules/formatting';
 import { getTranslator } from '../platform/translator.js';
 
 const MAX_LISTED_NAMES = 10;
@@ -53,9 +53,7 @@ export function createDetailReaders(services) {
 // The values that no format of the translator covers.
 const VALUE_FORMATTERS = {
   date: (date, locale) => formatDate(date, { locale, style: 'fullDate' }),
-  // 1 January 2024 is a Monday.
-  weekdays: (weekdays, locale) =>
-    weekdays.map((weekday) => formatDate(`2024-01-0${weekday}`, { locale, style: 'weekday' })).join(' '),
+  weekdays: (weekdays, locale) => weekdays.map((weekday) => formatWeekday(weekday, locale)).join(' '),
   approvers: (names, locale) =>
     names.map((name) => name ?? getTranslator(locale)('audit.departmentHead')).join(' → '),
 };

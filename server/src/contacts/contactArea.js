@@ -1,7 +1,3 @@
-import { registerFriendArea } from '../friends/friendArea.js';
-import { registerInvitationArea } from '../invitations/invitationArea.js';
-import { registerMarketArea } from '../market/marketArea.js';
-import { registerStaffImportArea } from '../staffImport/staffImportArea.js';
 import { registerContactRoutes } from './contactRoutes.js';
 import { createDepartmentService } from './departmentService.js';
 import { createDirectoryService } from './directoryService.js';
@@ -14,8 +10,4 @@ export function registerContactArea(context) {
   context.services.teams = createTeamService(context);
   context.services.externalContacts = createExternalContactService(context);
   registerContactRoutes(context.api, context.services);
-  registerFriendArea(context);
-  registerInvitationArea(context);
-  registerStaffImportArea(context);
-  registerMarketArea(context);
 }

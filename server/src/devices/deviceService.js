@@ -1,6 +1,7 @@
 import { MAX_DEVICE_COUNT } from '@daybench/rules/devices/deviceSchemas';
-import { buildSearchText, splitSearchTerms } from '@daybench/rules/searchText';
+import { buildSearchText } from '@daybench/rules/searchText';
 import { toIso } from '@daybench/rules/time';
+import { encodeSearchTerms } from '../members/nameSearch.js';
 import { ApiError, FieldError, ForbiddenError, NotFoundError } from '../platform/errors.js';
 import { createId } from '../platform/ids.js';
 import { buildPage, decodeCursor } from '../platform/paging.js';
@@ -36,7 +37,7 @@ export function createDeviceService({ database, clock, hooks, realtime, services
   function getHistory(user, deviceId) {
     const device = viewDevice(user, deviceId);
     return {
-      tickets: services.deviceTickets.listDeviceTickets(user, deviceId, toSubject(device)),
+      tickets: services.deviceTickets.listDeviceTickets(user, toSubject(device)),
       alerts: services.alerts.listDeviceAlerts(user, device),
     };
   }
@@ -45,7 +46,7 @@ export function createDeviceService({ database, clock, hooks, realtime, services
   function listDevices(user, enterpriseId, { q, cursor, limit }) {
     const { isManager } = deviceAccess.requireListAccess(user, enterpriseId);
     const [afterKey] = decodeCursor(cursor, ['']);
-    const filter = { enterpriseId, ownerId: isManager ? null : user.id, terms: splitSearchTerms(q) };
+    const filter = { enterpriseId, ownerId: isManager ? null : user.id, terms: encodeSearchTerms(q) };
     return buildPage(store.listDevices({ ...filter, afterKey, limit }), limit, ({ name }) => [
       toDeviceKey(name),
     ]);

@@ -1,3 +1,5 @@
+import { buildTermsCondition } from '../members/nameSearch.js';
+
 const SELECT_DEVICES = `
   SELECT devices.id, enterprise_id AS enterpriseId, devices.name, hostname, type, owner_id AS ownerId,
     users.name AS ownerName, purchase_date AS purchaseDate, warranty_end_date AS warrantyEndDate,
@@ -9,7 +11,7 @@ export function createDeviceStore(database) {
     database.prepare(`
       ${SELECT_DEVICES}
       WHERE enterprise_id = :enterpriseId AND ${condition} AND name_key > :afterKey
-        AND NOT EXISTS (SELECT 1 FROM json_each(:terms) WHERE instr(devices.search_text, value) = 0)
+        AND ${buildTermsCondition('devices.search_text')}
       ORDER BY name_key LIMIT :limit + 1`);
   const selectPage = preparePage('TRUE');
   const selectOwnerPage = preparePage('owner_id = :ownerId');
@@ -38,8 +40,7 @@ export function createDeviceStore(database) {
     upsertDevice: (device) => upsertDevice.run(device),
     findDevice: (id) => selectDevice.get(id),
     findByKey: (enterpriseId, key) => selectByKey.get({ enterpriseId, key }),
-    listDevices: (filter) =>
-      (filter.ownerId ? selectOwnerPage : selectPage).all({ ...filter, terms: JSON.stringify(filter.terms) }),
+    listDevices: (filter) => (filter.ownerId ? selectOwnerPage : selectPage).all(filter),
     listOwnedNames: (enterpriseId, ownerId) => selectOwnedNames.all(enterpriseId, ownerId),
     countDevices: (enterpriseId) => countDevices.get(enterpriseId),
     clearOwner: (enterpriseId, ownerId) => clearOwner.run(enterpriseId, ownerId),

@@ -1,5 +1,5 @@
 import { formatWeekday } from '@daybench/rules/formatting';
-import { getUtcOffsetMinutes, MINUTE_MS, toEpochMs, toIso } from '@daybench/rules/time';
+import { toWallClockIso } from '@daybench/rules/time';
 import Papa from 'papaparse';
 import { describeDetails } from '../audit/auditDetails.js';
 import { getTranslator } from '../platform/translator.js';
@@ -28,10 +28,7 @@ export function createCsvFormat({ locale, timeZone }) {
     number: formatNumber,
     money: (cents) => formatNumber((cents / 100).toFixed(2)),
     boolean: (flag) => translateCode(flag ? 'yes' : 'no', []),
-    instant: (at) =>
-      toIso(toEpochMs(at) + getUtcOffsetMinutes(at, timeZone) * MINUTE_MS)
-        .slice(0, 19)
-        .replace('T', ' '),
+    instant: (at) => toWallClockIso(at, timeZone).slice(0, 19).replace('T', ' '),
     weekdays: (json) =>
       JSON.parse(json)
         .map((weekday) => formatWeekday(weekday, locale))

@@ -1,22 +1,7 @@
-import { pipeline } from 'node:stream/promises';
-import { recordExportQuerySchema } from '@daybench/rules/export/exportSchemas';
+import { registerExportRoutes } from './exportRoutes.js';
 import { createExportService } from './exportService.js';
 
-async function sendArchive(response, { fileName, chunks }) {
-  try {
-    await pipeline(chunks, response.attachment(fileName));
-  } catch (error) {
-    // The client has cancelled the download.
-    if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;
-  }
-}
-
 export function registerExportArea(context) {
-  const recordExport = createExportService(context);
-  context.api.get(
-    '/enterprises/:enterpriseId/export',
-    { query: recordExportQuerySchema },
-    async ({ user, params, query, locale, response }) =>
-      sendArchive(response, await recordExport.startExport(user, params.enterpriseId, query, locale)),
-  );
+  context.services.recordExport = createExportService(context);
+  registerExportRoutes(context.api, context.services);
 }

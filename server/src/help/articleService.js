@@ -1,4 +1,4 @@
-import { buildPage, decodeCursor } from '../platform/paging.js';
+import { pageArray } from '../platform/paging.js';
 import { articleSchema, CATALOG_NAME, localizeArticle } from './articleCatalog.js';
 import { createHelpBot } from './helpBot.js';
 
@@ -21,13 +21,9 @@ export function createArticleService({ services }) {
       .map((article) => localizeArticle(article, locale));
   }
 
-  function listArticles({ category, cursor, limit }, locale) {
-    const articles = getArticles();
-    const [afterIndex] = decodeCursor(cursor, [-1]);
-    const matches = articles.filter(
-      ({ categories }, index) => index > afterIndex && (!category || categories.includes(category)),
-    );
-    const { items, next } = buildPage(matches, limit, (article) => [articles.indexOf(article)]);
+  function listArticles({ category, ...query }, locale) {
+    const matches = getArticles().filter(({ categories }) => !category || categories.includes(category));
+    const { items, next } = pageArray(matches, query);
     return { items: items.map((article) => localizeArticle(article, locale)), next };
   }
 

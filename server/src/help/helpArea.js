@@ -1,6 +1,3 @@
-import { registerAlertArea } from '../alerts/alertArea.js';
-import { registerDeviceArea } from '../devices/deviceArea.js';
-import { registerRecommendationArea } from '../recommendations/recommendationArea.js';
 import { createArticleService } from './articleService.js';
 import { createHandOffService } from './handOffService.js';
 import { createHelpChatService } from './helpChatService.js';
@@ -13,7 +10,4 @@ export function registerHelpArea(context) {
   context.services.helpMessages = createHelpMessageService(context);
   context.services.handOffs = createHandOffService(context);
   registerHelpRoutes(context.api, context.services);
-  registerDeviceArea(context);
-  registerAlertArea(context);
-  registerRecommendationArea(context);
 }

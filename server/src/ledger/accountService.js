@@ -1,4 +1,4 @@
-import { splitSearchTerms } from '@daybench/rules/searchText';
+import { encodeSearchTerms } from '../members/nameSearch.js';
 import { ConflictError, NotFoundError } from '../platform/errors.js';
 import { buildPage, decodeCursor, pageNewestFirst } from '../platform/paging.js';
 import { createAccountStore } from './accountStore.js';
@@ -69,7 +69,7 @@ export function createAccountService({ database, hooks, realtime, services }) {
     const provider = services.provider.findProvider();
     return pageNewestFirst(
       query,
-      (page) => store.listCustomers({ terms: splitSearchTerms(query.q), ...page }),
+      (page) => store.listCustomers({ terms: encodeSearchTerms(query.q), ...page }),
       ({ id }) => getAccount(id, provider),
     );
   }

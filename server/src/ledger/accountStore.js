@@ -1,4 +1,5 @@
 import { buildSearchText } from '@daybench/rules/searchText';
+import { buildTermsCondition } from '../members/nameSearch.js';
 
 export function createAccountStore(database) {
   database.function('customer_search_text', { deterministic: true }, (name) => buildSearchText([name]));
@@ -15,13 +16,13 @@ export function createAccountStore(database) {
     SELECT id FROM enterprises
     WHERE id < :beforeId
       AND EXISTS (SELECT 1 FROM memberships WHERE enterprise_id = enterprises.id AND status = 'active')
-      AND NOT EXISTS (SELECT 1 FROM json_each(:terms) WHERE instr(customer_search_text(name), value) = 0)
+      AND ${buildTermsCondition('customer_search_text(name)')}
     ORDER BY id DESC LIMIT :limit + 1`);
 
   return {
     findCreditLimit: (enterpriseId) => selectCreditLimit.get(enterpriseId),
     saveCreditLimit: (enterpriseId, limitCents) => upsertCreditLimit.run(enterpriseId, limitCents),
     deleteCreditLimit: (enterpriseId) => deleteCreditLimit.run(enterpriseId),
-    listCustomers: (filter) => selectCustomers.all({ ...filter, terms: JSON.stringify(filter.terms) }),
+    listCustomers: (filter) => selectCustomers.all(filter),
   };
 }

@@ -1,5 +1,19 @@
-import { buildPage, decodeCursor } from '../platform/paging.js';
+import { idSchema } from '@daybench/rules/commonSchemas';
+import * as z from 'zod';
+import { localizedTextSchema } from '../catalogs/localizedText.js';
+import { pageArray } from '../platform/paging.js';
 import { createSubscriptionStore } from './subscriptionStore.js';
+
+const marketAppSchema = z.object({
+  id: idSchema,
+  name: localizedTextSchema,
+  description: localizedTextSchema,
+  scope: localizedTextSchema,
+  category: z
+    .enum(['documents', 'finance', 'people', 'sales', 'operations', 'security', 'other'])
+    .default('other'),
+  url: z.url({ protocol: /^https?$/ }).optional(),
+});
 
 function localizeApp({ name, description, scope, ...app }, locale) {
   return { ...app, name: name[locale], description: description[locale], scope: scope[locale] };
@@ -8,12 +22,11 @@ function localizeApp({ name, description, scope, ...app }, locale) {
 /** The catalog of third-party apps. */
 export function createMarketService({ database, services }) {
   const store = createSubscriptionStore(database);
+  services.catalogs.defineCatalog('market-apps', marketAppSchema);
   const getApps = () => services.catalogs.getCatalog('market-apps');
 
-  function listApps({ cursor, limit }, locale) {
-    const [afterId] = decodeCursor(cursor, ['']);
-    const apps = getApps();
-    const { items, next } = buildPage(apps.slice(apps.findIndex(({ id }) => id === afterId) + 1), limit);
+  function listApps(query, locale) {
+    const { items, next } = pageArray(getApps(), query);
     return { items: items.map((app) => localizeApp(app, locale)), next };
   }
 

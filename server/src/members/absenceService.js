@@ -1,4 +1,4 @@
-import { toHalfDay } from '@daybench/rules/requests/leaveHalfDays';
+import { includesHalfDay, toHalfDay } from '@daybench/rules/requests/leaveHalfDays';
 import { getZonedDate } from '@daybench/rules/time';
 
 export function createAbsenceService({ clock, services }) {
@@ -12,7 +12,7 @@ export function createAbsenceService({ clock, services }) {
       lastDate: today,
     });
     const [isAwayFirstHalf, isAwaySecondHalf] = [toHalfDay(today, 1), toHalfDay(today, 2)].map((halfDay) =>
-      leaves.some(({ firstHalfDay, lastHalfDay }) => firstHalfDay <= halfDay && halfDay <= lastHalfDay),
+      leaves.some((leave) => includesHalfDay(leave, halfDay)),
     );
     if (isAwayFirstHalf) return isAwaySecondHalf ? 'allDay' : 'firstHalf';
     return isAwaySecondHalf ? 'secondHalf' : null;

@@ -1,16 +1,8 @@
-import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { MAX_DEPARTMENT_COUNT } from '@daybench/rules/contacts/contactSchemas';
 import { FieldError } from '../platform/errors.js';
+import { iterateInTimeSlices } from '../platform/timeSlices.js';
 import { getTranslator } from '../platform/translator.js';
 import { createDepartmentMatcher } from './departmentMatcher.js';
-
-const BATCH_SIZE = 50;
-
-export function splitIntoBatches(rows) {
-  return Array.from({ length: Math.ceil(rows.length / BATCH_SIZE) }, (_, index) =>
-    rows.slice(index * BATCH_SIZE, (index + 1) * BATCH_SIZE),
-  );
-}
 
 /**
  * Compares the rows of a staff file with the enterprise, and saves nothing. Each returned row has a `status`:
@@ -34,10 +26,7 @@ export async function planImport(services, { user, enterpriseId, fileRows, local
   }
 
   const rows = [];
-  for (const batch of splitIntoBatches(fileRows)) {
-    rows.push(...batch.map(planRow));
-    await yieldToEventLoop();
-  }
+  for await (const row of iterateInTimeSlices(fileRows)) rows.push(planRow(row));
 
   const newRows = rows.filter(({ status }) => status === 'new');
   const newDepartments = matcher.listAddedPaths();

@@ -1,20 +1,7 @@
-import { importQuerySchema, MAX_IMPORT_FILE_BYTES } from '@daybench/rules/invitations/invitationSchemas';
-import { saveMultipartFile } from '../http/multipartFile.js';
-import { getRequestRegion } from '../http/requestLocale.js';
+import { registerStaffImportRoutes } from './staffImportRoutes.js';
 import { createStaffImportService } from './staffImportService.js';
 
 export function registerStaffImportArea(context) {
-  const staffImport = createStaffImportService(context);
-  context.api.post(
-    '/enterprises/:enterpriseId/members/import',
-    { isAsync: true, query: importQuerySchema },
-    ({ user, params, query, locale, request, response, commit }) =>
-      staffImport.importStaff(user, params.enterpriseId, {
-        query,
-        locale,
-        commit,
-        callerRegion: getRequestRegion(request),
-        receiveFile: (filePath) => saveMultipartFile({ request, response }, filePath, MAX_IMPORT_FILE_BYTES),
-      }),
-  );
+  context.services.staffImport = createStaffImportService(context);
+  registerStaffImportRoutes(context.api, context.services);
 }

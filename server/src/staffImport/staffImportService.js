@@ -1,5 +1,13 @@
-import { planImport, splitIntoBatches } from './importPlan.js';
+import { planImport } from './importPlan.js';
 import { createStaffFileReader } from './staffFileReader.js';
+
+const BATCH_SIZE = 50;
+
+function splitIntoBatches(rows) {
+  return Array.from({ length: Math.ceil(rows.length / BATCH_SIZE) }, (_, index) =>
+    rows.slice(index * BATCH_SIZE, (index + 1) * BATCH_SIZE),
+  );
+}
 
 export function createStaffImportService({ services, write }) {
   const readStaffFile = createStaffFileReader();

@@ -1,9 +1,7 @@
-import { pageQuerySchema } from '@daybench/rules/commonSchemas';
+import { registerStationRoutes } from './stationRoutes.js';
 import { createStationService } from './stationService.js';
 
-export function registerStationArea({ api, services }) {
-  services.stations = createStationService({ services });
-  api.get('/stations', { query: pageQuerySchema }, ({ query, locale }) =>
-    services.stations.listStations(query, locale),
-  );
+export function registerStationArea(context) {
+  context.services.stations = createStationService(context);
+  registerStationRoutes(context.api, context.services);
 }

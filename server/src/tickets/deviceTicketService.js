@@ -6,7 +6,7 @@ const DEVICE_HISTORY_LIMIT = 50;
 export function createDeviceTicketService({ database, services }) {
   const store = createDeviceTicketStore(database);
 
-  function listDeviceTickets(user, deviceId, { enterpriseId, deviceName }) {
+  function listDeviceTickets(user, { enterpriseId, deviceId, deviceName }) {
     return store
       .listLatestTickets(enterpriseId, { deviceId, deviceName }, DEVICE_HISTORY_LIMIT)
       .filter((ticket) => services.ticketAccess.canSeeTicket(user.id, ticket));

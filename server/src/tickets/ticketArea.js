@@ -1,5 +1,3 @@
-import { registerLedgerArea } from '../ledger/ledgerArea.js';
-import { registerProviderArea } from '../provider/providerArea.js';
 import { createDeskService } from './deskService.js';
 import { createDeviceTicketService } from './deviceTicketService.js';
 import { createEscrowService } from './escrowService.js';
@@ -14,8 +12,6 @@ import { createTicketService } from './ticketService.js';
 import { registerTicketVisits } from './ticketVisits.js';
 
 export function registerTicketArea(context) {
-  registerProviderArea(context);
-  registerLedgerArea(context);
   context.services.tickets = createTicketService(context);
   context.services.ticketAccess = createTicketAccessService(context);
   context.services.ticketLog = createTicketLogService(context);
