@@ -19,9 +19,9 @@ export function spawnExpo(cliArguments, { cwd = APP_DIRECTORY, env } = {}) {
 }
 
 /** Runs an `export` on every core. Metro's default is a single worker on a 2-core machine. */
-export async function runExpo(cliArguments) {
+export async function runExpo(cliArguments, options) {
   const [exitCode] = await once(
-    spawnExpo([...cliArguments, '--max-workers', String(availableParallelism())]),
+    spawnExpo([...cliArguments, '--max-workers', String(availableParallelism())], options),
     'exit',
   );
   if (exitCode !== 0) throw new Error(`expo ${cliArguments.join(' ')} exited with code ${exitCode}`);
