@@ -1,8 +1,10 @@
 import { appendFileSync, cpSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import { CONNECTION_FAILURE, expect, test } from './support/fixtures.js';
-import { getButton, getText } from './support/locators.js';
+import { getButton, getTab, getText } from './support/locators.js';
 import { measureFirstScreenScripts } from './support/scriptSize.js';
+
+const ROUTES_CHUNK_URL = '**/allRoutes-*.js';
 
 function waitForServiceWorker(page) {
   return expect.poll(() => page.evaluate(() => navigator.serviceWorker.controller !== null)).toBe(true);
@@ -20,10 +22,38 @@ test('the web app has a valid manifest for the home screen', async ({ openApp })
 });
 
 // Importing reanimated, all of Paper or every language into the entry chunk exceeds this budget.
-test('the first screen needs under 765 KB of compressed scripts', async ({ openApp }) => {
+test('the first screen needs under 600 KB of compressed scripts', async ({ openApp }) => {
   const byteCount = await measureFirstScreenScripts(await openApp(null));
   expect(byteCount).toBeGreaterThan(100_000);
-  expect(byteCount).toBeLessThan(765_000);
+  expect(byteCount).toBeLessThan(600_000);
+});
+
+test('without a service worker, a screen opens offline on its first visit', async ({
+  alice,
+  openApp,
+  expectFailedRequest,
+}) => {
+  expectFailedRequest(CONNECTION_FAILURE);
+  const page = await openApp(alice, { path: '/manifest.json' });
+  const [response] = await Promise.all([page.waitForResponse(ROUTES_CHUNK_URL), page.goto('/')]);
+  await response.finished();
+  await page.context().setOffline(true);
+  await getTab(page, /^Me$/).click();
+  await expect(getButton(page, 'Sign out')).toBeVisible();
+});
+
+test('a screen whose code fails to load says so, and opens once it loads', async ({
+  alice,
+  openApp,
+  expectFailedRequest,
+}) => {
+  expectFailedRequest(CONNECTION_FAILURE);
+  const page = await openApp(alice, { path: '/manifest.json' });
+  await page.route(ROUTES_CHUNK_URL, (route) => route.abort());
+  await page.goto('/me');
+  await expect(getText(page, 'The server cannot be reached.')).toBeVisible();
+  await page.unroute(ROUTES_CHUNK_URL);
+  await expect(getButton(page, 'Sign out')).toBeVisible();
 });
 
 test('the web app starts signed in with the server stopped', async ({
