@@ -13,6 +13,7 @@ import { restoreSession } from '../src/session/sessionLifecycle';
 import { useSessionStore } from '../src/session/sessionStore';
 import { useServerConnection } from '../src/session/useServerConnection';
 import { AppThemeProvider } from '../src/theme/AppThemeProvider';
+import { useIconFont } from '../src/theme/useIconFont';
 
 export function ErrorBoundary({ retry }) {
   return (
@@ -27,7 +28,8 @@ export function ErrorBoundary({ retry }) {
 export default function RootLayout() {
   const { defaultServerUrl } = useServices();
   const isRestored = useSessionStore((state) => state.isRestored);
-  const isReady = useLanguageSync() && isRestored;
+  const hasIconFont = useIconFont();
+  const isReady = useLanguageSync() && isRestored && hasIconFont;
   useServerConnection();
 
   useEffect(() => watchDeviceState(), []);

@@ -1,5 +1,5 @@
 import { Redirect, Stack, useUnstableGlobalHref } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { NameForm } from '../../src/components/auth/NameForm';
 import { CallHost } from '../../src/components/calls/CallHost';
 import { ScreenFailure } from '../../src/components/ui/ScreenFailure';
@@ -13,7 +13,8 @@ const SIGN_IN_FLOW_HREFS = ['/', '/sign-in', '/enterprises'];
 // A screen that throws fails alone: the navigation around it, and a call in progress, keep working.
 export const unstable_settings = { screenErrorBoundary: ScreenFailure };
 
-function SignedInStack() {
+// The layout renders again after each navigation, which its navigator need not.
+const SignedInStack = memo(function SignedInStack() {
   useNotificationAlerts();
   useEventReminders();
   return (
@@ -21,7 +22,7 @@ function SignedInStack() {
       <Stack screenOptions={{ headerShown: false }} />
     </CallHost>
   );
-}
+});
 
 export default function SignedInLayout() {
   const user = useSessionStore((state) => state.user);

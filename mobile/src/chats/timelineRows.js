@@ -1,5 +1,5 @@
 import { splitRecipients } from '@daybench/rules/chats/readStatus';
-import { MINUTE_MS, toEpochMs } from '@daybench/rules/time';
+import { MINUTE_MS } from '@daybench/rules/time';
 import { findFirstUnread } from './unreadRange';
 
 const MAX_SERIES_GAP_MS = 5 * MINUTE_MS;
@@ -9,7 +9,16 @@ export function getRowKey({ senderId, clientId }) {
   return `${senderId}/${clientId}`;
 }
 
-const getLocalDay = ({ sentAt }) => new Date(sentAt).toDateString();
+// Rows are rebuilt for each new message, and parsing every date again would be most of that work.
+const timesByMessage = new WeakMap();
+
+function getSentTime(message) {
+  if (!timesByMessage.has(message)) {
+    const date = new Date(message.sentAt);
+    timesByMessage.set(message, { epochMs: date.getTime(), localDay: date.toDateString() });
+  }
+  return timesByMessage.get(message);
+}
 
 function getDelivery(message, chat) {
   if (!message.id) return { status: message.isFailed ? 'failed' : 'queued' };
@@ -29,7 +38,7 @@ export function buildTimelineRows({ chat, messages, queuedEntries, userId, unrea
   function buildRow(message, index, allMessages) {
     const previous = allMessages[index - 1];
     const isOwn = message.senderId === userId;
-    const startsDay = !previous || getLocalDay(previous) !== getLocalDay(message);
+    const startsDay = !previous || getSentTime(previous).localDay !== getSentTime(message).localDay;
     return {
       key: getRowKey(message),
       message,
@@ -40,7 +49,7 @@ export function buildTimelineRows({ chat, messages, queuedEntries, userId, unrea
       startsSeries:
         startsDay ||
         previous.senderId !== message.senderId ||
-        toEpochMs(message.sentAt) - toEpochMs(previous.sentAt) > MAX_SERIES_GAP_MS,
+        getSentTime(message).epochMs - getSentTime(previous).epochMs > MAX_SERIES_GAP_MS,
       ...(isOwn && !message.deletedAt && getDelivery(message, chat)),
     };
   }

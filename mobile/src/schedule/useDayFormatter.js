@@ -1,12 +1,10 @@
 import { addDaysToDate, getZonedDate } from '@daybench/rules/time';
-import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../i18n/useFormatter';
 import { useNow } from '../session/serverClock';
 
 /** The viewer's current date, and formatting that names the days around it. */
 export function useDayFormatter() {
-  const { t } = useTranslation();
-  const { viewerTimeZone, formatDate, formatInstant } = useFormatter();
+  const { t, viewerTimeZone, formatDate, formatInstant } = useFormatter();
   const now = useNow();
   const today = getZonedDate(now, viewerTimeZone);
 

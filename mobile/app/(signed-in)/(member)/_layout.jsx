@@ -1,5 +1,5 @@
 import { Redirect, Stack, useGlobalSearchParams } from 'expo-router';
-import { useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useMessaging } from '../../../src/chats/useMessaging';
 import { Sidebar } from '../../../src/navigation/Sidebar';
@@ -11,19 +11,25 @@ import { useWorkbench } from '../../../src/workbench/useWorkbench';
 // Puts the tabs under a screen that a deep link opens, so that Back has somewhere to go.
 export const unstable_settings = { anchor: '(tabs)' };
 
-function MemberShell() {
-  const isWide = useIsWide();
+/** Apart from the navigator, which a new count would otherwise render with its hundred routes. */
+function BackgroundSync() {
   useMessaging();
   useTabBadge('index', useWorkbench().data?.pendingApprovalCount);
+  return null;
+}
+
+const MemberShell = memo(function MemberShell() {
+  const isWide = useIsWide();
   return (
     <View style={styles.shell}>
+      <BackgroundSync />
       {isWide && <Sidebar />}
       <View style={styles.content}>
         <Stack screenOptions={{ headerShown: false }} />
       </View>
     </View>
   );
-}
+});
 
 export default function MemberLayout() {
   const hasEnterprise = useSessionStore((state) => selectEnterprise(state) !== null);

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useConversationContext } from '../../chats/conversationContext';
+import { useFormatter } from '../../i18n/useFormatter';
 import { RADIUS, SHADOWS, SIZES, SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Touchable } from '../ui/Touchable';
@@ -17,7 +17,7 @@ const ATTACHMENT_COMPONENTS = { image: ImageAttachment, voice: VoiceAttachment, 
 
 /** The bubble. Pressing it opens the message's menu. */
 export function MessageCard({ message, isOwn, isGroup, startsSeries, status, unreadCount }) {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const { colors } = useTheme();
   const { openDialog, jumpToMessage } = useConversationContext();
   const { attachment, replyTo, reactions, deletedAt } = message;

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../i18n/useFormatter';
 import { AppText } from '../ui/AppText';
@@ -8,8 +7,8 @@ import { RetryMark } from './RetryMark';
 
 /** The time and, on an own message, its `status`: 'queued', 'failed', 'sent', 'unread' or 'read'. */
 export function MessageFooter({ message, isGroup, status, unreadCount }) {
-  const { t } = useTranslation();
-  const time = useFormatter().formatInstant(message.sentAt, 'time');
+  const { t, formatInstant } = useFormatter();
+  const time = formatInstant(message.sentAt, 'time');
   return (
     <View style={styles.footer}>
       <AppText variant="bodySmall" tone="neutral">

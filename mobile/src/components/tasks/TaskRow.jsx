@@ -1,7 +1,7 @@
 import { isTaskOverdue } from '@daybench/rules/tasks/taskRules';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
+import { useFormatter } from '../../i18n/useFormatter';
 import { useDayFormatter } from '../../schedule/useDayFormatter';
 import { useCurrentUser } from '../../session/sessionStore';
 import { TASK_STATUS_APPEARANCE } from '../../tasks/taskAppearance';
@@ -13,7 +13,7 @@ import { StatusChip } from '../ui/StatusChip';
 import { Touchable } from '../ui/Touchable';
 
 export function TaskRow({ task, isSelected, onPress, onToggle }) {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const { tones } = useTheme();
   const user = useCurrentUser();
   const { now, formatDayAndTime } = useDayFormatter();

@@ -1,18 +1,28 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import { View } from 'react-native';
-import { useTheme } from 'react-native-paper';
+import { StyleSheet, Text } from 'react-native';
+import { useToneStyles } from '../../theme/useToneStyles';
 
-/** Decorative: the control around it carries the accessible name. The box keeps its size while the font loads. */
+const stylesBySize = new Map();
+
+/**
+ * Decorative: the control around it carries the accessible name. It is a single Text, because rows hold many
+ * icons. The root layout loads its font.
+ */
 export function Icon({ name, size = 20, tone = 'neutral', color }) {
-  const { tones } = useTheme();
+  const toneStyle = useToneStyles()[tone];
+  const codePoint = MaterialCommunityIcons.glyphMap[name];
   return (
-    <View aria-hidden style={{ width: size, height: size }}>
-      <MaterialCommunityIcons
-        name={name}
-        size={size}
-        color={color ?? tones[tone].color}
-        style={{ lineHeight: size }}
-      />
-    </View>
+    <Text aria-hidden allowFontScaling={false} style={[getSizeStyle(size), color ? { color } : toneStyle]}>
+      {codePoint ? String.fromCodePoint(codePoint) : '?'}
+    </Text>
   );
+}
+
+function getSizeStyle(size) {
+  if (!stylesBySize.has(size)) {
+    const box = { width: size, height: size, flexShrink: 0, userSelect: 'none' };
+    const font = { fontFamily: MaterialCommunityIcons.getFontFamily(), fontSize: size, lineHeight: size };
+    stylesBySize.set(size, StyleSheet.create({ icon: { ...box, ...font } }).icon);
+  }
+  return stylesBySize.get(size);
 }

@@ -1,8 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
-import { useDeferredValue } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
-import { useTheme } from 'react-native-paper';
+import { useCallback, useDeferredValue } from 'react';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { usePullToRefresh } from '../../data/usePullToRefresh';
+import { createThemedStyles } from '../../theme/createThemedStyles';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { EmptyState } from './EmptyState';
 import { ListCell } from './ListCell';
@@ -10,8 +10,12 @@ import { LoadError } from './LoadError';
 import { LoadingState } from './LoadingState';
 
 const DRAW_DISTANCE = Platform.select({ web: 500, default: 250 });
+// By default FlashList fills its first screen two rows at a time, with a layout after each pair.
+const SINGLE_BATCH = { initialDrawBatchSize: 20 };
 
 const getItemId = (item) => item.id;
+// FlashList wraps this in Animated. Its default is an Animated view already, and both render for each new row.
+const renderScrollView = (props) => <ScrollView scrollEventThrottle={16} {...props} />;
 
 /**
  * The items of a useResource as rows of one card, with paging, pull to refresh, and the loading, empty,
@@ -25,19 +29,21 @@ export function ResourceList({
   empty,
   header,
 }) {
-  const { colors } = useTheme();
+  const styles = useStyles();
   const refreshProps = usePullToRefresh(resource.reload);
   // The rows on screen paint before those beyond its edge are rendered.
   const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
+  const lastIndex = items.length - 1;
 
-  function renderCell({ item, index }) {
-    const cornerStyles = [index === 0 && styles.firstCell, index === items.length - 1 && styles.lastCell];
-    return (
-      <View style={[styles.cell, cornerStyles, { backgroundColor: colors.card, borderColor: colors.border }]}>
+  // FlashList renders every row again when this function changes.
+  const renderCell = useCallback(
+    ({ item, index }) => (
+      <View style={[styles.cell, index === 0 && styles.firstCell, index === lastIndex && styles.lastCell]}>
         {renderItem(item, index)}
       </View>
-    );
-  }
+    ),
+    [renderItem, lastIndex, styles],
+  );
 
   return (
     <View style={styles.container}>
@@ -46,6 +52,8 @@ export function ResourceList({
         data={items}
         renderItem={renderCell}
         drawDistance={drawDistance}
+        overrideProps={SINGLE_BATCH}
+        renderScrollComponent={renderScrollView}
         keyExtractor={getKey}
         CellRendererComponent={ListCell}
         ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
@@ -65,16 +73,22 @@ export function ResourceList({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   container: { flex: 1 },
   content: { padding: SPACING.md },
   error: { marginHorizontal: SPACING.md, marginTop: SPACING.md },
   header: { gap: SPACING.md, paddingBottom: SPACING.md },
-  cell: { borderWidth: StyleSheet.hairlineWidth, borderTopWidth: 0, overflow: 'hidden' },
+  cell: {
+    backgroundColor: colors.card,
+    borderColor: colors.border,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderTopWidth: 0,
+    overflow: 'hidden',
+  },
   firstCell: {
     borderTopWidth: StyleSheet.hairlineWidth,
     borderTopLeftRadius: RADIUS.card,
     borderTopRightRadius: RADIUS.card,
   },
   lastCell: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
-});
+}));
