@@ -1,7 +1,7 @@
 import { SELECT_ALERTS } from './alertStore.js';
 
-const IN_SCOPE = `enterprise_id = :enterpriseId
-  AND (:deviceKeys IS NULL OR device_key IN (SELECT value FROM json_each(:deviceKeys)))`;
+const HAS_DEVICE_KEY = 'device_key IN (SELECT value FROM json_each(:deviceKeys))';
+const IN_SCOPE = `enterprise_id = :enterpriseId AND (:deviceKeys IS NULL OR ${HAS_DEVICE_KEY})`;
 const FROM_UNRESOLVED = `FROM alerts INDEXED BY alerts_unresolved WHERE resolved_at IS NULL AND ${IN_SCOPE}`;
 
 function toParameters({ deviceKeys, ...filter }) {
@@ -19,7 +19,7 @@ export function createAlertListStore(database) {
   const selectLevelPage = preparePage('alerts_by_level', 'level = :level');
   const selectDevicePage = preparePage(
     'alerts_by_device_key',
-    'device_key IN (SELECT value FROM json_each(:deviceKeys)) AND (:level IS NULL OR level = :level)',
+    `${HAS_DEVICE_KEY} AND (:level IS NULL OR level = :level)`,
   );
   const countUnread = database
     .prepare(
@@ -29,9 +29,13 @@ export function createAlertListStore(database) {
     .pluck();
   const markUnresolvedRead = database.prepare(`
     INSERT OR IGNORE INTO alert_reads (alert_id, user_id, read_at) SELECT id, :userId, :readAt ${FROM_UNRESOLVED}`);
-  const countRecentByDevice = database.prepare(`
-    SELECT device, device_id AS deviceId, count(*) AS count FROM alerts INDEXED BY alerts_by_age
-    WHERE ${IN_SCOPE} AND received_at >= :recentSince AND level <> 'info' GROUP BY device_key`);
+  const prepareRecentCounts = (indexName, condition) =>
+    database.prepare(`
+      SELECT device, device_id AS deviceId, count(*) AS count FROM alerts INDEXED BY ${indexName}
+      WHERE enterprise_id = :enterpriseId AND ${condition} AND received_at >= :recentSince AND level <> 'info'
+      GROUP BY device_key`);
+  const countAllRecent = prepareRecentCounts('alerts_by_age', 'TRUE');
+  const countRecentOfDevices = prepareRecentCounts('alerts_by_device_key', HAS_DEVICE_KEY);
   // With min(), SQLite takes the other columns from the row that holds the minimum.
   const selectStaleByDevice = database.prepare(`
     SELECT id AS alertId, device, device_id AS deviceId, text, min(received_at) AS receivedAt ${FROM_UNRESOLVED}
@@ -47,7 +51,8 @@ export function createAlertListStore(database) {
       getPageStatement(filter).all({ ...toParameters(filter), isUnresolved: Number(filter.isUnresolved) }),
     countUnread: (scope) => countUnread.get(toParameters(scope)),
     markUnresolvedRead: (filter) => markUnresolvedRead.run(toParameters(filter)),
-    countRecentByDevice: (filter) => countRecentByDevice.all(toParameters(filter)),
+    countRecentByDevice: (filter) =>
+      (filter.deviceKeys ? countRecentOfDevices : countAllRecent).all(toParameters(filter)),
     listStaleByDevice: (filter) => selectStaleByDevice.all(toParameters(filter)),
   };
 }

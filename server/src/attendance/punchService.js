@@ -110,10 +110,11 @@ export function createPunchService({ database, clock, realtime, services }) {
 
   function listPunches(user, enterpriseId, query) {
     const userId = resolveVisibleUserId(user, enterpriseId, query.userId);
+    const schedule = userId && services.workSchedules.getSchedule(enterpriseId, userId);
     return pageNewestFirst(
       query,
       (page) => store.listPunches({ enterpriseId, userId, ...page }),
-      (punch) => viewPunch(user, punch, loadDay(punch)),
+      (punch) => viewPunch(user, punch, loadDay(punch, schedule)),
     );
   }
 

@@ -15,11 +15,11 @@ function toActivePeople(assignments) {
 export function createShiftService({ database, services }) {
   const store = createShiftStore(database);
 
-  function addDetails(shift, assignments = store.listCurrentAssignments(shift.enterpriseId)) {
+  function addDetails(shift) {
     return {
       ...shift,
       ...services.workSchedules.getCurrentHours(shift.enterpriseId, shift.id),
-      members: toActivePeople(assignments.filter(({ shiftId }) => shiftId === shift.id)),
+      members: toActivePeople(store.listShiftMembers(shift)),
     };
   }
 
@@ -30,13 +30,10 @@ export function createShiftService({ database, services }) {
     return shift;
   }
 
-  /** Applies `exit` to everyone whose assignment satisfies `isIncluded`, and then `entry` to `memberIds`. */
-  function replaceMembers(enterpriseId, memberIds, { isIncluded, entry, exit }) {
+  /** Applies `exit` to `previousMembers`, and then `entry` to `memberIds`. */
+  function replaceMembers(enterpriseId, memberIds, { previousMembers, entry, exit }) {
     services.members.assertActiveMembers(enterpriseId, memberIds, 'memberIds');
-    const previousIds = store
-      .listCurrentAssignments(enterpriseId)
-      .filter(isIncluded)
-      .map(({ userId }) => userId);
+    const previousIds = previousMembers.map(({ userId }) => userId);
     services.workSchedules.saveAssignmentsFromToday(enterpriseId, previousIds, exit);
     services.workSchedules.saveAssignmentsFromToday(enterpriseId, memberIds, entry);
     services.enterprises.publishEnterpriseUpdate(enterpriseId);
@@ -44,7 +41,7 @@ export function createShiftService({ database, services }) {
 
   function replaceShiftMembers({ id, enterpriseId }, memberIds) {
     replaceMembers(enterpriseId, memberIds, {
-      isIncluded: ({ shiftId }) => shiftId === id,
+      previousMembers: store.listShiftMembers({ id, enterpriseId }),
       entry: { shiftId: id },
       exit: { shiftId: STANDARD_SHIFT_ID },
     });
@@ -62,12 +59,7 @@ export function createShiftService({ database, services }) {
 
   function listShifts(user, enterpriseId, query) {
     services.members.requireMember(user, enterpriseId);
-    const assignments = store.listCurrentAssignments(enterpriseId);
-    return pageNewestFirst(
-      query,
-      (page) => store.listShifts({ enterpriseId, ...page }),
-      (shift) => addDetails(shift, assignments),
-    );
+    return pageNewestFirst(query, (page) => store.listShifts({ enterpriseId, ...page }), addDetails);
   }
 
   function createShift(user, enterpriseId, input) {
@@ -92,15 +84,13 @@ export function createShiftService({ database, services }) {
 
   function viewExemptMembers(user, enterpriseId) {
     services.members.requireMember(user, enterpriseId);
-    return {
-      members: toActivePeople(store.listCurrentAssignments(enterpriseId).filter(({ isExempt }) => isExempt)),
-    };
+    return { members: toActivePeople(store.listExemptMembers(enterpriseId)) };
   }
 
   function setExemptMembers(user, enterpriseId, memberIds) {
     services.members.requireAdmin(user, enterpriseId);
     replaceMembers(enterpriseId, memberIds, {
-      isIncluded: ({ isExempt }) => isExempt,
+      previousMembers: store.listExemptMembers(enterpriseId),
       entry: { isExempt: true },
       exit: { isExempt: false },
     });

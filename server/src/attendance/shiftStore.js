@@ -12,12 +12,17 @@ export function createShiftStore(database) {
   const selectPage = database.prepare(`
     ${SELECT_SHIFTS} WHERE enterprise_id = :enterpriseId AND id < :beforeId ORDER BY id DESC LIMIT :limit + 1`);
   const countShifts = database.prepare('SELECT count(*) FROM shifts WHERE enterprise_id = ?').pluck();
-  // With max(), SQLite takes the other columns from the row that holds the maximum.
-  const selectCurrentAssignments = database.prepare(`
-    SELECT user_id AS userId, users.name, users.avatar_url AS avatarUrl, shift_id AS shiftId,
-      is_exempt AS isExempt, memberships.status = 'active' AS isActive, max(effective_date) AS effectiveDate
-    FROM shift_assignments JOIN memberships USING (enterprise_id, user_id) JOIN users ON users.id = user_id
-    WHERE enterprise_id = ? GROUP BY user_id ORDER BY users.search_text`);
+  const prepareMemberList = (condition) =>
+    database.prepare(`
+      SELECT user_id AS userId, users.name, users.avatar_url AS avatarUrl, memberships.status = 'active' AS isActive
+      FROM shift_assignments AS assignment
+      CROSS JOIN memberships USING (enterprise_id, user_id) CROSS JOIN users ON users.id = user_id
+      WHERE enterprise_id = ? AND ${condition} AND effective_date = (
+        SELECT max(effective_date) FROM shift_assignments
+        WHERE enterprise_id = assignment.enterprise_id AND user_id = assignment.user_id)
+      ORDER BY users.search_text`);
+  const selectShiftMembers = prepareMemberList('shift_id = ?');
+  const selectExemptMembers = prepareMemberList('is_exempt');
 
   return {
     saveShift: (shift) => upsertShift.run(shift),
@@ -26,6 +31,7 @@ export function createShiftStore(database) {
     findShiftByName: (enterpriseId, name) => selectByName.get(enterpriseId, name),
     listShifts: (filter) => selectPage.all(filter),
     countShifts: (enterpriseId) => countShifts.get(enterpriseId),
-    listCurrentAssignments: (enterpriseId) => selectCurrentAssignments.all(enterpriseId),
+    listShiftMembers: ({ enterpriseId, id }) => selectShiftMembers.all(enterpriseId, id),
+    listExemptMembers: (enterpriseId) => selectExemptMembers.all(enterpriseId),
   };
 }

@@ -3,7 +3,9 @@ import { buildPage, decodeCursor } from '../platform/paging.js';
 
 /** Returns the SQL condition that `textExpression` contains every term of the JSON array `:terms`. */
 export function buildTermsCondition(textExpression) {
-  return `NOT EXISTS (SELECT 1 FROM json_each(:terms) WHERE instr(${textExpression}, value) = 0)`;
+  // The first term alone rejects most rows, at a fraction of the subquery's cost.
+  return `instr(${textExpression}, coalesce(:terms ->> 0, ''))
+    AND NOT EXISTS (SELECT 1 FROM json_each(:terms) WHERE instr(${textExpression}, value) = 0)`;
 }
 
 export function encodeSearchTerms(query = '') {

@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { MAX_DEVICE_COUNT } from '@daybench/rules/devices/deviceSchemas';
 import {
   ALERT_WINDOW_DAYS,
@@ -30,16 +31,21 @@ export function createRecommendationService({ database, clock, services }) {
     return services.deviceTickets.countTicketsByDevice(enterpriseId, getInstantDaysAgo(TICKET_WINDOW_DAYS));
   }
 
-  function computeRecommendations(user, enterpriseId) {
+  /** Other calls run between its steps, each of which takes about 30 ms for 5,000 devices. */
+  async function computeRecommendations(user, enterpriseId) {
     const { role } = services.members.requireMember(user, enterpriseId);
     const devices = services.devices.listDevices(user, enterpriseId, {
       q: '',
       limit: MAX_DEVICE_COUNT,
     }).items;
+    await yieldToEventLoop();
+    // Only an admin may see every ticket, and so their count.
+    const recentTickets =
+      role === 'admin' ? mergeTicketCounts(countRecentTickets(enterpriseId), devices) : [];
+    await yieldToEventLoop();
     const recommendations = buildRecommendations({
       devices,
-      // Only an admin may see every ticket, and so their count.
-      recentTickets: role === 'admin' ? mergeTicketCounts(countRecentTickets(enterpriseId), devices) : [],
+      recentTickets,
       ...services.alerts.summarizeAlerts(user, enterpriseId, {
         recentSince: getInstantDaysAgo(ALERT_WINDOW_DAYS),
         staleBefore: getInstantDaysAgo(STALE_ALERT_DAYS),
@@ -53,25 +59,26 @@ export function createRecommendationService({ database, clock, services }) {
     }));
   }
 
-  function listRecommendations(user, enterpriseId, { cursor, limit }) {
+  async function listRecommendations(user, enterpriseId, { cursor, limit }) {
     const [afterId] = decodeCursor(cursor, ['']);
     const dismissedIds = new Set(
       store.listDismissedIds(enterpriseId, user.id, getInstantDaysAgo(DISMISSAL_DAYS)),
     );
-    const recommendations = computeRecommendations(user, enterpriseId)
+    const recommendations = (await computeRecommendations(user, enterpriseId))
       .filter(({ id }) => id > afterId && !dismissedIds.has(id))
       .sort((first, second) => (first.id < second.id ? -1 : 1));
     return buildPage(recommendations, limit);
   }
 
-  function dismissRecommendation(user, enterpriseId, recommendationId) {
-    const recommendation = computeRecommendations(user, enterpriseId).find(
-      ({ id }) => id === recommendationId,
-    );
-    if (!recommendation) throw new NotFoundError();
-    const dismissedAt = toIso(clock.now());
-    store.upsertDismissal({ enterpriseId, userId: user.id, recommendationId, dismissedAt });
-    return { ...recommendation, dismissedAt };
+  async function dismissRecommendation(user, { enterpriseId, recommendationId }, commit) {
+    const recommendations = await computeRecommendations(user, enterpriseId);
+    return commit(() => {
+      const recommendation = recommendations.find(({ id }) => id === recommendationId);
+      if (!recommendation) throw new NotFoundError();
+      const dismissedAt = toIso(clock.now());
+      store.upsertDismissal({ enterpriseId, userId: user.id, recommendationId, dismissedAt });
+      return { ...recommendation, dismissedAt };
+    });
   }
 
   return { listRecommendations, dismissRecommendation };
