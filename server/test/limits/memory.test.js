@@ -47,6 +47,30 @@ test.for([
   expect([answer.status, reply.data.status]).toEqual([413, 413]);
 });
 
+test.for([
+  ['[', 50_001],
+  ['{', 50_001],
+])('a body of %s repeated %i times is refused before it is parsed', async ([character, count], { alice }) => {
+  const unparsableJson = character.repeat(count);
+  expect((await alice.send('PATCH', '/me', unparsableJson)).status).toBe(413);
+});
+
+test.for([
+  ['JSON', '/enterprises', 'application/json', 1],
+  ['an upload', '/files', 'multipart/form-data; boundary=a', 21],
+])(
+  '%s without a length is refused before its end',
+  async ([, path, contentType, megabytes], { server, alice }) => {
+    const headers = { Authorization: `Bearer ${alice.token}`, 'Content-Type': contentType };
+    const request = createRequest(server.url + API_PREFIX + path, { method: 'POST', headers });
+    request.write('--a\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n');
+    request.write(Buffer.alloc(megabytes * 1024 * 1024));
+    const [response] = await once(request, 'response');
+    request.destroy();
+    expect(response.statusCode).toBe(413);
+  },
+);
+
 test('JSON under another Content-Type is still read', async ({ alice }) => {
   expect(await alice.patch('/me', { name: 'Alix' }, { 'Content-Type': 'text/plain' })).toMatchObject({
     name: 'Alix',
