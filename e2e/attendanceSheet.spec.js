@@ -21,9 +21,7 @@ test('a corrected punch changes the monthly sheet', async ({ server, firm, alice
   await getButton(page, 'Request correction').click();
   await expect(getField(page, 'Time')).toHaveValue('18:00');
   await getField(page, 'Reason').fill('My phone was flat');
-  await getButton(page, 'Choose approvers').click();
-  await page.getByRole('checkbox', { name: /Ada Admin/ }).click();
-  await getButton(page, 'Done').click();
+  await getButton(page, firm.admin.name).click();
   await getButton(page, 'Submit').click();
   await page.waitForURL(/requests\/[\da-f-]{36}/);
   await firm.admin.post(`${new URL(page.url()).pathname}/approve`);

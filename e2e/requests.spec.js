@@ -11,10 +11,10 @@ test('Acceptance check 4: Approval chain', async ({ firm, alice, bob, openApp })
   await getButton(alicePage, 'Leave').click();
   await getField(alicePage, 'Start').fill('2027-03-09');
   await getField(alicePage, 'Reason').fill('Family trip');
-  await getButton(alicePage, 'Choose approvers').click();
-  await alicePage.getByRole('checkbox', { name: bob.name }).click();
-  await alicePage.getByRole('checkbox', { name: firm.admin.name }).click();
-  await getButton(alicePage, 'Done').click();
+  await getButton(alicePage, 'Choose an approver').click();
+  await alicePage.getByRole('radio', { name: bob.name }).click();
+  await getButton(alicePage, 'Add another approver').click();
+  await alicePage.getByRole('radio', { name: firm.admin.name }).click();
   await getButton(alicePage, 'Submit').click();
   await expect(getText(alicePage, 'Pending · step 1 of 2')).toBeVisible();
 
@@ -32,11 +32,23 @@ test('Acceptance check 4: Approval chain', async ({ firm, alice, bob, openApp })
   await expect(getText(alicePage, 'Inventory day')).toBeVisible();
 });
 
-test("a first day's leave takes 3 taps besides typing, and updates the approver's count live", async ({
-  firm,
-  alice,
-  openApp,
-}) => {
+test('a form that is refused scrolls to its first marked field', async ({ alice, openApp }) => {
+  const page = await openApp(alice, { path: '/requests/new?type=leave' });
+  await expect(getField(page, 'Reason')).not.toBeInViewport();
+  await getButton(page, 'Submit').click();
+  await expect(getField(page, 'Reason')).toBeInViewport({ ratio: 1 });
+});
+
+test('two presses on the calendar choose a leave that skips the weekend', async ({ alice, openApp }) => {
+  const page = await openApp(alice, { path: '/requests/new?type=leave' });
+  await getButton(page, 'Thursday 11 March').click();
+  await getButton(page, 'Monday 15 March').click();
+  await expect(getField(page, 'End')).toHaveValue('2027-03-15');
+  await expect(page.getByRole('button', { pressed: true })).toHaveText(['11', '12', '15']);
+  await expect(getText(page, '3 days')).toBeVisible();
+});
+
+test('leave sent to a suggested approver updates their count live', async ({ firm, alice, openApp }) => {
   const adminPage = await openApp(firm.admin);
   await expect(getButton(adminPage, 'Pending approvals: 0')).toBeVisible();
   const alicePage = await openApp(alice);

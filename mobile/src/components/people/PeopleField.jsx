@@ -9,10 +9,28 @@ import { IconAction } from '../ui/IconAction';
 import { PersonAvatar } from '../ui/PersonAvatar';
 import { PeoplePicker } from './PeoplePicker';
 
-/** `value` is an array of `{ userId, name, avatarUrl }`. `isOrdered` numbers the people. */
-export function PeopleField({ label, addLabel, hint, error, value, onChange, isOrdered, ...pickerProps }) {
+/** `value` is an array of `{ userId, name, avatarUrl }`. `isOrdered` numbers the people, and adds one at a time. */
+export function PeopleField({
+  label,
+  addLabel,
+  hint,
+  error,
+  value,
+  onChange,
+  isOrdered,
+  maxCount = Infinity,
+  excludedIds = [],
+  ...pickerProps
+}) {
   const { t } = useTranslation();
   const [isPicking, setIsPicking] = useState(false);
+  const selectionProps = isOrdered
+    ? {
+        maxCount: 1,
+        excludedIds: [...excludedIds, ...value.map(({ userId }) => userId)],
+        onConfirm: (people) => onChange([...value, ...people]),
+      }
+    : { maxCount, excludedIds, initialPeople: value, onConfirm: onChange };
   return (
     <FieldFrame label={label} hint={hint} error={error}>
       {value.map((person, index) => (
@@ -32,14 +50,14 @@ export function PeopleField({ label, addLabel, hint, error, value, onChange, isO
         variant="secondary"
         icon="account-plus-outline"
         label={addLabel ?? t('people.add')}
+        disabled={isOrdered && value.length >= maxCount}
         onPress={() => setIsPicking(true)}
       />
       {isPicking && (
         <PeoplePicker
           title={label}
-          initialPeople={value}
-          onConfirm={onChange}
           onClose={() => setIsPicking(false)}
+          {...selectionProps}
           {...pickerProps}
         />
       )}

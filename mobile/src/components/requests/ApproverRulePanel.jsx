@@ -51,7 +51,7 @@ export function ApproverRulePanel({ type, steps, disabled, onChange }) {
       </Panel>
       {isPicking && (
         <PeoplePicker
-          title={title}
+          title={t('approverRules.addStep', { type: title })}
           maxCount={1}
           excludedIds={steps.map((step) => step.userId)}
           onConfirm={([{ userId }]) => onChange([...steps, { kind: 'member', userId }])}

@@ -36,7 +36,7 @@ export function ApproversField({ defaults, label, value, error, onChange }) {
         isOrdered
         label={label}
         hint={t('requests.approversHint')}
-        addLabel={t('requests.chooseApprovers')}
+        addLabel={t(value.length === 0 ? 'requests.chooseApprover' : 'requests.addNextApprover')}
         maxCount={MAX_APPROVER_COUNT}
         excludedIds={[user.id]}
         value={value}

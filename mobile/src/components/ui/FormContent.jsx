@@ -21,5 +21,9 @@ export function FormContent({ form, submitLabel, isSubmitDisabled, secondaryActi
       </Row>
     </>
   );
-  return <ScrollContent footer={footer}>{children}</ScrollContent>;
+  return (
+    <ScrollContent footer={footer} submitError={form.error}>
+      {children}
+    </ScrollContent>
+  );
 }

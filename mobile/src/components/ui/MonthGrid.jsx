@@ -2,32 +2,34 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { listMonthWeeks } from '../../calendar/monthLayout';
 import { useFormatter } from '../../i18n/useFormatter';
-import { RADIUS, SPACING } from '../../theme/tokens';
+import { RADIUS, SIZES, SPACING } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
 /**
- * The days of `month` ('YYYY-MM'). `describeDay(date)` may return `{ tone, marker, label }`: the cell's tint,
- * a node under its number, and the words that screen readers get for both.
+ * The days of `month` ('YYYY-MM'). `describeDay(date)` may return `{ tone, marker, label, isSelected }`: the
+ * cell's tint, a node under its number, the words that screen readers get for both, and whether it is selected
+ * besides `selectedDate`. `isCompact` leaves no room for markers.
  */
-export function MonthGrid({ month, today, selectedDate, describeDay, onSelect }) {
+export function MonthGrid({ month, today, selectedDate, describeDay, isCompact, onSelect }) {
   const { colors, tones } = useTheme();
   const { locale, formatDate } = useFormatter();
   const weeks = listMonthWeeks(month, locale);
+  const dayStyle = [styles.day, isCompact && styles.compactDay];
 
   function renderDay(date) {
-    if (!date.startsWith(month)) return <View key={date} style={styles.day} />;
-    const { tone, marker, label } = describeDay(date) ?? {};
+    if (!date.startsWith(month)) return <View key={date} style={dayStyle} />;
+    const { tone, marker, label, isSelected = date === selectedDate } = describeDay(date) ?? {};
     return (
       <Touchable
         key={date}
         aria-label={[formatDate(date, 'longDate'), label].filter(Boolean).join(', ')}
-        aria-pressed={date === selectedDate}
+        aria-pressed={isSelected}
         onPress={() => onSelect(date)}
         style={[
-          styles.day,
+          dayStyle,
           tone && { backgroundColor: tones[tone].tint },
-          date === selectedDate && { borderColor: colors.primary },
+          isSelected && { borderColor: colors.primary },
         ]}
       >
         <View style={[styles.number, date === today && { backgroundColor: colors.primary }]}>
@@ -78,6 +80,7 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderColor: 'transparent',
   },
+  compactDay: { minHeight: SIZES.touchTarget, justifyContent: 'center', paddingTop: 0 },
   number: {
     minWidth: 26,
     minHeight: 26,

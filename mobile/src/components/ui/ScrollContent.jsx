@@ -1,28 +1,39 @@
 import { useState } from 'react';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { Platform, RefreshControl, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePullToRefresh } from '../../data/usePullToRefresh';
 import { KeyboardAwareScrollView, KeyboardStickyView } from '../../device/keyboardViews';
+import { useIsWide } from '../../navigation/useIsWide';
 import { SPACING } from '../../theme/tokens';
 import { ContentFooter } from './ContentFooter';
+import { InvalidFieldsContext, useScrollToInvalidField } from './invalidFields';
 
-/** A scrolling screen body. `footer` stays in view above the keyboard, and the focused field above the footer. */
-export function ScrollContent({ children, footer, onRefresh }) {
+/**
+ * A scrolling screen body. `footer` stays in view above the keyboard, and the focused field above the footer.
+ * A form's `submitError` brings its first invalid field into view.
+ */
+export function ScrollContent({ children, footer, submitError, onRefresh }) {
   const insets = useSafeAreaInsets();
   const refreshProps = usePullToRefresh(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
+  const { invalidFields, scrollRef, contentRef } = useScrollToInvalidField(submitError);
+  // In a desktop window, the footer follows a short body instead of waiting at the far edge.
+  const isFooterAttached = useIsWide() && Platform.OS === 'web' && Boolean(footer);
 
   return (
     <View style={styles.container}>
       <KeyboardAwareScrollView
+        ref={scrollRef}
         bottomOffset={(footer ? footerHeight : 0) + SPACING.lg}
         // Lets the keyboard scroll a body that has no controls.
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
-        style={styles.container}
+        style={isFooterAttached ? styles.fitted : styles.container}
       >
-        <View style={styles.content}>{children}</View>
+        <View ref={contentRef} style={styles.content}>
+          <InvalidFieldsContext value={invalidFields}>{children}</InvalidFieldsContext>
+        </View>
       </KeyboardAwareScrollView>
       {footer && (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
@@ -37,5 +48,6 @@ export function ScrollContent({ children, footer, onRefresh }) {
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
+  fitted: { flexGrow: 0, flexShrink: 1 },
   content: { padding: SPACING.md, gap: SPACING.md },
 });
