@@ -6,16 +6,16 @@ import { ActionButton } from '../ui/ActionButton';
 import { ListRow } from '../ui/ListRow';
 
 const STEPS = {
-  office: { icon: 'map-marker-radius-outline', href: '/admin/office' },
+  office: { icon: 'map-marker-radius-outline', href: '/admin/office', keepLabelKey: 'workbench.setup.skip' },
   hours: { icon: 'clock-outline', href: '/admin/hours' },
-  people: { icon: 'account-plus-outline', href: '/admin/invite' },
+  people: { icon: 'account-plus-outline', href: '/admin/invite', keepLabelKey: 'workbench.setup.skip' },
   approvers: { icon: 'account-check-outline', href: '/admin/approvers' },
 };
 
 /** The row opens the step's settings. Its button keeps the default that the subtitle names. */
 export function SetupStepRow({ step, onKeepDefault }) {
   const { t } = useTranslation();
-  const { icon, href } = STEPS[step];
+  const { icon, href, keepLabelKey = 'workbench.setup.keep' } = STEPS[step];
   const title = t(`workbench.setup.${step}`);
   const defaultText = t(`workbench.setup.defaults.${step}`);
 
@@ -33,8 +33,8 @@ export function SetupStepRow({ step, onKeepDefault }) {
       </View>
       <ActionButton
         variant="secondary"
-        label={t('workbench.setup.keep')}
-        accessibilityLabel={`${t('workbench.setup.keep')}: ${defaultText}`}
+        label={t(keepLabelKey)}
+        accessibilityLabel={`${t(keepLabelKey)}: ${defaultText}`}
         onPress={onKeepDefault}
       />
     </View>

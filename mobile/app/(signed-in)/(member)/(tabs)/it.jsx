@@ -3,6 +3,7 @@ import { DeskPanel } from '../../../../src/components/provider/DeskPanel';
 import { ActiveTicketsPanel } from '../../../../src/components/tickets/ActiveTicketsPanel';
 import { GetHelpCard } from '../../../../src/components/tickets/GetHelpCard';
 import { ServiceToolsPanel } from '../../../../src/components/tickets/ServiceToolsPanel';
+import { Columns } from '../../../../src/components/ui/Columns';
 import { ResourceView } from '../../../../src/components/ui/ResourceView';
 import { Screen } from '../../../../src/components/ui/Screen';
 import { ScrollContent } from '../../../../src/components/ui/ScrollContent';
@@ -19,14 +20,20 @@ export default function ItServiceScreen() {
   const hasDesk = provider?.id === enterprise.id && Boolean(provider.role);
 
   return (
-    <Screen isTab title={t('tabs.it')}>
+    <Screen isTab isFullWidth title={t('tabs.it')}>
       <ScrollContent onRefresh={() => Promise.all([providerResource.reload(), tickets.reload()])}>
-        {hasDesk && <DeskPanel provider={provider} />}
-        <GetHelpCard provider={provider} />
-        <ResourceView resource={tickets}>
-          {({ items }) => <ActiveTicketsPanel tickets={items} />}
-        </ResourceView>
-        <ServiceToolsPanel />
+        <Columns
+          left={
+            <>
+              {hasDesk && <DeskPanel provider={provider} />}
+              <GetHelpCard provider={provider} />
+              <ResourceView resource={tickets}>
+                {({ items }) => <ActiveTicketsPanel tickets={items} />}
+              </ResourceView>
+            </>
+          }
+          right={<ServiceToolsPanel />}
+        />
       </ScrollContent>
     </Screen>
   );

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { LinkPanel } from '../../../../src/components/profile/LinkPanel';
+import { Columns } from '../../../../src/components/ui/Columns';
 import { Screen } from '../../../../src/components/ui/Screen';
 import { ScrollContent } from '../../../../src/components/ui/ScrollContent';
 import { useServices } from '../../../../src/services/servicesContext';
@@ -36,14 +37,24 @@ export default function AdminScreen() {
   const enterprise = useEnterprise();
   const { billing } = useServices();
   return (
-    <Screen title={t('admin.title')} subtitle={enterprise.name}>
+    <Screen isFullWidth title={t('admin.title')} subtitle={enterprise.name}>
       <ScrollContent>
-        <LinkPanel title={t('admin.sections.people')} links={PEOPLE_LINKS} />
-        <LinkPanel title={t('admin.sections.attendance')} links={ATTENDANCE_LINKS} />
-        <LinkPanel title={t('admin.sections.requests')} links={REQUEST_LINKS} />
-        <LinkPanel
-          title={t('admin.sections.enterprise')}
-          links={[...ENTERPRISE_LINKS, billing && PLAN_LINK]}
+        <Columns
+          left={
+            <>
+              <LinkPanel title={t('admin.sections.people')} links={PEOPLE_LINKS} />
+              <LinkPanel title={t('admin.sections.attendance')} links={ATTENDANCE_LINKS} />
+            </>
+          }
+          right={
+            <>
+              <LinkPanel title={t('admin.sections.requests')} links={REQUEST_LINKS} />
+              <LinkPanel
+                title={t('admin.sections.enterprise')}
+                links={[...ENTERPRISE_LINKS, billing && PLAN_LINK]}
+              />
+            </>
+          }
         />
       </ScrollContent>
     </Screen>
