@@ -49,6 +49,13 @@ export function formatWeekday(weekday, locale) {
   return formatDate(addDaysToDate(referenceSunday, weekday), { locale, style: 'weekday' });
 }
 
+/** Formats ascending `weekdays`, as a range when three or more follow each other. `t` translates into `locale`. */
+export function formatWeekdays(weekdays, locale, t) {
+  const names = weekdays.map((weekday) => formatWeekday(weekday, locale));
+  const isRange = weekdays.length > 2 && weekdays.at(-1) - weekdays[0] === weekdays.length - 1;
+  return isRange ? t('weekdays.range', { first: names[0], last: names.at(-1) }) : names.join('/');
+}
+
 export function formatNumber(value, locale) {
   return getFormatter(`${locale}|number`, () => new Intl.NumberFormat(toIntlLocale(locale))).format(value);
 }

@@ -1,6 +1,6 @@
 import { shiftFieldsSchema } from '@daybench/rules/attendance/attendanceSchemas';
 import { idSchema, timeSchema } from '@daybench/rules/commonSchemas';
-import { formatWeekday } from '@daybench/rules/formatting';
+import { formatWeekdays } from '@daybench/rules/formatting';
 import { timeZoneSchema } from '@daybench/rules/timeZoneSchema';
 import * as z from 'zod';
 import { localizedTextSchema } from '../catalogs/localizedText.js';
@@ -20,12 +20,7 @@ const stationSchema = z.object({
 });
 
 function formatPeriod({ weekdays, open, close }, locale) {
-  const names = weekdays.map((weekday) => formatWeekday(weekday, locale));
-  const isRange = weekdays.length > 2 && weekdays.at(-1) - weekdays[0] === weekdays.length - 1;
-  const days = isRange
-    ? getTranslator(locale)('stations.weekdayRange', { first: names[0], last: names.at(-1) })
-    : names.join('/');
-  return `${days} ${open}–${close}`;
+  return `${formatWeekdays(weekdays, locale, getTranslator(locale))} ${open}–${close}`;
 }
 
 function localizeStation(station, locale) {
