@@ -25,6 +25,28 @@ const CATALOGS = {
   },
 };
 
+const STYLE_RULES = [
+  { locale: 'fr', fault: 'straight quote or three full stops', pattern: /['"]|\.{3}/ },
+  {
+    locale: 'fr',
+    fault: 'high punctuation without a no-break space',
+    pattern: /[\S ][;?!»]|[\S ]:(\s|$)|«[\S ]/,
+  },
+  {
+    locale: 'fr',
+    fault: '"de" that a name may have to elide',
+    pattern: /\bde \{\{(name|actor|host|requester|customer|enterprise)/,
+  },
+  { locale: 'zh-Hans', fault: 'half-width punctuation', pattern: /\p{Script=Han}[,;:?!()]/u },
+  { locale: 'zh-Hant', fault: 'half-width punctuation', pattern: /\p{Script=Han}[,;:?!()]/u },
+  {
+    locale: 'zh-Hant',
+    fault: 'mainland word or quotation mark',
+    pattern:
+      /[“”]|審批|報銷|考勤|日程|視頻|信息|網絡|軟件|硬件|服務器|默認|設置|用戶|賬|打印|屏幕|搜索|郵箱|短信|二維碼|加載|鏈接|數據|創建|導出|導入|添加/,
+  },
+];
+
 function readFiles(directory, namePattern) {
   return readdirSync(path.join(ROOT_DIRECTORY, directory), { recursive: true })
     .filter((name) => namePattern.test(name))
@@ -69,6 +91,10 @@ describe.each(Object.entries(CATALOGS))(
           pluralCategories.map((category) => key.replace(PLURAL_SUFFIX_PATTERN, `_${category}`)),
         );
       expect(expectedKeys.filter((key) => !keys.includes(key))).toEqual([]);
+    });
+
+    test.each(STYLE_RULES)('$locale has no $fault', ({ locale, pattern }) => {
+      expect(loadEntries(locale).filter(([, text]) => pattern.test(text))).toEqual([]);
     });
 
     test('no key is defined in two files', () => {

@@ -13,7 +13,12 @@ export default function HelpHistoryScreen() {
       <ResourceList
         resource={chats}
         renderItem={(chat) => <HelpChatRow chat={chat} onPress={() => router.push(`/help/${chat.id}`)} />}
-        empty={{ icon: 'history', message: t('help.emptyHistory') }}
+        empty={{
+          icon: 'history',
+          message: t('help.emptyHistory'),
+          actionLabel: t('help.describeProblem'),
+          onAction: () => router.dismissTo('/help'),
+        }}
       />
     </Screen>
   );
