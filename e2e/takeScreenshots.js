@@ -36,13 +36,22 @@ async function captureScreen({ page, waitUntilIdle }, name) {
   }
 }
 
+/** The screens are listed by the sample, so an empty server takes them from one that has it. */
+async function listScreens(server) {
+  if (server.sample) return server.sample.screens;
+  const sampleServer = await startTestServer({ hasSample: true });
+  await sampleServer.destroy();
+  return sampleServer.sample.screens;
+}
+
 async function captureScreens(browser, server, stateName, locale) {
-  const { signIn, hasScreen, beforeLoad, afterOpen } = SCREEN_STATES[stateName];
+  const { createSignIn, hasScreen, beforeLoad, afterOpen } = SCREEN_STATES[stateName];
+  const signIn = await createSignIn(server);
   const isSelected = ({ name }) => options.screens.some((prefix) => name.startsWith(prefix));
-  const selectedScreens = server.sample.screens.filter(isSelected).filter(hasScreen);
+  const selectedScreens = (await listScreens(server)).filter(isSelected).filter(hasScreen);
   const tourOptions = { locale, beforeLoad, viewport: viewports[0], colorScheme: options.themes[0] };
   for (const [person, screens] of groupScreensByPerson(selectedScreens)) {
-    const user = person && (await signIn(server, person));
+    const user = person && (await signIn(person));
     await user?.patch('/me', { locale });
     for await (const visit of tourScreens(browser, server, user, screens, tourOptions)) {
       await afterOpen?.(visit);
@@ -54,13 +63,18 @@ async function captureScreens(browser, server, stateName, locale) {
 }
 
 await mkdir('screenshots', { recursive: true });
-const server = await startTestServer({ hasSample: true, isClockFrozen: false });
 const browser = await chromium.launch(LAUNCH_OPTIONS);
 try {
   for (const stateName of options.states) {
-    for (const locale of options.locales) await captureScreens(browser, server, stateName, locale);
+    for (const locale of options.locales) {
+      // A tour reads messages and joins a call, so each one gets its own server.
+      const server = await startTestServer({
+        hasSample: SCREEN_STATES[stateName].hasSample,
+        isClockFrozen: false,
+      });
+      await captureScreens(browser, server, stateName, locale).finally(server.destroy);
+    }
   }
 } finally {
   await browser.close();
-  await server.destroy();
 }

@@ -1,20 +1,23 @@
 import { SAMPLE_COMPANIES } from '../../dev/sample/sampleCompanies.js';
+import { setUpProvider } from '../../server/test/ticketSetup.js';
 import { navigateInPage } from './screenTour.js';
 
 const API_URL = '**/api/v1/**';
 const NAME_KEY = /^(name|title|device|place|company)$|(?<!room)Name$/;
 const NAME_SUFFIX = ' de La Rochefoucauld-Montmorency';
 
-export const RECORD_ID = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
+// A chat's id is an integer, and any other record's is a UUID.
+export const RECORD_ID = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}|(?<=^\/chats\/)\d+/g;
 
-function signInSamplePerson(server, person) {
-  return server.signIn(server.sample.people[person].id);
+function createSampleSignIn(server) {
+  return (person) => server.signIn(server.sample.people[person].id);
 }
 
-/** The provider's screens exist for its staff only, so they keep the sample's data. */
-async function signInNewAdmin(server, person) {
-  if (person in SAMPLE_COMPANIES.provider.people) return signInSamplePerson(server, person);
-  return (await server.createFirm()).admin;
+/** The admin of a new firm, or of a new provider, takes the place of each person of the sample. */
+async function createNewAdminSignIn(server) {
+  const firm = await server.createFirm();
+  const provider = await setUpProvider(server);
+  return (person) => (person in SAMPLE_COMPANIES.provider.people ? provider : firm).admin;
 }
 
 function failCalls(page) {
@@ -40,16 +43,22 @@ async function enlargeText(page) {
 
 async function reopenOffline({ screen, page, waitUntilIdle }) {
   await page.context().setOffline(true);
+  await navigateInPage(page, '/no/such/page');
+  await waitUntilIdle();
   await navigateInPage(page, screen.path);
   await waitUntilIdle();
 }
 
-const FULL_STATE = { signIn: signInSamplePerson, hasScreen: () => true };
+const FULL_STATE = { hasSample: true, createSignIn: createSampleSignIn, hasScreen: () => true };
 
-/** How to bring a screen into each state: who signs in, and what is done to the page before and after. */
+/** How to bring a screen into each state: the server's data, who signs in, and what is done to the page before and after. */
 export const SCREEN_STATES = {
   full: FULL_STATE,
-  empty: { signIn: signInNewAdmin, hasScreen: ({ path }) => !path.match(RECORD_ID) },
+  empty: {
+    hasSample: false,
+    createSignIn: createNewAdminSignIn,
+    hasScreen: ({ path }) => !path.match(RECORD_ID),
+  },
   offline: { ...FULL_STATE, afterOpen: reopenOffline },
   failing: { ...FULL_STATE, beforeLoad: failCalls },
   'long-names': { ...FULL_STATE, beforeLoad: lengthenNames },
