@@ -1,9 +1,20 @@
+import { Platform } from 'react-native';
 // Paper's Babel plugin cannot rewrite MD3LightTheme or MD3DarkTheme, so importing either bundles all of Paper.
 import { configureFonts, DefaultTheme } from 'react-native-paper';
 import { BROWSER_FONT_SCALE, scaleFont } from './fontScale';
 import { MEDIA_COLORS, PALETTES, RADIUS } from './tokens';
 
 const TINT_OPACITY = 0.12;
+
+// Each weight is its own font family, which `fontWeight` must not embolden again. A browser can apply the weight to
+// its fallback fonts alone, so that a Chinese name in a French heading is bold too.
+const WEIGHT_STYLES = {
+  regular: { fontWeight: '400' },
+  semiBold: Platform.select({
+    web: { fontWeight: '600', fontSynthesis: 'style' },
+    default: { fontWeight: '400' },
+  }),
+};
 
 // [font size, line height, weight] of each Paper text variant that the app uses.
 const TYPE_SCALE = {
@@ -37,8 +48,11 @@ function buildTones({ secondaryText, primary, secondary, success, warning, error
 }
 
 function buildFonts(fontFamilies) {
-  // Each weight is its own font family, so `fontWeight` must not embolden it again.
-  const toFont = (weight) => ({ fontFamily: fontFamilies[weight], fontWeight: '400', letterSpacing: 0 });
+  const toFont = (weight) => ({
+    fontFamily: fontFamilies[weight],
+    ...WEIGHT_STYLES[weight],
+    letterSpacing: 0,
+  });
   const variants = Object.entries(TYPE_SCALE).map(([variant, [fontSize, lineHeight, weight]]) => [
     variant,
     { ...toFont(weight), ...scaleFont({ fontSize, lineHeight }, BROWSER_FONT_SCALE) },

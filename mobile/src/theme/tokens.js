@@ -5,7 +5,7 @@ export const SIZES = {
   header: 56,
   tabBar: 64,
   sidebar: 216,
-  listPane: 380,
+  listPane: 400,
   dialog: 440,
   formContent: 720,
   wideBreakpoint: 900,

@@ -7,7 +7,8 @@ const listTypefaces = (locale) => ['Inter', CHINESE_TYPEFACES[locale]].filter(Bo
 
 function buildFontStack(locale, weight) {
   const families = listTypefaces(locale).map((typeface) => `${typeface}-${weight}`);
-  return [...families, 'system-ui', 'sans-serif'].join(', ');
+  // Linux finds the bold face of its Chinese font only by name.
+  return [...families, 'system-ui', '"Noto Sans CJK SC"', 'sans-serif'].join(', ');
 }
 
 /** A browser draws the system font until a font has loaded, and swaps it without a render of the app. */

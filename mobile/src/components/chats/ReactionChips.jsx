@@ -51,7 +51,10 @@ const styles = StyleSheet.create({
     backgroundColor: 'transparent',
   },
   chip: {
+    flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
     paddingHorizontal: SPACING.sm,
     paddingVertical: 3,
     borderRadius: RADIUS.pill,

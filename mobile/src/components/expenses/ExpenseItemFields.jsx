@@ -27,7 +27,7 @@ export function ExpenseItemFields({ form, index, currency, onRemove }) {
           <IconAction icon="trash-can-outline" label={t('common.removeNamed', { name })} onPress={onRemove} />
         </Row>
       )}
-      <Row minItemWidth={150}>
+      <Row minItemWidth={140}>
         <FormField
           form={form}
           name={`items.${index}.amountCents`}
@@ -49,6 +49,6 @@ export function ExpenseItemFields({ form, index, currency, onRemove }) {
 }
 
 const styles = StyleSheet.create({
-  item: { gap: SPACING.sm },
+  item: { gap: 12 },
   header: { justifyContent: 'space-between', marginVertical: -SPACING.xs, marginRight: -SPACING.sm },
 });

@@ -6,19 +6,18 @@ import { ActionButton } from '../ui/ActionButton';
 import { Notice } from '../ui/Notice';
 import { SubscriptionRequestDialog } from './SubscriptionRequestDialog';
 
-/** Stays enabled while a request is pending, and then says so instead of asking for a reason. */
+/** While a request is pending, it leads an admin to the request and tells anyone else that there is one. */
 export function SubscriptionRequestButton({ app }) {
   const { t } = useTranslation();
   const [response, setResponse] = useState(null);
   const isPending = app.status === 'pending';
   const isAdmin = useEnterprise().role === 'admin';
+  if (isPending && isAdmin)
+    return <ActionButton label={t('market.review')} onPress={() => router.setParams({ view: 'requests' })} />;
   return (
     <>
       {response === 'notice' && isPending && (
         <Notice tone="warning" message={t('errors.subscriptionPending')} />
-      )}
-      {isPending && isAdmin && (
-        <ActionButton label={t('market.review')} onPress={() => router.setParams({ view: 'requests' })} />
       )}
       <ActionButton
         variant="secondary"

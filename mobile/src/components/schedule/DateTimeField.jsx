@@ -1,13 +1,14 @@
 import { getZonedDate, getZonedInstant, getZonedTime, toIso } from '@daybench/rules/time';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../i18n/useFormatter';
+import { getNow } from '../../session/serverClock';
 import { scaleWithText } from '../../theme/fontScale';
 import { SIZES, SPACING } from '../../theme/tokens';
 import { DateField } from '../ui/DateField';
 import { FieldFrame } from '../ui/FieldFrame';
 import { TimeField } from '../ui/TimeField';
 
-const DATE_WIDTH = 196;
+const DATE_WIDTH = 172;
 const TIME_WIDTH = 112;
 
 /** `value` is an ISO instant, or null. A first date gets `defaultTime`. `timeZone` defaults to the viewer's. */
@@ -25,6 +26,7 @@ export function DateTimeField({
   const shownTimeZone = timeZone ?? viewerTimeZone;
   const date = value && getZonedDate(value, shownTimeZone);
   const time = value ? getZonedTime(value, shownTimeZone) : defaultTime;
+  const currentYear = getZonedDate(getNow(), shownTimeZone).slice(0, 4);
   const dateWidth = scaleWithText(DATE_WIDTH) + (isClearable ? SIZES.touchTarget : 0);
 
   function emitChange(nextDate, nextTime) {
@@ -38,6 +40,7 @@ export function DateTimeField({
           <DateField
             label={label}
             isClearable={isClearable}
+            dateStyle={date?.startsWith(currentYear) ? 'date' : 'dateWithYear'}
             value={date}
             onChange={(nextDate) => emitChange(nextDate, time)}
           />
@@ -57,7 +60,13 @@ export function DateTimeField({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: SPACING.sm },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    columnGap: SPACING.sm,
+    rowGap: SPACING.md,
+  },
   date: { flexGrow: 3, flexShrink: 1 },
   time: { flexGrow: 1 },
 });

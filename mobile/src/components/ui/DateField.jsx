@@ -7,10 +7,10 @@ import { IconAction } from './IconAction';
 import { SystemPicker } from './SystemPicker';
 
 /** `value` is 'YYYY-MM-DD', or null when an optional (`isClearable`) date is not set. */
-export function DateField({ label, hint, error, value, onChange, isClearable }) {
+export function DateField({ label, hint, error, value, onChange, isClearable, dateStyle = 'fullDate' }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
-  const text = value ? formatDate(value, 'fullDate') : '';
+  const text = value ? formatDate(value, dateStyle) : '';
   return (
     <FieldFrame label={label} hint={hint} error={error}>
       <View style={styles.row}>

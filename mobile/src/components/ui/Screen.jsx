@@ -40,7 +40,7 @@ export function Screen({ title, subtitle, actions, isTab, hasBackButton = !isTab
           <View style={styles.titles}>
             <AppText
               role="heading"
-              variant="titleLarge"
+              variant={subtitle && !isTab ? 'titleMedium' : 'titleLarge'}
               numberOfLines={subtitle ? 1 : 2}
               maxFontSizeMultiplier={1.3}
             >

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { RADIUS, SIZES } from '../../theme/tokens';
+import { RADIUS, SIZES, SPACING } from '../../theme/tokens';
 import { Icon } from './Icon';
 import { IconAction } from './IconAction';
 
@@ -29,6 +29,7 @@ export function SearchField({ value, onChange, label, style, ...props }) {
             color: colors.text,
             backgroundColor: colors.card,
             borderColor: colors.strongBorder,
+            paddingRight: value === '' ? SPACING.sm : SIZES.touchTarget,
           },
         ]}
         {...props}
@@ -49,9 +50,10 @@ const styles = StyleSheet.create({
   field: { justifyContent: 'center' },
   input: {
     minHeight: SIZES.touchTarget,
-    paddingHorizontal: 40,
+    paddingLeft: 40,
     borderRadius: RADIUS.control,
     borderWidth: 1,
+    ...Platform.select({ web: { textOverflow: 'ellipsis' } }),
   },
   icon: { position: 'absolute', left: 12, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 0 },

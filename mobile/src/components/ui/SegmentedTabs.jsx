@@ -10,12 +10,14 @@ import { Touchable } from './Touchable';
 export function SegmentedTabs({ options, value, onChange }) {
   const { colors } = useTheme();
   const scrollRef = useRef(null);
+  const activeTabRef = useRef(null);
 
-  function revealTab({ nativeEvent }) {
-    scrollRef.current?.scrollTo({
-      x: Math.max(0, nativeEvent.layout.x - SIZES.touchTarget),
-      animated: false,
-    });
+  /** A badge or a font that loads later moves the active tab, so it is measured at each change of size. */
+  function revealActiveTab() {
+    const scrollView = scrollRef.current;
+    activeTabRef.current?.measure((left) =>
+      scrollView.scrollTo({ x: Math.max(0, left - SIZES.touchTarget), animated: false }),
+    );
   }
 
   return (
@@ -26,6 +28,7 @@ export function SegmentedTabs({ options, value, onChange }) {
       showsHorizontalScrollIndicator={false}
       alwaysBounceHorizontal={false}
       keyboardShouldPersistTaps="handled"
+      onContentSizeChange={revealActiveTab}
       style={[styles.bar, { borderColor: colors.strongBorder }]}
       contentContainerStyle={styles.tabs}
     >
@@ -36,7 +39,7 @@ export function SegmentedTabs({ options, value, onChange }) {
             key={option.value}
             role="tab"
             aria-selected={isActive}
-            onLayout={isActive ? revealTab : undefined}
+            ref={isActive ? activeTabRef : undefined}
             onPress={() => onChange(option.value)}
             style={[styles.tab, isActive && { borderColor: colors.primary }]}
           >

@@ -22,5 +22,5 @@ const styles = StyleSheet.create({
   container: { flex: 1, flexDirection: 'row' },
   pane: { flex: 1 },
   listPane: { width: SIZES.listPane, maxWidth: '46%', borderRightWidth: StyleSheet.hairlineWidth },
-  empty: { margin: SPACING.md },
+  empty: { flex: 1, justifyContent: 'center', margin: SPACING.md },
 });

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { TextInput, useTheme } from 'react-native-paper';
 import { FieldFrame } from './FieldFrame';
 
@@ -25,6 +25,12 @@ export function TextField({ label, hint, error, value, onChange, multiline, ...p
 
 const styles = StyleSheet.create({
   // A browser's input has an intrinsic width, which would stop two fields from sharing a row.
-  singleLine: { width: 0, minWidth: '100%' },
-  multiline: { minHeight: 88, paddingTop: 12, paddingBottom: 12 },
+  singleLine: { width: 0, minWidth: '100%', ...Platform.select({ web: { textOverflow: 'ellipsis' } }) },
+  // A native input grows with its text by itself.
+  multiline: {
+    minHeight: 88,
+    paddingTop: 12,
+    paddingBottom: 12,
+    ...Platform.select({ web: { fieldSizing: 'content' } }),
+  },
 });

@@ -1,3 +1,4 @@
+import { useSegments } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import Toast from 'react-native-toast-message';
@@ -8,6 +9,7 @@ import { Touchable } from './Touchable';
 
 export function ToastCard({ message, icon, tone, onPress }) {
   const { colors } = useTheme();
+  const isOverTab = useSegments().includes('(tabs)');
 
   function handlePress() {
     Toast.hide();
@@ -15,14 +17,14 @@ export function ToastCard({ message, icon, tone, onPress }) {
   }
 
   return (
-    <View aria-live="polite" style={styles.frame}>
+    <View aria-live="polite" style={[styles.frame, isOverTab && styles.frameOverTab]}>
       <Touchable
         testID="toast"
         onPress={handlePress}
         style={[styles.card, { backgroundColor: colors.card, borderColor: colors.strongBorder }]}
       >
         <Icon name={icon} tone={tone} />
-        <AppText numberOfLines={4} style={styles.message}>
+        <AppText numberOfLines={7} style={styles.message}>
           {message}
         </AppText>
       </Touchable>
@@ -31,10 +33,13 @@ export function ToastCard({ message, icon, tone, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  // The side padding leaves the header's back button and first action uncovered.
-  frame: { maxWidth: '100%', paddingHorizontal: SIZES.header, pointerEvents: 'box-none' },
+  // The card covers a phone's whole title, and leaves its back button and first action uncovered.
+  frame: { width: '100%', alignItems: 'center', paddingHorizontal: SIZES.header, pointerEvents: 'box-none' },
+  frameOverTab: { paddingLeft: SPACING.sm },
   card: {
+    width: '100%',
     maxWidth: SIZES.dialog,
+    minHeight: SIZES.header - SPACING.sm,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
