@@ -19,8 +19,8 @@ export function createAttendanceDayService({ database, clock, services }) {
   const store = createPunchStore(database);
 
   /** Returns a function from a user id to the plans of the dates, which people with the same hours share. */
-  function loadPlans({ enterpriseId, userId: onlyUserId, firstDate, lastDate }) {
-    const getSchedule = services.workSchedules.loadSchedules(enterpriseId, onlyUserId);
+  function loadPlans({ enterpriseId, firstDate, lastDate }) {
+    const getSchedule = services.workSchedules.loadSchedules(enterpriseId);
     const dates = listDates(firstDate, lastDate);
     const plansByPeriods = new Map();
     return (userId) => {
@@ -67,7 +67,7 @@ export function createAttendanceDayService({ database, clock, services }) {
 
   /** Returns `{ id, userId, at, kind, date }` for each pending correction whose work day `date` is in the range. */
   function listPendingCorrections({ firstDate, lastDate, ...filter }) {
-    const getSchedule = services.workSchedules.loadSchedules(filter.enterpriseId, filter.userId);
+    const getSchedule = services.workSchedules.loadSchedules(filter.enterpriseId);
     // A work day reaches into the calendar dates beside it.
     return services.corrections
       .listPendingCorrections({

@@ -5,7 +5,6 @@ import {
   STANDARD_SHIFT_ID,
 } from '@daybench/rules/attendance/memberPeriods';
 import { DEFAULT_SHIFT } from '@daybench/rules/attendance/workSchedule';
-import { groupBy } from '@daybench/rules/groupBy';
 import { getZonedDate } from '@daybench/rules/time';
 import { parseInput } from '../platform/errors.js';
 import { createWorkScheduleStore } from './workScheduleStore.js';
@@ -26,7 +25,7 @@ export function createWorkScheduleService({ database, clock, services }) {
   function saveAssignmentsFromToday(enterpriseId, userIds, changes) {
     const effectiveDate = getCurrentDate(enterpriseId);
     for (const userId of userIds) {
-      const assignment = store.listAssignments({ enterpriseId, userId }).at(-1) ?? DEFAULT_ASSIGNMENT;
+      const assignment = store.listAssignments(enterpriseId, userId).at(-1) ?? DEFAULT_ASSIGNMENT;
       store.saveAssignment({ ...assignment, ...changes, enterpriseId, userId, effectiveDate });
     }
   }
@@ -47,27 +46,31 @@ export function createWorkScheduleService({ database, clock, services }) {
 
   /**
    * Returns a function from a user id to that member's work schedule; see rules/attendance/workSchedule.js.
-   * Members who were never assigned share one schedule object. `onlyUserId` restricts loading to one member.
+   * Members who were never assigned share one schedule object.
    */
-  function loadSchedules(enterpriseId, onlyUserId) {
+  function loadSchedules(enterpriseId) {
     const { timeZone } = services.enterprises.getEnterprise(enterpriseId);
     const calendar = store.getCalendar(enterpriseId);
-    const assignments = store.listAssignments({ enterpriseId, userId: onlyUserId });
-    const assignmentsByUserId = groupBy(assignments, ({ userId }) => userId);
-    const shiftIds = new Set([STANDARD_SHIFT_ID, ...assignments.map(({ shiftId }) => shiftId)]);
-    const hoursByShiftId = new Map([...shiftIds].map((id) => [id, store.listHours(enterpriseId, id)]));
-    const buildSchedule = (history) => ({
-      timeZone,
-      calendar,
-      periods: buildMemberPeriods(hoursByShiftId, history),
-    });
-    const standardSchedule = buildSchedule([]);
-    return (userId) =>
-      assignmentsByUserId.has(userId) ? buildSchedule(assignmentsByUserId.get(userId)) : standardSchedule;
+    const hoursByShiftId = new Map();
+    let standardSchedule;
+
+    function buildSchedule(assignments) {
+      for (const shiftId of [STANDARD_SHIFT_ID, ...assignments.map((assignment) => assignment.shiftId)]) {
+        if (!hoursByShiftId.has(shiftId)) hoursByShiftId.set(shiftId, store.listHours(enterpriseId, shiftId));
+      }
+      return { timeZone, calendar, periods: buildMemberPeriods(hoursByShiftId, assignments) };
+    }
+
+    return (userId) => {
+      const assignments = store.listAssignments(enterpriseId, userId);
+      if (assignments.length > 0) return buildSchedule(assignments);
+      standardSchedule ??= buildSchedule([]);
+      return standardSchedule;
+    };
   }
 
   function getSchedule(enterpriseId, userId) {
-    return { userId, ...loadSchedules(enterpriseId, userId)(userId) };
+    return { userId, ...loadSchedules(enterpriseId)(userId) };
   }
 
   function viewOwnSchedule(user, enterpriseId) {

@@ -1,7 +1,3 @@
-const SELECT_ASSIGNMENTS = `
-  SELECT user_id AS userId, effective_date AS effectiveDate, shift_id AS shiftId, is_exempt AS isExempt
-  FROM shift_assignments WHERE enterprise_id = :enterpriseId`;
-
 export function createWorkScheduleStore(database) {
   const upsertHours = database.prepare(`
     INSERT OR REPLACE INTO work_hours
@@ -14,9 +10,9 @@ export function createWorkScheduleStore(database) {
   const upsertAssignment = database.prepare(`
     INSERT OR REPLACE INTO shift_assignments (enterprise_id, user_id, effective_date, shift_id, is_exempt)
     VALUES (:enterpriseId, :userId, :effectiveDate, :shiftId, :isExempt)`);
-  const selectAllAssignments = database.prepare(`${SELECT_ASSIGNMENTS} ORDER BY user_id, effective_date`);
-  const selectUserAssignments = database.prepare(`
-    ${SELECT_ASSIGNMENTS} AND user_id = :userId ORDER BY effective_date`);
+  const selectAssignments = database.prepare(`
+    SELECT effective_date AS effectiveDate, shift_id AS shiftId, is_exempt AS isExempt
+    FROM shift_assignments WHERE enterprise_id = ? AND user_id = ? ORDER BY effective_date`);
   const upsertCalendarDay = database.prepare(`
     INSERT OR REPLACE INTO calendar_days (enterprise_id, date, is_working) VALUES (?, ?, ?)`);
   const deleteCalendarDay = database.prepare(
@@ -31,10 +27,8 @@ export function createWorkScheduleStore(database) {
       selectHours.all(enterpriseId, shiftId).map((row) => ({ ...row, weekdays: JSON.parse(row.weekdays) })),
     saveAssignment: (assignment) =>
       upsertAssignment.run({ ...assignment, isExempt: Number(assignment.isExempt) }),
-    listAssignments: (filter) =>
-      (filter.userId ? selectUserAssignments : selectAllAssignments)
-        .all(filter)
-        .map((row) => ({ ...row, isExempt: Boolean(row.isExempt) })),
+    listAssignments: (enterpriseId, userId) =>
+      selectAssignments.all(enterpriseId, userId).map((row) => ({ ...row, isExempt: Boolean(row.isExempt) })),
     saveCalendarDay: (enterpriseId, date, isWorking) =>
       upsertCalendarDay.run(enterpriseId, date, Number(isWorking)),
     deleteCalendarDay: (enterpriseId, date) => deleteCalendarDay.run(enterpriseId, date),

@@ -23,10 +23,7 @@ export function createAllowanceService({ database, clock, realtime, services }) 
     if (defaults.length === 0 && allowances.size === 0 && adjustments.size === 0) return [];
 
     const leave = groupByUser(store.listClippedLeave(filter));
-    const getSchedule = services.workSchedules.loadSchedules(
-      enterpriseId,
-      userIds.length === 1 ? userIds[0] : undefined,
-    );
+    const getSchedule = services.workSchedules.loadSchedules(enterpriseId);
 
     return userIds.flatMap((userId) =>
       computeLeaveBalances({
