@@ -10,16 +10,13 @@ import { TileGrid } from './TileGrid';
 export function CallStage({ meeting, session, onLeft }) {
   const { t } = useTranslation();
   const user = useCurrentUser();
-  const { participants, devices, speech } = useCallStore();
+  const participants = useCallStore((state) => state.participants);
+  const devices = useCallStore((state) => state.devices);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   const remoteTiles = participants
     .filter(({ userId }) => userId !== user.id)
-    .map((participant) => ({
-      ...participant,
-      isLocal: false,
-      isSpeaking: speech.remoteUserIds.includes(participant.userId),
-    }));
+    .map((participant) => ({ ...participant, isLocal: false }));
   const localTile = {
     userId: user.id,
     name: user.name,
@@ -27,7 +24,6 @@ export function CallStage({ meeting, session, onLeft }) {
     devices,
     isConnected: true,
     isLocal: true,
-    isSpeaking: speech.isLocalSpeaking,
   };
 
   async function confirmLeaving() {

@@ -4,6 +4,7 @@ import { useTheme } from 'react-native-paper';
 import { AppText } from '../ui/AppText';
 import { PersonAvatar } from '../ui/PersonAvatar';
 import { TileLabel } from './TileLabel';
+import { useCallStore } from '../../meetings/callStore';
 import { useServices } from '../../services/servicesContext';
 import { RADIUS, SPACING } from '../../theme/tokens';
 
@@ -12,7 +13,7 @@ const MAX_AVATAR_SIZE = 112;
 const MIN_NAMED_TILE_SIZE = 64;
 const MIN_CAPTIONED_TILE_SIZE = 150;
 
-function listStates({ isConnected, isSpeaking, devices }) {
+function listStates({ isConnected, devices }, isSpeaking) {
   if (!isConnected) return ['reconnecting'];
   const states = [
     !devices.microphone && 'muted',
@@ -27,7 +28,10 @@ export function ParticipantTile({ tile, frame }) {
   const { colors, tones } = useTheme();
   const { VideoView } = useServices().meetingClient;
   const { userId, name, avatarUrl, devices, isLocal } = tile;
-  const states = listStates(tile);
+  const isSpeaking = useCallStore(({ speech }) =>
+    isLocal ? speech.isLocalSpeaking : speech.remoteUserIds.includes(userId),
+  );
+  const states = listStates(tile, isSpeaking);
   const label = isLocal ? t('call.you') : name;
   const shortSide = Math.min(frame.width, frame.height);
   const avatarSize = Math.max(MIN_AVATAR_SIZE, Math.min(MAX_AVATAR_SIZE, Math.round(shortSide * 0.42)));
