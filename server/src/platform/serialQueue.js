@@ -9,3 +9,6 @@ export function createSerialQueue() {
     return run;
   };
 }
+
+/** For work that takes 100 MB or more, such as converting a photo or parsing a staff file. One runs at a time. */
+export const runHeavyOperation = createSerialQueue();

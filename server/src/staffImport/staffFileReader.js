@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
 import { SECOND_MS } from '@daybench/rules/time';
 import { ApiError } from '../platform/errors.js';
-import { createSerialQueue } from '../platform/serialQueue.js';
+import { runHeavyOperation } from '../platform/serialQueue.js';
 
 const WORKER_URL = new URL('./staffFileWorker.js', import.meta.url);
 const RESOURCE_LIMITS = { maxOldGenerationSizeMb: 128, maxYoungGenerationSizeMb: 16 };
@@ -27,11 +27,7 @@ async function parseInWorker(filePath, options) {
   }
 }
 
-/**
- * Returns `readStaffFile(filePath, options)`, which runs parseStaffFile in a new worker thread: parsing then blocks
- * no other call, and its memory is freed afterwards. Files are read one at a time, which bounds that memory.
- */
-export function createStaffFileReader() {
-  const runSerially = createSerialQueue();
-  return (filePath, options) => runSerially(() => parseInWorker(filePath, options));
+/** Runs parseStaffFile in a new worker thread, so that it blocks no other call and its memory is freed afterwards. */
+export function readStaffFile(filePath, options) {
+  return runHeavyOperation(() => parseInWorker(filePath, options));
 }

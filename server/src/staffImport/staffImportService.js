@@ -1,5 +1,5 @@
 import { planImport } from './importPlan.js';
-import { createStaffFileReader } from './staffFileReader.js';
+import { readStaffFile } from './staffFileReader.js';
 
 const BATCH_SIZE = 50;
 
@@ -10,8 +10,6 @@ function splitIntoBatches(rows) {
 }
 
 export function createStaffImportService({ services, write }) {
-  const readStaffFile = createStaffFileReader();
-
   /** Checks again what the plan found, because other writes run between batches. */
   function saveBatch(user, enterpriseId, rows) {
     services.members.requireAdmin(user, enterpriseId);
