@@ -1,20 +1,21 @@
-import { useState } from 'react';
 import { openHelpChat, sendHelpChatAction } from '../api/helpApi';
+import { removeSentText, saveDraft, useDraft } from '../chats/draftStore';
 import { useSubmit } from '../data/useSubmit';
 import { useEnterprise } from '../session/sessionStore';
 
-/** The actions of a conversation, and its draft. Without a `chatId`, the first action starts a conversation. */
-export function useHelpChatActions(chatId, onChange) {
+/** The actions of a conversation, and its draft. If it has no `id` yet, the first action starts it. */
+export function useHelpChatActions({ id: chatId, viewerSide }, onChange) {
   const enterprise = useEnterprise();
-  const [draft, setDraft] = useState('');
+  // A user has one open conversation at a time, and types in it before it has an id.
+  const draftId = `help/${viewerSide === 'user' ? enterprise.id : chatId}`;
+  const draft = useDraft(draftId);
 
   async function sendAction({ action, input }) {
     return sendHelpChatAction(chatId ?? (await openHelpChat(enterprise.id)).id, action, input);
   }
 
   function handleSuccess(chat, { sentDraft }) {
-    // Keeps what was typed while the message was on its way.
-    if (sentDraft) setDraft((text) => (text.startsWith(sentDraft) ? text.slice(sentDraft.length) : text));
+    if (sentDraft) removeSentText(draftId, sentDraft);
     return onChange(chat);
   }
 
@@ -23,7 +24,7 @@ export function useHelpChatActions(chatId, onChange) {
   return {
     submission,
     draft,
-    setDraft,
+    setDraft: (text) => saveDraft(draftId, text),
     sendDraft: () => draft.trim() && submit({ action: 'messages', input: { body: draft }, sentDraft: draft }),
     sendMessage: (body) => submit({ action: 'messages', input: { body } }),
     chooseArticle: (articleId) => submit({ action: 'choice', input: { articleId } }),

@@ -2,8 +2,7 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useRef } from 'react';
 import { useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
-import { confirmAction } from '../feedback/confirmation';
+import { confirmDiscard } from '../feedback/confirmation';
 
 const mountedDirtyRefs = new Set();
 
@@ -14,7 +13,6 @@ export function hasUnsavedInput() {
 
 /** Asks before any way back (header, gesture, Android's button) drops the unsaved input of `form`. */
 export function useDiscardConfirmation({ control, subscribe }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { isDirty } = useFormState({ control });
   // A successful submit navigates before React has rendered the form as clean.
@@ -33,13 +31,6 @@ export function useDiscardConfirmation({ control, subscribe }) {
   }, []);
 
   usePreventRemove(isDirty, async ({ data }) => {
-    const question = {
-      title: t('common.discardTitle'),
-      message: t('common.discardMessage'),
-      confirmLabel: t('common.discard'),
-      cancelLabel: t('common.keepEditing'),
-      isDestructive: true,
-    };
-    if (!isDirtyRef.current || (await confirmAction(question))) navigation.dispatch(data.action);
+    if (!isDirtyRef.current || (await confirmDiscard())) navigation.dispatch(data.action);
   });
 }

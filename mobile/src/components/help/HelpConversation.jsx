@@ -13,7 +13,7 @@ const UNSTARTED_CHAT = { status: 'bot', viewerSide: 'user', messages: [] };
 /** `onChange(chat)` receives the conversation after each action. `onRestart` adds a button to an ended one. */
 export function HelpConversation({ chat = UNSTARTED_CHAT, onChange, onRestart }) {
   const { colors } = useTheme();
-  const actions = useHelpChatActions(chat.id, onChange);
+  const actions = useHelpChatActions(chat, onChange);
   const isOpen = chat.status !== 'ended';
   return (
     <KeyboardAvoidingView automaticOffset behavior="padding" style={styles.container}>

@@ -1,44 +1,36 @@
-import { taskCommentSchema } from '@daybench/rules/tasks/taskSchemas';
 import { useTranslation } from 'react-i18next';
 import { postTaskComment } from '../../api/taskListApi';
-import { useServerForm } from '../../data/useServerForm';
-import { onSessionEnd } from '../../session/sessionLifecycle';
+import { removeSentText, saveDraft, useDraft } from '../../chats/draftStore';
+import { useSubmit } from '../../data/useSubmit';
 import { ActionButton } from '../ui/ActionButton';
-import { FormField } from '../ui/FormField';
 import { SubmitError } from '../ui/SubmitError';
-
-// An unsent comment is still there after a look at another task.
-const draftsByTaskId = new Map();
-onSessionEnd(() => draftsByTaskId.clear());
+import { TextField } from '../ui/TextField';
 
 export function CommentForm({ taskId }) {
   const { t } = useTranslation();
-  const form = useServerForm({
-    schema: taskCommentSchema,
-    defaultValues: { comment: draftsByTaskId.get(taskId) ?? '' },
-    action: (input) => postTaskComment(taskId, input),
-    onSuccess: () => {
-      draftsByTaskId.delete(taskId);
-      form.reset({ comment: '' });
-    },
+  const draftId = `tasks/${taskId}`;
+  const draft = useDraft(draftId);
+  const sending = useSubmit((comment) => postTaskComment(taskId, { comment }), {
+    onSuccess: (entry, comment) => removeSentText(draftId, comment),
   });
 
   return (
     <>
-      <FormField
-        form={form}
-        name="comment"
+      <TextField
         label={t('tasks.comment')}
         multiline
-        onChange={(text) => draftsByTaskId.set(taskId, text)}
+        value={draft}
+        error={sending.error?.fields?.comment}
+        onChange={(text) => saveDraft(draftId, text)}
       />
-      <SubmitError submission={form} />
+      <SubmitError submission={sending} />
       <ActionButton
         variant="secondary"
         icon="send-outline"
         label={t('tasks.sendComment')}
-        isBusy={form.isSubmitting}
-        onPress={form.submit}
+        disabled={draft.trim() === ''}
+        isBusy={sending.isSubmitting}
+        onPress={() => sending.submit(draft)}
       />
     </>
   );

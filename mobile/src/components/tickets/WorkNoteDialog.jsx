@@ -9,7 +9,10 @@ import { PhotosField } from './PhotosField';
 export function WorkNoteDialog(props) {
   const { t } = useTranslation();
   const attachments = useAttachments();
-  const { form, dialogProps } = useTicketActionForm(props, { attachments, defaultValues: { comment: '' } });
+  const { form, dialogProps } = useTicketActionForm(props, {
+    attachments,
+    defaultValues: { comment: '', photos: [] },
+  });
   const { action } = props.button;
   return (
     <FormDialog {...dialogProps}>
@@ -20,7 +23,7 @@ export function WorkNoteDialog(props) {
         label={t(action === 'finish' ? 'tickets.workDone' : 'tickets.note')}
         multiline
       />
-      <PhotosField attachments={attachments} />
+      <FormField form={form} name="photos" component={PhotosField} attachments={attachments} />
     </FormDialog>
   );
 }
