@@ -33,6 +33,7 @@ export function createTestDevice(server, user, { ackTimeoutMs } = {}) {
       api: {
         listChatChanges: (chatId, cursor) => getWithQuery(`/chats/${chatId}/changes`, cursor),
         listMessages: (chatId, query) => getWithQuery(`/chats/${chatId}/messages`, query),
+        uploadFile: (localFile) => localFile.upload(),
       },
       cache: {
         read: async (name) => cachedValues.get(name),

@@ -24,6 +24,8 @@ export function createMessenger({ userId, realtime, api, cache, ...queueOptions 
 
   async function sendEntry({ chatId, clientId, body, localFile, replyTo, forwardedId, mentionIds }) {
     const attachment = localFile && (await uploadAttachment(localFile));
+    // The user can delete the message while its file uploads.
+    if (!queue.hasEntry(clientId)) return;
     const frame = { chatId, clientId, body, attachment, replyToId: replyTo?.id, forwardedId, mentionIds };
     const message = await realtime.send('message.send', frame);
     // The server announces a message only once, so a retry learns of it from the ack alone.

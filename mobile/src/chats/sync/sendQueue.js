@@ -120,5 +120,7 @@ export function createSendQueue({ sendEntry, storage, isOnline, onChatLost, retr
     return lastStorageOperation;
   }
 
-  return { store, enqueueMessage, removeEntry, retryChat, resumeAllChats, stopQueue };
+  const hasEntry = (clientId) => getEntries().some(hasClientId(clientId));
+
+  return { store, hasEntry, enqueueMessage, removeEntry, retryChat, resumeAllChats, stopQueue };
 }

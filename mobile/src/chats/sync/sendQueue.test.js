@@ -1,4 +1,3 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, vi } from 'vitest';
 import { createGroup, listMessages } from '../../../../server/test/chatFixtures.js';
 import { POLL_OPTIONS, test } from '../../../test/messengerFixtures';
@@ -9,8 +8,9 @@ async function listBodies(user, chat) {
 
 test('time offline uses up no tries', async ({ device, chat }) => {
   device.goOffline();
+  const checkOnline = vi.spyOn(device, 'isOnline', 'get');
   device.sendText(chat, 'Hello');
-  await sleep(100);
+  await vi.waitUntil(() => checkOnline.mock.calls.length > 10, POLL_OPTIONS);
   expect(device.getQueuedEntries()).toMatchObject([{ failureCount: 0, isFailed: false }]);
 });
 
@@ -62,4 +62,15 @@ test('a message for a chat that the user has left is dropped and reported', asyn
   device.sendText(group, 'Hello');
   await expect.poll(device.getQueuedEntries, POLL_OPTIONS).toEqual([]);
   expect(device.onChatLost).toHaveBeenCalledOnce();
+});
+
+test('a message that is deleted while its file uploads is not sent', async ({ device, alice, bob, chat }) => {
+  function upload() {
+    device.queue.removeEntry(device.getQueuedEntries()[0]);
+    return alice.uploadFile('salaries.csv', 'name,salary');
+  }
+  device.queue.enqueueMessage({ chatId: chat.id, clientId: 'file', body: '', localFile: { upload } });
+  device.sendText(chat, 'Next');
+  await expect.poll(device.getQueuedEntries, POLL_OPTIONS).toEqual([]);
+  expect(await listBodies(bob, chat)).toEqual(['Next']);
 });
