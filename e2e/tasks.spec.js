@@ -47,3 +47,13 @@ test('the creator edits a task, then deletes it', async ({ firm, alice, openApp,
   await getButton(page.getByRole('dialog', { name: 'Delete this task?' }), 'Delete').click();
   await expect(getText(page, 'No tasks — create one')).toBeVisible();
 });
+
+test('a task is ticked while the tick of another is still on its way', async ({ firm, alice, openApp }) => {
+  const slowTask = await alice.post(`${firm.path}/tasks`, { title: 'Order paper' });
+  await alice.post(`${firm.path}/tasks`, { title: 'Order toner' });
+  const page = await openApp(alice, { path: '/tasks' });
+  await page.route(`**/api/v1/tasks/${slowTask.id}`, () => {});
+  await page.getByRole('checkbox', { name: 'Order paper' }).click();
+  await page.getByRole('checkbox', { name: 'Order toner' }).click();
+  await expect(page.getByRole('checkbox', { name: 'Order toner' })).toBeChecked();
+});

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { isRefusal } from '../api/httpClient';
 import { showErrorToast } from '../feedback/toasts';
 import { refreshAllResources } from './queryClient';
@@ -6,16 +6,18 @@ import { refreshAllResources } from './queryClient';
 /**
  * Runs the async `action(input)` one call at a time, then reloads the resources on screen.
  * Pass the returned object to <SubmitError>, which shows the failure and offers the retry.
+ * Where rows share one submission, `getTarget(input)` names the row, and calls for different rows may overlap.
  */
-export function useSubmit(action, { onSuccess, describeError = (error) => error.message } = {}) {
+export function useSubmit(action, { onSuccess, describeError = (error) => error.message, getTarget } = {}) {
   const [isSubmitting, setIsSubmitting] = useState(false);
   const [failure, setFailure] = useState(null);
   // State updates too late to stop a double tap.
-  const isRunningRef = useRef(false);
+  const [runningTargets] = useState(() => new Set());
 
   async function submit(input) {
-    if (isRunningRef.current) return;
-    isRunningRef.current = true;
+    const target = getTarget?.(input);
+    if (runningTargets.has(target)) return;
+    runningTargets.add(target);
     setIsSubmitting(true);
     setFailure(null);
     try {
@@ -27,8 +29,8 @@ export function useSubmit(action, { onSuccess, describeError = (error) => error.
       if (!isRefusal(error)) showErrorToast(error.message);
       if (error.status === 409) refreshAllResources();
     } finally {
-      isRunningRef.current = false;
-      setIsSubmitting(false);
+      runningTargets.delete(target);
+      setIsSubmitting(runningTargets.size > 0);
     }
   }
 

@@ -7,6 +7,7 @@ import { showSuccessToast } from '../feedback/toasts';
 export function useTaskToggle() {
   const { t } = useTranslation();
   return useSubmit((task) => updateTask(task.id, { status: task.status === 'done' ? 'todo' : 'done' }), {
+    getTarget: (task) => task.id,
     onSuccess: ({ status, title }) =>
       showSuccessToast(status === 'done' ? t('tasks.completed', { title }) : t('tasks.reopened', { title })),
   });

@@ -32,8 +32,8 @@ export function ConversationBody({ conversation, chat, jumpTarget, onJump }) {
   const timelineRef = useRef(null);
   const [dialog, setDialog] = useState(null);
   const [repliedMessage, setRepliedMessage] = useState(null);
-  const deletion = useSubmit(deleteMessage);
-  const reaction = useSubmit(setReaction);
+  const deletion = useSubmit(deleteMessage, { getTarget: (messageId) => messageId });
+  const reaction = useSubmit(setReaction, { getTarget: ({ messageId, emoji }) => messageId + emoji });
   const submitReactionRef = useRef(null);
 
   useEffect(() => {

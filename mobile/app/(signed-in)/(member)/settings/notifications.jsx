@@ -14,7 +14,10 @@ import { useMailPreferences } from '../../../../src/notifications/notificationRe
 export default function NotificationSettingsScreen() {
   const { t } = useTranslation();
   const preferences = useMailPreferences();
-  const update = useSubmit(updateMailPreferences, { onSuccess: preferences.setData });
+  const update = useSubmit(updateMailPreferences, {
+    onSuccess: preferences.setData,
+    getTarget: (changes) => Object.keys(changes)[0],
+  });
 
   return (
     <Screen title={t('notifications.title')}>

@@ -17,7 +17,9 @@ export default function SessionsScreen() {
   const { t } = useTranslation();
   const { formatInstant } = useFormatter();
   const sessions = useSessions();
-  const ending = useSubmit((sessionId) => (sessionId ? deleteSession(sessionId) : deleteOtherSessions()));
+  const ending = useSubmit((sessionId) => (sessionId ? deleteSession(sessionId) : deleteOtherSessions()), {
+    getTarget: (sessionId) => sessionId,
+  });
 
   function renderSession({ id, deviceName, createdAt, lastUsedAt, isCurrent }) {
     const name = deviceName || t('sessions.unknownDevice');
