@@ -9,6 +9,7 @@ import { LanguageLinks } from '../../src/components/auth/LanguageLinks';
 import { PasswordSignInForm } from '../../src/components/auth/PasswordSignInForm';
 import { ServerAddressForm } from '../../src/components/auth/ServerAddressForm';
 import { ActionButton } from '../../src/components/ui/ActionButton';
+import { useBackButton } from '../../src/navigation/useBackButton';
 import { useSessionStore } from '../../src/session/sessionStore';
 
 const STEP_FORMS = {
@@ -28,11 +29,12 @@ export default function SignInScreen() {
     identifier: '',
     isReset: false,
   });
+  const updateFlow = (changes) => setFlow((current) => ({ ...current, ...changes }));
+  useBackButton(() => updateFlow({ step: 'requestCode' }), Boolean(serverUrl) && flow.step !== 'requestCode');
   if (token && inviteCode)
     return <Redirect href={{ pathname: '/enterprises/join', params: { inviteCode } }} />;
   if (token) return <Redirect href="/enterprises" />;
 
-  const updateFlow = (changes) => setFlow((current) => ({ ...current, ...changes }));
   const StepForm = STEP_FORMS[flow.step];
   return (
     <BrandedPage>

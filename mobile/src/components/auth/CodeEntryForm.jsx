@@ -2,7 +2,6 @@ import { codeSignInSchema, passwordResetSchema } from '@daybench/rules/auth/auth
 import { useTranslation } from 'react-i18next';
 import { requestCode, resetPassword, signInWithCode } from '../../api/signInApi';
 import { useServerForm } from '../../data/useServerForm';
-import { useBackButton } from '../../navigation/useBackButton';
 import { startSession } from '../../session/sessionLifecycle';
 import { ActionButton } from '../ui/ActionButton';
 import { Panel } from '../ui/Panel';
@@ -21,7 +20,6 @@ export function CodeEntryForm({ flow, updateFlow }) {
     onSuccess: startSession,
   });
   const changeIdentifier = () => updateFlow({ step: 'requestCode' });
-  useBackButton(changeIdentifier);
 
   return (
     <Panel title={t(isReset ? 'auth.resetTitle' : 'auth.codeTitle')}>
