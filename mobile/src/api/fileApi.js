@@ -17,7 +17,10 @@ export function getAuthorizedSource(path) {
  * Posts `localFile` (`{ key, uri, name, type }`) as multipart. Its `key` is the Idempotency-Key, so a retry
  * stores one copy. `onProgress` receives a fraction from 0 to 1.
  */
-export async function uploadFile(localFile, { url = '/files', params, onProgress } = {}) {
+export async function uploadFile(
+  localFile,
+  { url = '/files', params = { isPhoto: localFile.isPhoto }, onProgress } = {},
+) {
   const data = new FormData();
   data.append('name', localFile.name);
   await appendFilePart(data, localFile);

@@ -20,5 +20,3 @@ export async function exportDownload({ path, name, type }) {
   });
   await exportBytes({ name, type, bytes });
 }
-
-export const exportServerFile = ({ id, name, type }) => exportDownload({ path: `/files/${id}`, name, type });

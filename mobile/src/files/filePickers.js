@@ -2,14 +2,13 @@ import { MAX_FILE_BYTES, MAX_FILE_MB } from '@daybench/rules/files/fileLimits';
 import { getDocumentAsync } from 'expo-document-picker';
 import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 import { createRandomId } from '../api/randomId';
-import { openAppSettings } from '../device/systemSettings';
-import { confirmAction } from '../feedback/confirmation';
+import { offerAppSettings } from '../device/systemSettings';
 import { showErrorToast } from '../feedback/toasts';
 import { i18n } from '../i18n/i18n';
 import { preparePhoto } from './preparePhoto';
 
 // Each picker resolves with an array of local files, `{ key, uri, name, type }`. A file with a `photoAsset` is
-// an original, which must go through preparePhoto before its upload.
+// an original, which must go through prepareLocalFile before its upload.
 
 const CAMERA_IMAGE_TYPES = ['image/jpeg', 'image/heic', 'image/heif'];
 
@@ -30,8 +29,13 @@ function toOriginalPhoto({ uri, fileName, mimeType }) {
   return { key: createRandomId(), uri, name, type: mimeType, photoAsset: { uri, fileName: name, mimeType } };
 }
 
-async function prepareOriginals(originals) {
-  const results = await Promise.allSettled(originals.map(({ photoAsset }) => preparePhoto(photoAsset)));
+export async function prepareLocalFile(localFile) {
+  const { key, photoAsset } = localFile;
+  return photoAsset ? { ...(await preparePhoto(photoAsset)), key } : localFile;
+}
+
+async function prepareOriginals(localFiles) {
+  const results = await Promise.allSettled(localFiles.map(prepareLocalFile));
   const failure = results.find((result) => result.reason);
   if (failure) showErrorToast(failure.reason.message);
   return results.flatMap((result) => result.value ?? []);
@@ -45,12 +49,7 @@ export async function pickOriginalPhotos(maxCount) {
 export async function takeOriginalPhoto() {
   if ((await requestCameraPermissionsAsync()).granted)
     return (await readAssets(launchCameraAsync(), 1)).map(toOriginalPhoto);
-  const question = {
-    title: i18n.t('files.takePhoto'),
-    message: i18n.t('files.cameraDenied'),
-    confirmLabel: i18n.t('common.openSettings'),
-  };
-  if (await confirmAction(question)) await openAppSettings();
+  await offerAppSettings({ title: i18n.t('files.takePhoto'), message: i18n.t('files.cameraDenied') });
   return [];
 }
 
@@ -68,9 +67,13 @@ function toDocument({ uri, name, size, mimeType }) {
   return { key: createRandomId(), uri, name, size, type: mimeType || 'application/octet-stream' };
 }
 
-export async function pickDocuments(maxCount) {
+export async function pickOriginalDocuments(maxCount) {
   const assets = await readAssets(getDocumentAsync({ multiple: maxCount > 1, base64: false }), maxCount);
   const isTooLarge = (asset) => asset.size > MAX_FILE_BYTES;
   if (assets.some(isTooLarge)) showErrorToast(i18n.t('errors.fileTooLarge', { limit: MAX_FILE_MB }));
   return assets.filter((asset) => !isTooLarge(asset)).map(toDocument);
+}
+
+export async function pickDocuments(maxCount) {
+  return prepareOriginals(await pickOriginalDocuments(maxCount));
 }

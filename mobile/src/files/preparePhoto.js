@@ -7,6 +7,7 @@ import { i18n } from '../i18n/i18n';
 import { MEDIA_COLORS } from '../theme/tokens';
 
 export const ALPHA_IMAGE_TYPES = ['image/png', 'image/webp', 'image/gif'];
+const CAN_PAINT_BACKGROUND = Platform.OS === 'web';
 const JPEG_ENCODING = { format: SaveFormat.JPEG, extension: 'jpg', type: 'image/jpeg' };
 const PNG_ENCODING = { format: SaveFormat.PNG, extension: 'png', type: 'image/png' };
 
@@ -22,28 +23,30 @@ async function measureBoundedSize(context) {
   return { size, isScaled: scale < 1 };
 }
 
-async function encodePhoto({ uri, fileName, mimeType }) {
-  const context = ImageManipulator.manipulate(uri);
-  const { size, isScaled } = await measureBoundedSize(context);
-  if (isScaled) context.resize(size);
-
-  // JPEG turns transparent pixels black. Only the web can paint a background first, so phones keep PNG.
-  const canPaintBackground = Platform.OS === 'web';
-  if (canPaintBackground) context.extent({ ...size, backgroundColor: MEDIA_COLORS.foreground });
-  const keepsAlpha = !canPaintBackground && ALPHA_IMAGE_TYPES.includes(mimeType);
+/** Saves the image of `context`, whose original has `mimeType`, and releases both. */
+export async function savePhoto(context, { fileName, mimeType }) {
+  // JPEG turns transparent pixels black, and phones cannot paint a background. They leave that step to the server.
+  const keepsAlpha = !CAN_PAINT_BACKGROUND && ALPHA_IMAGE_TYPES.includes(mimeType);
   const { format, extension, type } = keepsAlpha ? PNG_ENCODING : JPEG_ENCODING;
-
   const image = await context.renderAsync();
-  const saved = await image.saveAsync({ format, compress: 0.82 });
+  const { uri, width, height } = await image.saveAsync({ format, compress: 0.82 });
   image.release();
   context.release();
-  const name = `${(fileName ?? 'photo').replace(/\.\w+$/, '')}.${extension}`;
-  return { key: createRandomId(), uri: saved.uri, name, type, ...size };
+  const name = `${fileName.replace(/\.\w+$/, '')}.${extension}`;
+  return { key: createRandomId(), uri, name, type, width, height, isPhoto: true };
+}
+
+async function encodePhoto(asset) {
+  const context = ImageManipulator.manipulate(asset.uri);
+  const { size, isScaled } = await measureBoundedSize(context);
+  if (isScaled) context.resize(size);
+  if (CAN_PAINT_BACKGROUND) context.extent({ ...size, backgroundColor: MEDIA_COLORS.foreground });
+  return savePhoto(context, asset);
 }
 
 /**
  * Re-encodes `asset` (`{ uri, fileName, mimeType }`) upright, within the size limit and without its location
- * data. Resolves with the local file `{ key, uri, name, type, width, height }`.
+ * data. Resolves with the local file `{ key, uri, name, type, width, height, isPhoto }`.
  */
 export async function preparePhoto(asset) {
   encodingQueue = encodingQueue.then(() => encodePhoto(asset)).catch(() => null);

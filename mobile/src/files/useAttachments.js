@@ -1,7 +1,7 @@
 import { MAX_ATTACHMENT_COUNT } from '@daybench/rules/files/fileLimits';
 import { useRef, useState } from 'react';
 import { uploadFile } from '../api/fileApi';
-import { preparePhoto } from './preparePhoto';
+import { prepareLocalFile } from './filePickers';
 
 /**
  * The state of an <AttachmentField>. Uploads start when a file is added. A form's action awaits `getFileIds()`,
@@ -18,8 +18,7 @@ export function useAttachments(initialFiles = [], maxCount = MAX_ATTACHMENT_COUN
   async function sendItem(item) {
     updateItem(item.key, { progress: 0, error: null });
     try {
-      const localFile = item.photoAsset ? { ...(await preparePhoto(item.photoAsset)), key: item.key } : item;
-      const file = await uploadFile(localFile, {
+      const file = await uploadFile(await prepareLocalFile(item), {
         onProgress: (progress) => updateItem(item.key, { progress }),
       });
       updateItem(item.key, file);
@@ -56,7 +55,7 @@ export function useAttachments(initialFiles = [], maxCount = MAX_ATTACHMENT_COUN
     addFiles,
     retryItem: uploadItem,
     removeItem: ({ key }) => setItems((current) => current.filter((item) => item.key !== key)),
-    clearItems: () => setItems([]),
+
     getFileIds,
   };
 }

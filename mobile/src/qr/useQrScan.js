@@ -1,10 +1,10 @@
 import { scanFromURLAsync } from 'expo-camera';
-import { launchImageLibraryAsync } from 'expo-image-picker';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { scanQrCode } from '../api/friendApi';
 import { CallError } from '../api/httpClient';
 import { useSubmit } from '../data/useSubmit';
+import { pickOriginalPhotos } from '../files/filePickers';
 import { i18n } from '../i18n/i18n';
 import { parseInviteLink } from '../invitations/inviteLinks';
 import { prepareQrDecoder } from './qrDecoder';
@@ -36,10 +36,10 @@ export function useQrScan() {
   }
 
   async function scanPickedImage() {
-    const { assets } = await launchImageLibraryAsync();
-    if (!assets) return;
+    const [image] = await pickOriginalPhotos(1);
+    if (!image) return;
     setFriend(null);
-    submission.submit({ imageUri: assets[0].uri });
+    submission.submit({ imageUri: image.uri });
   }
 
   return { ...submission, friend, reset, scanPickedImage };

@@ -6,7 +6,7 @@ import { CallError } from '../api/httpClient';
 import { importStaff } from '../api/invitationApi';
 import { useSubmit } from '../data/useSubmit';
 import { showSuccessToast } from '../feedback/toasts';
-import { pickDocuments } from '../files/filePickers';
+import { pickOriginalDocuments } from '../files/filePickers';
 import { useEnterprise } from '../session/sessionStore';
 
 /** The steps of a staff import. `source` is `{ file, encoding, sheet }`, and `preview` is how the server reads it. */
@@ -37,7 +37,7 @@ export function useStaffImport() {
   const saving = useSubmit(() => importStaff(enterprise.id, source), { onSuccess: showInvitations });
 
   async function chooseFile() {
-    const [file] = await pickDocuments(1);
+    const [file] = await pickOriginalDocuments(1);
     if (!file) return;
     saving.clearError();
     reading.submit({ file });

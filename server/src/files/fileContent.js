@@ -38,15 +38,16 @@ function rejectPhoto() {
   throw new FieldError('file', 'unreadablePhoto');
 }
 
-async function needsConversion(filePath) {
+async function needsConversion(filePath, isPhoto) {
   // Loaded on first use, because libvips adds to the idle server's memory.
   const { default: sharp } = await import('sharp');
   sharp.cache(false);
   const metadata = await sharp(filePath, { limitInputPixels: MAX_PHOTO_PIXELS, failOn: 'error' })
     .metadata()
     .catch(rejectPhoto);
-  const { width, height, exif, xmp, iptc } = metadata;
-  if (!exif && !xmp && !iptc && Math.min(width, height) <= MAX_PHOTO_SHORT_SIDE_PX) return false;
+  const { width, height, format, exif, xmp, iptc } = metadata;
+  const isClean = !exif && !xmp && !iptc && Math.min(width, height) <= MAX_PHOTO_SHORT_SIDE_PX;
+  if (isClean && (format === 'jpeg' || !isPhoto)) return false;
   if (countBufferedPixels(metadata) > MAX_BUFFERED_PIXELS) rejectPhoto();
   return true;
 }
@@ -65,11 +66,11 @@ async function convertPhoto(filePath) {
 }
 
 /** Converts a photo in place, and returns `{ name, type, size }`. The type comes from the bytes, never the client. */
-export async function prepareFileContent({ name: uploadedName, filePath }) {
+export async function prepareFileContent({ name: uploadedName, filePath, isPhoto }) {
   const { fileTypeFromFile } = await import('file-type');
   const name = sanitizeName(uploadedName);
   const type = (await fileTypeFromFile(filePath))?.mime ?? 'application/octet-stream';
-  const isConverted = PHOTO_TYPES.includes(type) && (await needsConversion(filePath));
+  const isConverted = PHOTO_TYPES.includes(type) && (await needsConversion(filePath, isPhoto));
   if (isConverted) await runSerially(() => convertPhoto(filePath));
   const { size } = await stat(filePath);
   if (!isConverted || type === 'image/jpeg') return { name, type, size };

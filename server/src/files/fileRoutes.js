@@ -1,5 +1,6 @@
 import { promisify } from 'node:util';
 import { INLINE_IMAGE_TYPES, MAX_FILE_BYTES } from '@daybench/rules/files/fileLimits';
+import { uploadQuerySchema } from '@daybench/rules/files/fileSchemas';
 import { saveMultipartFile } from '../http/multipartFile.js';
 
 const INLINE_TYPES = [...INLINE_IMAGE_TYPES, 'application/pdf'];
@@ -19,11 +20,12 @@ async function sendFile(response, file, directory) {
 }
 
 export function registerFileRoutes(api, { files, uploads }) {
-  api.post('/files', { isAsync: true, status: 201 }, (call) =>
+  api.post('/files', { query: uploadQuerySchema, isAsync: true, status: 201 }, (call) =>
     uploads.storeUpload(
       call.user,
       (filePath) => saveMultipartFile(call, filePath, MAX_FILE_BYTES),
       call.commit,
+      call.query,
     ),
   );
   api.get('/files/:fileId', {}, ({ user, params, response }) =>

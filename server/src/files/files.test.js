@@ -32,6 +32,18 @@ test('a photo is stored upright, within 1,600 px and without metadata', async ({
   expect({ width, height, exif }).toEqual({ width: 1600, height: 2400, exif: undefined });
 });
 
+test.for([
+  ['/files', { name: 'scan.png', type: 'image/png' }],
+  ['/files?isPhoto=true', { name: 'scan.jpg', type: 'image/jpeg' }],
+])('a small PNG posted to %s is stored as %j', async ([path, expected], { alice }) => {
+  const image = await sharp({ create: { width: 40, height: 40, channels: 4, background: '#0000' } })
+    .png()
+    .toBuffer();
+  const form = new FormData();
+  form.append('file', new Blob([image]), 'scan.png');
+  expect(await alice.post(path, form)).toMatchObject(expected);
+});
+
 test('a truncated photo is refused', async ({ alice }) => {
   const photo = await sharp({ create: { width: 2000, height: 2000, channels: 3, background: 'red' } })
     .png()

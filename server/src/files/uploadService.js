@@ -53,9 +53,14 @@ export function createUploadService({ database, afterCommit, clock, jobs, logger
     }
   }
 
-  /** `receiveFile(filePath)` writes the upload and resolves with its name. Returns `{ id, name, type, size }`. */
-  function storeUpload(user, receiveFile, commit) {
-    return services.spool.spoolUpload(user, receiveFile, (upload) => saveUpload(user, upload, commit));
+  /**
+   * `receiveFile(filePath)` writes the upload and resolves with its name. `isPhoto` makes a JPEG of any PNG or
+   * WebP. Returns `{ id, name, type, size }`.
+   */
+  function storeUpload(user, receiveFile, commit, { isPhoto } = {}) {
+    return services.spool.spoolUpload(user, receiveFile, (upload) =>
+      saveUpload(user, { ...upload, isPhoto }, commit),
+    );
   }
 
   return { directory, storeUpload };

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSubmit } from '../../data/useSubmit';
-import { exportServerFile } from '../../files/fileExport';
+import { useFileDownload } from '../../files/useFileDownload';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { IconTile } from '../ui/IconTile';
@@ -18,7 +17,7 @@ function formatFileSize(size, t) {
 
 export function FileAttachment({ file, onLongPress }) {
   const { t } = useTranslation();
-  const download = useSubmit(exportServerFile);
+  const download = useFileDownload();
   return (
     <>
       <Touchable

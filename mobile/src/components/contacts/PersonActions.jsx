@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { openDirectChat } from '../../api/conversationApi';
 import { useOpenChat } from '../../chats/useOpenChat';
 import { useStartCall } from '../../meetings/useStartCall';
+import { openPrefilledForm } from '../../navigation/openPrefilledForm';
 import { useCurrentUser } from '../../session/sessionStore';
 import { Row } from '../ui/Row';
 import { SubmitError } from '../ui/SubmitError';
@@ -21,10 +21,7 @@ export function PersonActions({ person, enterpriseId }) {
   }
 
   function openMeetingForm() {
-    router.push({
-      pathname: '/meetings/new',
-      params: { inviteeId: userId, inviteeName: name, ...(!enterpriseId && { friend: 1 }) },
-    });
+    openPrefilledForm('/meetings/new', { inviteeId: userId, inviteeName: name, friend: !enterpriseId });
   }
 
   return (

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { pickDocuments, pickOriginalPhotos, takeOriginalPhoto } from '../../files/filePickers';
+import { pickOriginalDocuments, pickOriginalPhotos, takeOriginalPhoto } from '../../files/filePickers';
 import { ActionButton } from '../ui/ActionButton';
 import { ActionMenu } from '../ui/ActionMenu';
 import { FieldFrame } from '../ui/FieldFrame';
@@ -36,7 +36,7 @@ export function AttachmentField({ attachments, label, error, value, onChange, is
     !isPhotoOnly && {
       label: t('files.chooseFiles'),
       icon: 'file-outline',
-      onPress: () => pickDocuments(remainingCount).then(addFiles),
+      onPress: () => pickOriginalDocuments(remainingCount).then(addFiles),
     },
   ];
 

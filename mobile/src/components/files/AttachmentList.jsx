@@ -1,8 +1,7 @@
 import { INLINE_IMAGE_TYPES } from '@daybench/rules/files/fileLimits';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSubmit } from '../../data/useSubmit';
-import { exportServerFile } from '../../files/fileExport';
+import { useFileDownload } from '../../files/useFileDownload';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
@@ -15,7 +14,7 @@ import { ImageViewer } from './ImageViewer';
 /** A record's `files`: a photo opens in the viewer, and any other file downloads. */
 export function AttachmentList({ files }) {
   const [viewedIndex, setViewedIndex] = useState(null);
-  const download = useSubmit(exportServerFile);
+  const download = useFileDownload();
   const images = files.filter((file) => INLINE_IMAGE_TYPES.includes(file.type));
   const documents = files.filter((file) => !images.includes(file));
 

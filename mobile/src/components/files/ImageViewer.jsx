@@ -4,9 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getFilePath } from '../../api/fileApi';
-import { useSubmit } from '../../data/useSubmit';
-import { exportServerFile } from '../../files/fileExport';
 import { ALPHA_IMAGE_TYPES } from '../../files/preparePhoto';
+import { useFileDownload } from '../../files/useFileDownload';
 import { MEDIA_COLORS, SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { IconAction } from '../ui/IconAction';
@@ -21,7 +20,7 @@ export function ImageViewer({ files, initialIndex = 0, onClose }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const [index, setIndex] = useState(initialIndex);
-  const download = useSubmit(exportServerFile);
+  const download = useFileDownload();
   const file = files[index];
   if (!file) return null;
 
