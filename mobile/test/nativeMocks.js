@@ -47,7 +47,8 @@ jest.mock('expo-intent-launcher', () => ({
 jest.mock('expo-audio', () => ({
   ...jest.requireActual('expo-audio/build/RecordingConstants'),
   requestRecordingPermissionsAsync: jest.fn(),
-  setAudioModeAsync: jest.fn(),
+  createAudioPlayer: jest.fn(),
+  setAudioModeAsync: jest.fn(async () => {}),
   useAudioRecorder: jest.fn(),
   useAudioRecorderState: (recorder) => recorder.getStatus(),
 }));

@@ -14,10 +14,6 @@ function mockNextStream() {
   return stream;
 }
 
-beforeEach(() => {
-  setAudioModeAsync.mockResolvedValue();
-});
-
 test('turning the camera off releases its native stream', async () => {
   const client = createClient();
   const stream = mockNextStream();

@@ -2,14 +2,13 @@ import { MAX_VOICE_DURATION_MS } from '@daybench/rules/chats/messageSchemas';
 import {
   RecordingPresets,
   requestRecordingPermissionsAsync,
-  setAudioModeAsync,
   useAudioRecorder,
   useAudioRecorderState,
 } from 'expo-audio';
 import { useEffect, useEffectEvent, useLayoutEffect, useRef } from 'react';
 import { createRandomId } from '../api/randomId';
-import { openAppSettings } from '../device/systemSettings';
-import { confirmAction } from '../feedback/confirmation';
+import { setRecordingMode } from '../device/audioMode';
+import { offerAppSettings } from '../device/systemSettings';
 import { i18n } from '../i18n/i18n';
 import { checkAudioAvailable } from './audioAvailability';
 import { prepareRecording } from './voiceFiles';
@@ -21,17 +20,12 @@ const STATUS_INTERVAL_MS = 250;
 export async function requestMicrophone() {
   if (!checkAudioAvailable()) return false;
   if ((await requestRecordingPermissionsAsync()).granted) return true;
-  const question = {
+  await offerAppSettings({
     title: i18n.t('chats.attachmentKinds.voice'),
     message: i18n.t('chats.microphoneDenied'),
-    confirmLabel: i18n.t('common.openSettings'),
-  };
-  if (await confirmAction(question)) await openAppSettings();
+  });
   return false;
 }
-
-// While recording is allowed, iOS plays sound through the earpiece.
-const allowRecording = (allowsRecording) => setAudioModeAsync({ allowsRecording, playsInSilentMode: true });
 
 /** Records while the component is mounted. `finishRecording()` resolves with the recording as a local file. */
 export function useVoiceCapture(onError) {
@@ -45,7 +39,7 @@ export function useVoiceCapture(onError) {
   useLayoutEffect(() => {
     let isMounted = true;
     async function startRecording() {
-      await allowRecording(true);
+      await setRecordingMode(true);
       await recorder.prepareToRecordAsync();
       recorder.record();
       if (isMounted) isRecordingRef.current = true;
@@ -55,7 +49,7 @@ export function useVoiceCapture(onError) {
     return () => {
       isMounted = false;
       // The recording is being discarded, so a failure to stop it has nothing to report.
-      Promise.allSettled([isRecordingRef.current && recorder.stop(), allowRecording(false)]);
+      Promise.allSettled([isRecordingRef.current && recorder.stop(), setRecordingMode(false)]);
     };
   }, [recorder]);
 

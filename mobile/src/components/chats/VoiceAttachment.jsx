@@ -1,9 +1,9 @@
-import { setAudioModeAsync } from 'expo-audio';
 import { useId } from 'react';
 import { create } from 'zustand';
 import { checkAudioAvailable } from '../../chats/audioAvailability';
 import { loadVoiceSource } from '../../chats/voiceFiles';
 import { useSubmit } from '../../data/useSubmit';
+import { setPlaybackMode } from '../../device/audioMode';
 import { SubmitError } from '../ui/SubmitError';
 import { VoiceControls } from './VoiceControls';
 import { VoicePlayback } from './VoicePlayback';
@@ -16,7 +16,7 @@ const stopPlayback = () => usePlaybackStore.setState({ ownerId: null, source: nu
 async function startPlayback({ ownerId, file }) {
   if (!checkAudioAvailable()) return;
   const source = file.id ? await loadVoiceSource(file.id) : { uri: file.uri };
-  await setAudioModeAsync({ playsInSilentMode: true });
+  await setPlaybackMode({ playsInSilentMode: true });
   usePlaybackStore.setState({ ownerId, source });
 }
 

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useAudioInterruption } from '../../chats/audioAvailability';
 import { useVoiceCapture } from '../../chats/useVoiceCapture';
 import { showErrorToast } from '../../feedback/toasts';
 import { formatTimer } from '../../i18n/formatTimer';
@@ -16,6 +17,7 @@ export function VoiceCaptureBar({ onSend, onClose }) {
   const { t } = useTranslation();
   const [isFinishing, setIsFinishing] = useState(false);
   const { durationMs, finishRecording } = useVoiceCapture(reportFailure);
+  useAudioInterruption(onClose);
 
   function reportFailure() {
     showErrorToast(t('chats.recordingFailed'));

@@ -1,6 +1,7 @@
 import { useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAudioInterruption } from '../../chats/audioAvailability';
 import { showErrorToast } from '../../feedback/toasts';
 import { VoiceControls } from './VoiceControls';
 
@@ -9,6 +10,7 @@ export function VoicePlayback({ source, durationMs, onEnd }) {
   const { t } = useTranslation();
   const player = useAudioPlayer(source, { updateInterval: 200 });
   const { playing, currentTime, didJustFinish, error } = useAudioPlayerStatus(player);
+  useAudioInterruption(onEnd);
 
   useEffect(() => {
     player.play();

@@ -2,7 +2,9 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { requestRecordingPermissionsAsync, setAudioModeAsync, useAudioRecorder } from 'expo-audio';
 import { createEchoRealtime } from '../../../test/echoRealtime';
 import { renderApp, sampleServer } from '../../../test/renderApp';
+import { createMeeting } from '../../api/meetingApi';
 import { useDeviceStore } from '../../device/deviceStore';
+import { openCallScreen } from '../../meetings/useStartCall';
 
 jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
 
@@ -56,7 +58,8 @@ test('a denied microphone offers the settings', async () => {
   fireEvent.press(screen.getByText('Cancel'));
 });
 
-test('discarding a recording releases the microphone', async () => {
+/** Resolves with the recorder. */
+async function startRecording() {
   const recorder = {
     prepareToRecordAsync: jest.fn(),
     record: jest.fn(),
@@ -68,7 +71,19 @@ test('discarding a recording releases the microphone', async () => {
   await renderGroupChat();
   fireEvent.press(screen.getByLabelText('Record a voice message'));
   await waitFor(() => expect(recorder.record).toHaveBeenCalled());
+  return recorder;
+}
+
+test('discarding a recording releases the microphone', async () => {
+  const recorder = await startRecording();
   fireEvent.press(screen.getByLabelText('Discard the recording'));
   expect(recorder.stop).toHaveBeenCalledTimes(1);
   expect(setAudioModeAsync).toHaveBeenLastCalledWith(expect.objectContaining({ allowsRecording: false }));
+});
+
+test('joining a call takes the microphone from a recording', async () => {
+  const recorder = await startRecording();
+  const meeting = await createMeeting(null, { title: 'Site check', mode: 'voice' });
+  act(() => openCallScreen(meeting.id));
+  await waitFor(() => expect(recorder.stop).toHaveBeenCalledTimes(1));
 });
