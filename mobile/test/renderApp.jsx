@@ -1,11 +1,13 @@
+import { globalAgent } from 'node:http';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, cleanupAsync, configure, render } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
-import { SAMPLE_OFFICE } from '../../dev/sample/sampleCompanies';
 import { createStandInMeetingClient } from '../../dev/app/standIns/standInMeetingClient';
 import { createStandInPush } from '../../dev/app/standIns/standInPush';
+import { SAMPLE_OFFICE } from '../../dev/sample/sampleCompanies';
 import { queryClient } from '../src/data/queryClient';
+import { queueReminderSync } from '../src/events/reminderSync';
 import { ServicesContext } from '../src/services/servicesContext';
 import { saveCredentials } from '../src/session/credentialStorage';
 import { usePreferenceStore } from '../src/session/preferenceStore';
@@ -33,12 +35,17 @@ beforeEach(() => {
 afterEach(async () => {
   if (!activeServices) return;
   await cleanupAsync();
-  await activeServices.push.cancelAll();
   await endSession({ isExpired: false });
+  // Tests share tokens, so a sync still in flight would take the next test's session for its own, and leave timers.
+  await queueReminderSync(activeServices.push);
+  await activeServices.push.cancelAll();
   queryClient.clear();
   activeServices = null;
   expect(consoleErrors).toEqual([]);
 });
+
+// Each test file has its own axios, which would add listeners to the sockets that earlier files left open.
+afterAll(() => globalAgent.destroy());
 
 /** Renders the whole app at `path`, signed in as the sample's `person` unless that is null. */
 export async function renderApp({ person, path, services: overrides }) {

@@ -1,5 +1,5 @@
-import { toEpochMs } from '@daybench/rules/time';
 import { formatDate, formatInstant } from '@daybench/rules/formatting';
+import { toEpochMs } from '@daybench/rules/time';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { confirmReminders, listReminders } from '../api/scheduleApi';
 import { useDeviceStore } from '../device/deviceStore';
@@ -43,9 +43,12 @@ async function syncReminders(push) {
   if (!hasSessionEnded()) await confirmReminders(confirmedIds);
 }
 
-/** Makes the device's reminders match the server's. Runs never overlap, and a burst of calls queues only one. */
+/**
+ * Makes the device's reminders match the server's, and resolves when they do. Runs never overlap, and a burst of
+ * calls queues only one.
+ */
 export function queueReminderSync(push) {
-  if (isSyncQueued) return;
+  if (isSyncQueued) return lastSync;
   isSyncQueued = true;
   lastSync = lastSync.then(async () => {
     isSyncQueued = false;
@@ -55,4 +58,5 @@ export function queueReminderSync(push) {
       // The server mails each reminder that stays unconfirmed, and the next connection tries again.
     }
   });
+  return lastSync;
 }
