@@ -30,8 +30,7 @@ export async function exportBytes({ name, type, bytes }) {
 
 /** The native download reports only the status of a refusal, so the call is repeated to read its reason. */
 async function throwDownloadError(path, downloadError) {
-  if (/status\D+[45]\d\d/.test(downloadError.message))
-    await sendCall({ url: path, responseType: 'arraybuffer' });
+  if (/status\D+4\d\d/.test(downloadError.message)) await sendCall({ url: path });
   throw new CallError();
 }
 
