@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { getDatesOfInstants, getDefaultInstants, getDefaultReminderMin } from '../../events/eventFormValues';
 import { useFormatter } from '../../i18n/useFormatter';
-import { DateTimeField } from '../schedule/DateTimeField';
+import { StartEndFields } from '../schedule/StartEndFields';
 import { DateField } from '../ui/DateField';
 import { FormField } from '../ui/FormField';
 import { SwitchField } from '../ui/SwitchField';
@@ -64,25 +64,7 @@ export function EventTimeFields({ form }) {
           <FormField form={form} name="endDate" component={DateField} label={t('events.fields.lastDay')} />
         </>
       )}
-      {!isAllDay && (
-        <>
-          <FormField
-            form={form}
-            name="start"
-            component={DateTimeField}
-            label={t('events.fields.startDate')}
-            timeLabel={t('events.fields.startTime')}
-            onChange={moveEnd}
-          />
-          <FormField
-            form={form}
-            name="end"
-            component={DateTimeField}
-            label={t('events.fields.endDate')}
-            timeLabel={t('events.fields.endTime')}
-          />
-        </>
-      )}
+      {!isAllDay && <StartEndFields form={form} onStartChange={moveEnd} />}
     </>
   );
 }

@@ -5,29 +5,19 @@ import {
 } from '@daybench/rules/meetings/meetingSchemas';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useServerForm } from '../../data/useServerForm';
+import { toMeetingInput } from '../../meetings/meetingFormValues';
+import { useCurrentUser } from '../../session/sessionStore';
 import { PeopleField } from '../people/PeopleField';
-import { DateTimeField } from '../schedule/DateTimeField';
+import { StartDurationFields } from '../schedule/StartDurationFields';
 import { ChoiceChips } from '../ui/ChoiceChips';
 import { DetailItem } from '../ui/DetailItem';
 import { FormContent } from '../ui/FormContent';
 import { FormField } from '../ui/FormField';
 import { Panel } from '../ui/Panel';
-import { SelectField } from '../ui/SelectField';
-import { useServerForm } from '../../data/useServerForm';
-import { toMeetingInput } from '../../meetings/meetingFormValues';
-import { useCurrentUser } from '../../session/sessionStore';
 import { CapacityNotice } from './CapacityNotice';
 
 const DURATIONS_MIN = [15, 30, 45, 60, 90, 120, 180, 240];
-
-function listDurationOptions(currentMin, t) {
-  const describeDuration = (count) =>
-    count % 60 === 0 ? t('meetings.hourCount', { count: count / 60 }) : t('meetings.minuteCount', { count });
-  return [...new Set([...DURATIONS_MIN, currentMin])].map((value) => ({
-    value,
-    label: describeDuration(value),
-  }));
-}
 
 /** With a null `enterpriseId`, the meeting is between friends and its invitees are fixed. */
 export function MeetingForm({ enterpriseId, defaultValues, isNew, onSave, onSaved }) {
@@ -65,24 +55,7 @@ export function MeetingForm({ enterpriseId, defaultValues, isNew, onSave, onSave
             options={timingOptions}
           />
         )}
-        {timing === 'later' && (
-          <>
-            <FormField
-              form={form}
-              name="start"
-              component={DateTimeField}
-              label={t('meetings.date')}
-              timeLabel={t('meetings.startTime')}
-            />
-            <FormField
-              form={form}
-              name="durationMin"
-              component={SelectField}
-              label={t('meetings.duration')}
-              options={listDurationOptions(defaultValues.durationMin, t)}
-            />
-          </>
-        )}
+        {timing === 'later' && <StartDurationFields form={form} durationsMin={DURATIONS_MIN} />}
       </Panel>
       <CapacityNotice personCount={invitees.length + 1} />
       <Panel>

@@ -4,7 +4,7 @@ import { OVERTIME_SUBTYPES } from '@daybench/rules/requests/requestTypes';
 import { getZonedDate, toEpochMs, toIso } from '@daybench/rules/time';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { DateTimeField } from '../schedule/DateTimeField';
+import { StartEndFields } from '../schedule/StartEndFields';
 import { ChoiceChips } from '../ui/ChoiceChips';
 import { FormField } from '../ui/FormField';
 import { Notice } from '../ui/Notice';
@@ -28,23 +28,7 @@ export function OvertimeFields({ form, schedule }) {
 
   return (
     <Panel>
-      <FormField
-        form={form}
-        name="start"
-        component={DateTimeField}
-        label={t('requests.start')}
-        timeLabel={t('requests.startTime')}
-        timeZone={timeZone}
-        onChange={handleStartChange}
-      />
-      <FormField
-        form={form}
-        name="end"
-        component={DateTimeField}
-        label={t('requests.end')}
-        timeLabel={t('requests.endTime')}
-        timeZone={timeZone}
-      />
+      <StartEndFields form={form} timeZone={timeZone} onStartChange={handleStartChange} />
       <FormField
         form={form}
         name="subtype"

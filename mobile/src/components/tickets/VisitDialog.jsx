@@ -9,13 +9,10 @@ import {
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../i18n/useFormatter';
 import { getNow } from '../../session/serverClock';
-import { formatDuration } from '../../tickets/ticketText';
 import { useTicketActionForm } from '../../tickets/useTicketActionForm';
-import { DateTimeField } from '../schedule/DateTimeField';
+import { StartDurationFields } from '../schedule/StartDurationFields';
 import { AppText } from '../ui/AppText';
-import { ChoiceChips } from '../ui/ChoiceChips';
 import { FormDialog } from '../ui/FormDialog';
-import { FormField } from '../ui/FormField';
 
 const DURATIONS_MIN = [30, 60, 120, 240];
 
@@ -32,27 +29,11 @@ export function VisitDialog(props) {
   const { form, dialogProps } = useTicketActionForm(props, {
     defaultValues: getDefaultValues(props.ticket, viewerTimeZone),
   });
-  const durationOptions = DURATIONS_MIN.map((value) => ({
-    value,
-    label: formatDuration(value * MINUTE_MS, t),
-  }));
+
   return (
     <FormDialog {...dialogProps}>
       <AppText tone="neutral">{t('tickets.hints.setVisit')}</AppText>
-      <FormField
-        form={form}
-        name="start"
-        component={DateTimeField}
-        label={t('ledger.date')}
-        timeLabel={t('tickets.visitTime')}
-      />
-      <FormField
-        form={form}
-        name="durationMin"
-        component={ChoiceChips}
-        label={t('tickets.visitDuration')}
-        options={durationOptions}
-      />
+      <StartDurationFields form={form} durationsMin={DURATIONS_MIN} />
     </FormDialog>
   );
 }

@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+import { FormField } from '../ui/FormField';
+import { DateTimeField } from './DateTimeField';
+
+/** The instants `start` and `end` of `form`. `timeZone` defaults to the viewer's. */
+export function StartEndFields({ form, timeZone, onStartChange }) {
+  const { t } = useTranslation();
+  const getFieldProps = (name) => ({
+    form,
+    name,
+    timeZone,
+    component: DateTimeField,
+    label: t(`events.fields.${name}Date`),
+    timeLabel: t(`events.fields.${name}Time`),
+  });
+  return (
+    <>
+      <FormField {...getFieldProps('start')} onChange={onStartChange} />
+      <FormField {...getFieldProps('end')} />
+    </>
+  );
+}
