@@ -1,4 +1,4 @@
-import { CONNECTION_FAILURE, expect, test } from './support/fixtures.js';
+import { expect, offlineTest, test } from './support/fixtures.js';
 import { getButton, getField, getText } from './support/locators.js';
 
 const AWAY_POSITION = { lat: 45.769, lng: 4.84 };
@@ -35,8 +35,7 @@ test('denied location blocks the punch with a settings prompt', async ({ alice, 
   await expect(getButton(page, 'Submit')).toBeDisabled();
 });
 
-test('Retry after a lost answer punches once', async ({ firm, alice, openApp, expectFailedRequest }) => {
-  expectFailedRequest(CONNECTION_FAILURE);
+offlineTest('Retry after a lost answer punches once', async ({ firm, alice, openApp }) => {
   const page = await openApp(alice, { path: '/punch' });
   async function dropAnswer(route) {
     await route.fetch();
@@ -52,23 +51,20 @@ test('Retry after a lost answer punches once', async ({ firm, alice, openApp, ex
   expect((await alice.get(`${firm.path}/punches`)).items).toHaveLength(1);
 });
 
-test('a punch that never arrived is offered as a correction after a restart', async ({
-  server,
-  alice,
-  openApp,
-  expectFailedRequest,
-}) => {
-  expectFailedRequest(CONNECTION_FAILURE);
-  const page = await openApp(alice, { path: '/punch' });
-  await page.route('**/punches', (route) => route.abort());
-  await getButton(page, 'Submit').click();
-  await expect(getButton(page, 'Request correction')).toBeVisible();
+offlineTest(
+  'a punch that never arrived is offered as a correction after a restart',
+  async ({ server, alice, openApp }) => {
+    const page = await openApp(alice, { path: '/punch' });
+    await page.route('**/punches', (route) => route.abort());
+    await getButton(page, 'Submit').click();
+    await expect(getButton(page, 'Request correction')).toBeVisible();
 
-  await server.setTime('2027-03-01T11:00:00+01:00');
-  await page.goto('/');
-  await getButton(page, 'Request correction').click();
-  await expect(getField(page, 'Time')).toHaveValue(/^08:5[56]$/);
-});
+    await server.setTime('2027-03-01T11:00:00+01:00');
+    await page.goto('/');
+    await getButton(page, 'Request correction').click();
+    await expect(getField(page, 'Time')).toHaveValue(/^08:5[56]$/);
+  },
+);
 
 test('an admin sets the office from their position', async ({ firm, openApp }) => {
   const page = await openApp(firm.admin, { path: '/admin/office', position: AWAY_POSITION });

@@ -1,17 +1,14 @@
-import { readFile } from 'node:fs/promises';
 import { unzipSync } from 'fflate';
+import { downloadFile } from './support/files.js';
 import { expect, test } from './support/fixtures.js';
 import { getButton, getText } from './support/locators.js';
 
 test("an admin exports the firm's records, and the admin log shows it", async ({ firm, openApp }) => {
   const page = await openApp(firm.admin, { path: '/admin' });
   await getText(page, 'Export records').click();
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    getButton(page, 'Download ZIP file').click(),
-  ]);
-  expect(download.suggestedFilename()).toBe('Lyon Co 2027-03-01.zip');
-  expect(Object.keys(unzipSync(await readFile(await download.path())))).toContain('Members.csv');
+  const { name, buffer } = await downloadFile(page, 'Download ZIP file');
+  expect(name).toBe('Lyon Co 2027-03-01.zip');
+  expect(Object.keys(unzipSync(buffer))).toContain('Members.csv');
 
   await getButton(page, 'Back').click();
   await getText(page, 'Admin log').click();

@@ -9,6 +9,7 @@ import { WIDE_VIEWPORT } from './support/browser.js';
 import { chooseMessageAction, getMessageRow, sendText } from './support/chatPage.js';
 import { expect, test } from './support/fixtures.js';
 import { getButton, getField, getText } from './support/locators.js';
+import { pickPeople } from './support/peoplePicker.js';
 
 /** Scrolls to an end of the loaded rows, and returns how far the row there moves when the next page arrives. */
 function measurePageShift(page, end) {
@@ -36,9 +37,7 @@ test('a new group: mention, reply, react, edit, forward and delete', async ({
   await getButton(page, 'New chat').click();
   await getButton(page, 'New group').click();
   await getField(page, 'Group name').fill('Launch');
-  await getButton(page, 'Add people').click();
-  await page.getByRole('checkbox', { name: bob.name }).click();
-  await getButton(page, 'Done').click();
+  await pickPeople(page, 'Add people', [bob]);
   await getButton(page, 'Create').click();
 
   await getField(page, 'Message').fill('Ready @b');

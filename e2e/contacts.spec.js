@@ -1,8 +1,10 @@
 import iconv from 'iconv-lite';
 import { buildCsv, buildStaffRows } from '../server/test/staffFiles.js';
 import { WIDE_VIEWPORT } from './support/browser.js';
+import { chooseFile } from './support/files.js';
 import { expect, test } from './support/fixtures.js';
 import { getButton, getField, getTab, getText } from './support/locators.js';
+import { pickPeople } from './support/peoplePicker.js';
 import { signInWithCode } from './support/signIn.js';
 
 test('Acceptance check 11: App market request', async ({ firm, alice, bob, openApp }) => {
@@ -27,11 +29,7 @@ test('one of 120 imported people signs in, accepts, and is in the right departme
 }) => {
   const rows = [['Liste du personnel'], [], ...buildStaffRows(120), ['Zoé Roy', 'zoe@example']];
   const adminPage = await openApp(firm.admin, { path: '/admin/import' });
-  const [chooser] = await Promise.all([
-    adminPage.waitForEvent('filechooser'),
-    getButton(adminPage, 'Choose a file').click(),
-  ]);
-  await chooser.setFiles({
+  await chooseFile(adminPage, 'Choose a file', {
     name: 'équipe.csv',
     mimeType: 'text/csv',
     buffer: iconv.encode(buildCsv(rows), 'windows-1252'),
@@ -83,9 +81,7 @@ test('an admin adds a department and moves someone into it', async ({ firm, alic
   await getButton(page, 'Save').click();
   await getButton(page, /Sales/).click();
   await getButton(page, 'Manage departments').click();
-  await getButton(page, 'Move people here').click();
-  await page.getByRole('checkbox', { name: alice.name }).click();
-  await getButton(page, 'Done').click();
+  await pickPeople(page, 'Move people here', [alice]);
   await expect(getText(page, '1 member')).toBeVisible();
   await getButton(page, alice.name).click();
   await expect(getText(page, alice.email)).toBeVisible();

@@ -1,7 +1,7 @@
-import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { read, utils } from 'xlsx';
-import { CONNECTION_FAILURE, expect, test } from './support/fixtures.js';
+import { chooseFile, downloadFile } from './support/files.js';
+import { expect, offlineTest, test } from './support/fixtures.js';
 import { getButton, getField, getTab, getText } from './support/locators.js';
 
 const INVOICE = {
@@ -12,16 +12,7 @@ const INVOICE = {
 
 async function attachFile(page, menuLabel, file) {
   await getButton(page, 'Add photos or files').click();
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    getButton(page, menuLabel).click(),
-  ]);
-  await fileChooser.setFiles(file);
-}
-
-async function downloadFile(page, buttonName) {
-  const [download] = await Promise.all([page.waitForEvent('download'), getButton(page, buttonName).click()]);
-  return { name: download.suggestedFilename(), buffer: await readFile(await download.path()) };
+  await chooseFile(page, menuLabel, file);
 }
 
 test('Acceptance check 5: Expense validation', async ({ firm, alice, openApp }) => {
@@ -75,35 +66,32 @@ test('an expense with a receipt is approved, reimbursed, exported and printed', 
   await expect(adminPage.frameLocator('iframe').locator('body')).toContainText(reason);
 });
 
-test('a transparent PNG survives a failed upload, and is stored as a bounded JPEG on white', async ({
-  firm,
-  alice,
-  openApp,
-  expectFailedRequest,
-}) => {
-  expectFailedRequest(CONNECTION_FAILURE);
-  const buffer = await sharp({ create: { width: 1700, height: 1700, channels: 4, background: '#0000' } })
-    .png()
-    .toBuffer();
-  const page = await openApp(alice, { path: '/requests/new?type=leave' });
-  await page.route('**/api/v1/files', (route) => route.abort(), { times: 1 });
-  await attachFile(page, 'Choose photos', { name: 'scan.png', mimeType: 'image/png', buffer });
-  await getButton(page, 'Upload scan.png again').click();
-  await getField(page, 'Reason').fill('Doctor');
-  await getButton(page, firm.admin.name).click();
-  await getButton(page, 'Submit').click();
-  await getButton(page, 'scan.jpg').click();
-  await expect(page.getByRole('dialog').getByRole('img', { name: 'scan.jpg' })).toHaveJSProperty(
-    'naturalWidth',
-    1600,
-  );
+offlineTest(
+  'a transparent PNG survives a failed upload, and is stored as a bounded JPEG on white',
+  async ({ firm, alice, openApp }) => {
+    const buffer = await sharp({ create: { width: 1700, height: 1700, channels: 4, background: '#0000' } })
+      .png()
+      .toBuffer();
+    const page = await openApp(alice, { path: '/requests/new?type=leave' });
+    await page.route('**/api/v1/files', (route) => route.abort(), { times: 1 });
+    await attachFile(page, 'Choose photos', { name: 'scan.png', mimeType: 'image/png', buffer });
+    await getButton(page, 'Upload scan.png again').click();
+    await getField(page, 'Reason').fill('Doctor');
+    await getButton(page, firm.admin.name).click();
+    await getButton(page, 'Submit').click();
+    await getButton(page, 'scan.jpg').click();
+    await expect(page.getByRole('dialog').getByRole('img', { name: 'scan.jpg' })).toHaveJSProperty(
+      'naturalWidth',
+      1600,
+    );
 
-  const [request] = (await alice.get(`${firm.path}/requests`)).items;
-  const pixels = await sharp(await alice.get(`/files/${request.attachments[0]}`))
-    .raw()
-    .toBuffer();
-  expect([...pixels.subarray(0, 3)]).toEqual([255, 255, 255]);
-});
+    const [request] = (await alice.get(`${firm.path}/requests`)).items;
+    const pixels = await sharp(await alice.get(`/files/${request.attachments[0]}`))
+      .raw()
+      .toBuffer();
+    expect([...pixels.subarray(0, 3)]).toEqual([255, 255, 255]);
+  },
+);
 
 test('a form with only a receipt asks before leaving, and is finished later from its draft', async ({
   firm,

@@ -1,13 +1,9 @@
 import { createHookSender, DISK_ALERT } from '../server/test/alertSetup.js';
 import { createApiClient } from '../server/test/apiClient.js';
 import { setUpProvider } from '../server/test/ticketSetup.js';
-import { CONNECTION_FAILURE, expect, test } from './support/fixtures.js';
+import { sendText } from './support/chatPage.js';
+import { expect, offlineTest, test } from './support/fixtures.js';
 import { getButton, getField, getTab, getText } from './support/locators.js';
-
-async function sendMessage(page, text) {
-  await getField(page, 'Message').fill(text);
-  await getButton(page, 'Send').click();
-}
 
 /** Sends the ticket form, and resolves with the ticket as `user` then reads it from the server. */
 async function sendTicket(page, user) {
@@ -23,7 +19,7 @@ test('the bot hands the conversation to an agent in staffed hours', async ({ ser
   });
   const agentPage = await openApp(await provider.addAgent('Karim Benali'), { path: '/desk/help' });
   const page = await openApp(alice, { path: '/help' });
-  await sendMessage(page, 'pritner');
+  await sendText(page, 'pritner');
   await getButton(page, 'Paper jams in the printer').click();
   await expect(page.getByText('Turn the printer off and let it cool')).toBeInViewport();
   await getButton(page, 'No').click();
@@ -32,30 +28,27 @@ test('the bot hands the conversation to an agent in staffed hours', async ({ ser
 
   await getButton(agentPage, /Alice Moreau · Lyon Co/).click();
   await expect(getText(agentPage, 'No, that did not help.')).toBeVisible();
-  await sendMessage(agentPage, 'Which tray jams?');
+  await sendText(agentPage, 'Which tray jams?');
   await expect(getText(page, 'Which tray jams?')).toBeInViewport();
 });
 
-test('after hours, a question that failed offline is retried and becomes a ticket', async ({
-  server,
-  alice,
-  openApp,
-  expectFailedRequest,
-}) => {
-  expectFailedRequest(CONNECTION_FAILURE);
-  await setUpProvider(server);
-  const page = await openApp(alice, { path: '/help' });
-  await expect(page.getByText('No agent is on duty now')).toBeVisible();
-  await page.context().setOffline(true);
-  await sendMessage(page, 'The franking meter beeps');
-  await expect(getButton(page, 'Retry')).toBeVisible();
-  await page.context().setOffline(false);
-  await getButton(page, 'Retry').click();
-  await expect(page.getByText(/I don.t know that one/)).toBeVisible();
-  await getButton(page, 'Talk to agent').click();
-  await getButton(page, 'View ticket').click();
-  await expect(page.getByText('Alice Moreau: The franking meter beeps')).toBeVisible();
-});
+offlineTest(
+  'after hours, a question that failed offline is retried and becomes a ticket',
+  async ({ server, alice, openApp }) => {
+    await setUpProvider(server);
+    const page = await openApp(alice, { path: '/help' });
+    await expect(page.getByText('No agent is on duty now')).toBeVisible();
+    await page.context().setOffline(true);
+    await sendText(page, 'The franking meter beeps');
+    await expect(getButton(page, 'Retry')).toBeVisible();
+    await page.context().setOffline(false);
+    await getButton(page, 'Retry').click();
+    await expect(page.getByText(/I don.t know that one/)).toBeVisible();
+    await getButton(page, 'Talk to agent').click();
+    await getButton(page, 'View ticket').click();
+    await expect(page.getByText('Alice Moreau: The franking meter beeps')).toBeVisible();
+  },
+);
 
 test('Diagnose ranks the causes and fills in a ticket', async ({ alice, openApp }) => {
   const page = await openApp(alice, { path: '/diagnose' });

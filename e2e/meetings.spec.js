@@ -8,8 +8,9 @@ import {
   runThreePersonMeeting,
   startCall,
 } from './support/calls.js';
-import { CONNECTION_FAILURE, expect, test } from './support/fixtures.js';
+import { expect, offlineTest, test } from './support/fixtures.js';
 import { getButton, getField, getText } from './support/locators.js';
+import { pickPeople } from './support/peoplePicker.js';
 
 test('Acceptance check 9: Meeting', async ({ server, alice, openApp }) => {
   const page = await openApp(alice, { path: '/meetings' });
@@ -43,9 +44,7 @@ test('Start now rings an invitee, who accepts', async ({ alice, bob, openApp }) 
   const bobPage = await openApp(bob);
   const alicePage = await openApp(alice, { path: '/meetings/new?timing=now' });
   await alicePage.getByRole('radio', { name: 'Voice' }).click();
-  await getButton(alicePage, 'Add people').click();
-  await alicePage.getByRole('checkbox', { name: bob.name }).click();
-  await getButton(alicePage, 'Done').click();
+  await pickPeople(alicePage, 'Add people', [bob]);
   await getButton(alicePage, 'Start now').click();
   await expect(getText(alicePage, 'Ringing…')).toBeVisible();
   await getButton(bobPage.getByRole('dialog', { name: 'Incoming voice call' }), 'Accept').click();
@@ -79,27 +78,22 @@ test('three browsers meet directly, and release their devices at the end', async
   }
 });
 
-test('a host who goes offline comes back to one tile', async ({
-  server,
-  firm,
-  alice,
-  bob,
-  openApp,
-  expectFailedRequest,
-}) => {
-  expectFailedRequest(CONNECTION_FAILURE);
-  const call = await startCall(firm, alice, [bob]);
-  const [alicePage, bobPage] = await Promise.all([alice, bob].map((user) => openCall(openApp, user, call)));
-  await expectMediaFlow([alicePage, bobPage], 1);
-  await alicePage.context().setOffline(true);
-  // Offline emulation leaves an open WebSocket connected.
-  server.disconnectSockets();
-  await expect(getText(alicePage, 'The connection was lost. Reconnecting…')).toBeVisible();
-  await expect(getTile(bobPage, alice)).toHaveAccessibleName(/Reconnecting/);
-  await alicePage.context().setOffline(false);
-  await expectMediaFlow([alicePage, bobPage], 1);
-  await expect(getTile(bobPage, alice).locator('video')).toHaveCount(1);
-});
+offlineTest(
+  'a host who goes offline comes back to one tile',
+  async ({ server, firm, alice, bob, openApp }) => {
+    const call = await startCall(firm, alice, [bob]);
+    const [alicePage, bobPage] = await Promise.all([alice, bob].map((user) => openCall(openApp, user, call)));
+    await expectMediaFlow([alicePage, bobPage], 1);
+    await alicePage.context().setOffline(true);
+    // Offline emulation leaves an open WebSocket connected.
+    server.disconnectSockets();
+    await expect(getText(alicePage, 'The connection was lost. Reconnecting…')).toBeVisible();
+    await expect(getTile(bobPage, alice)).toHaveAccessibleName(/Reconnecting/);
+    await alicePage.context().setOffline(false);
+    await expectMediaFlow([alicePage, bobPage], 1);
+    await expect(getTile(bobPage, alice).locator('video')).toHaveCount(1);
+  },
+);
 
 test('a denied camera is explained, and the microphone still works', async ({ firm, alice, openApp }) => {
   const page = await openCall(openApp, alice, await startCall(firm, alice, []), { isCameraDenied: true });

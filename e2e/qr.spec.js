@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { issueQrPayload } from '../server/test/friendships.js';
 import { LAUNCH_OPTIONS } from './support/browser.js';
+import { chooseFile, downloadFile } from './support/files.js';
 import { test as baseTest, expect } from './support/fixtures.js';
 import { getButton, getTab, getText } from './support/locators.js';
 import { writeQrVideo } from './support/qrVideo.js';
@@ -34,15 +35,10 @@ test("a colleague's saved QR image sends a friend request when the camera is den
   alice,
   bob,
   openApp,
-}, testInfo) => {
+}) => {
   const bobPage = await openApp(bob, { path: '/my-qr' });
   await expect(bobPage.getByRole('img', { name: 'My QR' })).toBeVisible();
-  const [download] = await Promise.all([
-    bobPage.waitForEvent('download'),
-    getButton(bobPage, 'Save image').click(),
-  ]);
-  const imagePath = testInfo.outputPath(download.suggestedFilename());
-  await download.saveAs(imagePath);
+  const image = await downloadFile(bobPage, 'Save image');
 
   const page = await openApp(alice, { path: '/me' });
   await page.evaluate(() => {
@@ -51,11 +47,7 @@ test("a colleague's saved QR image sends a friend request when the camera is den
   });
   await getButton(page, 'Scan QR').click();
   await expect(getText(page, /The camera is missing or blocked/)).toBeVisible();
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    getButton(page, 'Scan from an image').click(),
-  ]);
-  await chooser.setFiles(imagePath);
+  await chooseFile(page, 'Scan from an image', { ...image, mimeType: 'image/png' });
   await expect(getText(page, 'Request sent')).toBeVisible();
 
   await bobPage.goto('/contacts');

@@ -1,6 +1,7 @@
 import { WIDE_VIEWPORT } from './support/browser.js';
 import { expect, test } from './support/fixtures.js';
 import { getButton, getField, getText } from './support/locators.js';
+import { pickPeople } from './support/peoplePicker.js';
 
 const getAgenda = (page) => page.getByRole('region');
 
@@ -33,9 +34,7 @@ test('two people take an event from invitation through its reminder to its group
   const alicePage = await openApp(alice, { path: '/events/new' });
   await getField(alicePage, 'Title').fill('Design review');
   await getField(alicePage, 'Start time').fill('10:00');
-  await getButton(alicePage, 'Add people').click();
-  await alicePage.getByRole('checkbox', { name: bob.name }).click();
-  await getButton(alicePage, 'Done').click();
+  await pickPeople(alicePage, 'Add people', [bob]);
   await expect(getText(alicePage, 'Bob Petit is busy at that time.')).toBeVisible();
   await getButton(alicePage, 'Create').click();
 

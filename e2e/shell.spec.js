@@ -1,57 +1,43 @@
 import { WIDE_VIEWPORT } from './support/browser.js';
-import { CONNECTION_FAILURE, expect, test } from './support/fixtures.js';
+import { expect, offlineTest, test } from './support/fixtures.js';
 import { getButton, getField, getTab, getText } from './support/locators.js';
 
-test('with the server stopped, a list shows its last load, a toast and Retry', async ({
-  server,
-  firm,
-  alice,
-  openApp,
-  expectFailedRequest,
-}) => {
-  expectFailedRequest(CONNECTION_FAILURE);
-  await alice.post(`${firm.path}/tasks`, { title: 'Order paper' });
-  const page = await openApp(alice, { path: '/tasks' });
-  await expect(getText(page, 'Order paper')).toBeVisible();
-  // A new page load empties the memory cache, so the list must come from storage.
-  await page.goto('/', { waitUntil: 'networkidle' });
-  await server.stop();
+offlineTest(
+  'with the server stopped, a list shows its last load, a toast and Retry',
+  async ({ server, firm, alice, openApp }) => {
+    await alice.post(`${firm.path}/tasks`, { title: 'Order paper' });
+    const page = await openApp(alice, { path: '/tasks' });
+    await expect(getText(page, 'Order paper')).toBeVisible();
+    // A new page load empties the memory cache, so the list must come from storage.
+    await page.goto('/', { waitUntil: 'networkidle' });
+    await server.stop();
 
-  await getButton(page, 'Tasks').click();
-  await expect(getText(page, 'Order paper')).toBeVisible();
-  await expect(page.getByTestId('toast')).toContainText('The server cannot be reached.');
-  await expect(getButton(page, 'Retry')).toBeVisible();
-});
+    await getButton(page, 'Tasks').click();
+    await expect(getText(page, 'Order paper')).toBeVisible();
+    await expect(page.getByTestId('toast')).toContainText('The server cannot be reached.');
+    await expect(getButton(page, 'Retry')).toBeVisible();
+  },
+);
 
-test('with the server stopped, a form keeps its input and Retry sends it', async ({
-  server,
-  firm,
-  alice,
-  openApp,
-  expectFailedRequest,
-}) => {
-  expectFailedRequest(CONNECTION_FAILURE);
-  const page = await openApp(alice, { path: '/tasks/new' });
-  await getField(page, 'Title').fill('Order paper');
-  await server.stop();
-  await getButton(page, 'Create').click();
-  await expect(page.getByRole('alert')).toContainText('The server cannot be reached.');
-  await expect(getField(page, 'Title')).toHaveValue('Order paper');
+offlineTest(
+  'with the server stopped, a form keeps its input and Retry sends it',
+  async ({ server, firm, alice, openApp }) => {
+    const page = await openApp(alice, { path: '/tasks/new' });
+    await getField(page, 'Title').fill('Order paper');
+    await server.stop();
+    await getButton(page, 'Create').click();
+    await expect(page.getByRole('alert')).toContainText('The server cannot be reached.');
+    await expect(getField(page, 'Title')).toHaveValue('Order paper');
 
-  await server.start();
-  await getButton(page, 'Retry').click();
-  await expect
-    .poll(async () => (await alice.get(`${firm.path}/tasks`)).items)
-    .toMatchObject([{ title: 'Order paper' }]);
-});
+    await server.start();
+    await getButton(page, 'Retry').click();
+    await expect
+      .poll(async () => (await alice.get(`${firm.path}/tasks`)).items)
+      .toMatchObject([{ title: 'Order paper' }]);
+  },
+);
 
-test('Retry after a lost answer creates no second record', async ({
-  firm,
-  alice,
-  openApp,
-  expectFailedRequest,
-}) => {
-  expectFailedRequest(CONNECTION_FAILURE);
+offlineTest('Retry after a lost answer creates no second record', async ({ firm, alice, openApp }) => {
   const page = await openApp(alice, { path: '/tasks/new' });
   await page.route(`**${firm.path}/tasks`, (route) => route.fetch().then(() => route.abort()), { times: 1 });
   await getField(page, 'Title').fill('Order paper');

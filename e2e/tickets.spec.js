@@ -1,8 +1,8 @@
-import { readFile } from 'node:fs/promises';
 import { HOUR_MS } from '@daybench/rules/time';
 import { read as readWorkbook, utils as sheetUtils } from 'xlsx';
 import { createTicketDriver, setUpProvider } from '../server/test/ticketSetup.js';
 import { WIDE_VIEWPORT } from './support/browser.js';
+import { downloadFile } from './support/files.js';
 import { expect, test as baseTest } from './support/fixtures.js';
 import { getButton, getField, getText } from './support/locators.js';
 
@@ -164,9 +164,7 @@ test('a recorded transfer is on the statement and in its workbook', async ({
   await submitDialog(page, 'Record transfer', 'Save', { Amount: '1,200', Reference: '=VIR 42' });
   await expect(getText(page, 'Balance €1,080.00')).toBeVisible();
 
-  const download = page.waitForEvent('download');
-  await getButton(page, 'Export the statement').click();
-  const { Sheets } = readWorkbook(await readFile(await (await download).path()));
+  const { Sheets } = readWorkbook((await downloadFile(page, 'Export the statement')).buffer);
   expect(sheetUtils.sheet_to_json(Sheets.Statement)).toMatchObject([
     { Operation: 'Paid into escrow', Reference: '#1 Office printer', Amount: -120, Balance: -120 },
     { Operation: 'Released to provider', Amount: 0, 'Released to provider': 120 },

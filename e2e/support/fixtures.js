@@ -61,3 +61,8 @@ export const test = baseTest.extend({
     );
   },
 });
+
+/** A test in which calls fail on purpose: it goes offline, stops the server or aborts a route. */
+export const offlineTest = test.extend({
+  expectedFailures: async ({}, provide) => provide([CONNECTION_FAILURE]),
+});
