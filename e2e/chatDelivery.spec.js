@@ -86,15 +86,15 @@ offlineTest(
     const chat = await createDirectChat(firm, alice, bob);
     const page = await openApp(alice, { path: `/chats/${chat.id}` });
     // An upload that hangs uses up no tries, however long the next steps take.
-    await page.route('**/api/v1/files', () => {});
+    await page.route('**/api/v1/files*', () => {});
     await getButton(page, 'Add photos or files').click();
-    const upload = page.waitForRequest('**/api/v1/files');
+    const upload = page.waitForRequest('**/api/v1/files*');
     await chooseFile(page, 'Choose photos', PHOTO_PATH);
     await upload;
     await sendText(page, 'The entrance');
     await expect(getClockIcon(page)).toHaveCount(2);
 
-    await page.route('**/api/v1/files', (route) => route.abort());
+    await page.route('**/api/v1/files*', (route) => route.abort());
     await page.reload();
     await expect(getButton(page, 'Retry')).toHaveCount(2, { timeout: 20_000 });
     await page.unrouteAll();

@@ -73,7 +73,7 @@ offlineTest(
       .png()
       .toBuffer();
     const page = await openApp(alice, { path: '/requests/new?type=leave' });
-    await page.route('**/api/v1/files', (route) => route.abort(), { times: 1 });
+    await page.route('**/api/v1/files*', (route) => route.abort(), { times: 1 });
     await attachFile(page, 'Choose photos', { name: 'scan.png', mimeType: 'image/png', buffer });
     await getButton(page, 'Upload scan.png again').click();
     await getField(page, 'Reason').fill('Doctor');

@@ -18,7 +18,12 @@ export function createTestDevice(server, user, { ackTimeoutMs } = {}) {
   const storedEntries = new Map();
   const cachedValues = new Map();
   const getWithQuery = (path, query) => user.get(`${path}?${new URLSearchParams(query ?? {})}`);
-  const device = { isOnline: false, shouldDropFrame: () => false, onChatLost: vi.fn() };
+  const device = {
+    isOnline: false,
+    shouldDropFrame: () => false,
+    checkOnline: vi.fn(() => device.isOnline),
+    onChatLost: vi.fn(),
+  };
   const realtime = createSocketRealtime({
     WebSocketClass: createLossySocketClass(device),
     ackTimeoutMs,
@@ -44,7 +49,7 @@ export function createTestDevice(server, user, { ackTimeoutMs } = {}) {
         saveEntry: async (entry) => storedEntries.set(entry.clientId, entry),
         deleteEntry: async (entry) => storedEntries.delete(entry.clientId),
       },
-      isOnline: () => device.isOnline,
+      isOnline: device.checkOnline,
       onChatLost: device.onChatLost,
       retryDelayMs: 5,
     });

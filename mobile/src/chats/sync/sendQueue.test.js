@@ -8,9 +8,8 @@ async function listBodies(user, chat) {
 
 test('time offline uses up no tries', async ({ device, chat }) => {
   device.goOffline();
-  const checkOnline = vi.spyOn(device, 'isOnline', 'get');
   device.sendText(chat, 'Hello');
-  await vi.waitUntil(() => checkOnline.mock.calls.length > 10, POLL_OPTIONS);
+  await vi.waitUntil(() => device.checkOnline.mock.calls.length > 10, POLL_OPTIONS);
   expect(device.getQueuedEntries()).toMatchObject([{ failureCount: 0, isFailed: false }]);
 });
 
