@@ -47,7 +47,7 @@ test('an on-site ticket goes from the form to confirmation, live on both screens
   agent,
   openApp,
 }) => {
-  const agentPage = await openApp(agent, { path: '/desk', viewport: WIDE_VIEWPORT });
+  const agentPage = await openApp(agent, { viewport: WIDE_VIEWPORT });
   const customerPage = await openApp(alice, { path: '/it', permissions: ['camera'] });
   await getButton(customerPage, 'New ticket').click();
   await getField(customerPage, 'Device').fill('Reception PC');
@@ -62,6 +62,7 @@ test('an on-site ticket goes from the form to confirmation, live on both screens
   await getField(customerPage, 'Address').fill('12 rue Mercière, Lyon');
   await getButton(customerPage, 'Send ticket').click();
 
+  await getButton(agentPage, 'Unassigned tickets: 1').click();
   await getButton(agentPage.getByRole('main'), /Reception PC/).click();
   await expect(getButton(agentPage, 'photo-1.jpg')).toBeVisible();
   await submitDialog(agentPage, 'Send a quote', 'Send', { Price: '85.50' });
