@@ -27,6 +27,8 @@ module.exports = ({ projectRoot }) => {
     android: {
       package: 'app.daybench',
       allowBackup: false,
+      // From Android 12, a reminder can otherwise fire up to an hour late.
+      permissions: ['android.permission.SCHEDULE_EXACT_ALARM', 'android.permission.USE_EXACT_ALARM'],
       // Libraries request these, but the system's pickers need no storage access.
       blockedPermissions: ['SYSTEM_ALERT_WINDOW', 'READ_EXTERNAL_STORAGE'].map(
         (name) => `android.permission.${name}`,

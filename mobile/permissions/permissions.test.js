@@ -52,6 +52,8 @@ test('Android asks only for the permissions in use', () => {
     'INTERNET',
     'MODIFY_AUDIO_SETTINGS',
     'RECORD_AUDIO',
+    'SCHEDULE_EXACT_ALARM',
+    'USE_EXACT_ALARM',
     'VIBRATE',
     'WAKE_LOCK',
     // The system camera needs it up to Android 9.
