@@ -1,4 +1,3 @@
-import { Stack } from 'expo-router';
 import { hideAsync as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { Portal } from 'react-native-paper';
@@ -8,6 +7,7 @@ import { ToastHost } from '../src/components/ui/ToastHost';
 import { watchDeviceState } from '../src/device/deviceStore';
 import { InputProvider } from '../src/device/InputProvider';
 import { useLanguageSync } from '../src/i18n/useLanguageSync';
+import { ScreenStack } from '../src/navigation/ScreenStack';
 import { useServices } from '../src/services/servicesContext';
 import { restoreSession } from '../src/session/sessionLifecycle';
 import { useSessionStore } from '../src/session/sessionStore';
@@ -45,7 +45,7 @@ export default function RootLayout() {
     <InputProvider>
       <AppThemeProvider>
         <Portal.Host>
-          <Stack screenOptions={{ headerShown: false, animation: 'fade' }} />
+          <ScreenStack animation="fade" />
           <ConfirmationHost />
         </Portal.Host>
         <ToastHost />

@@ -1,10 +1,11 @@
-import { Redirect, Stack, useUnstableGlobalHref } from 'expo-router';
+import { Redirect, useUnstableGlobalHref } from 'expo-router';
 import { memo, useEffect, useState } from 'react';
 import { NameForm } from '../../src/components/auth/NameForm';
 import { CallHost } from '../../src/components/calls/CallHost';
 import { ScreenFailure } from '../../src/components/ui/ScreenFailure';
 import { useEventReminders } from '../../src/events/useEventReminders';
 import { deferHref } from '../../src/navigation/navigationActions';
+import { ScreenStack } from '../../src/navigation/ScreenStack';
 import { useNotificationAlerts } from '../../src/notifications/useNotificationAlerts';
 import { useSessionStore } from '../../src/session/sessionStore';
 
@@ -19,7 +20,7 @@ const SignedInStack = memo(function SignedInStack() {
   useEventReminders();
   return (
     <CallHost>
-      <Stack screenOptions={{ headerShown: false }} />
+      <ScreenStack />
     </CallHost>
   );
 });

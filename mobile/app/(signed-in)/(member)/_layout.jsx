@@ -1,7 +1,8 @@
-import { Redirect, Stack, useGlobalSearchParams } from 'expo-router';
+import { Redirect, useGlobalSearchParams } from 'expo-router';
 import { memo, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useMessaging } from '../../../src/chats/useMessaging';
+import { ScreenStack } from '../../../src/navigation/ScreenStack';
 import { Sidebar } from '../../../src/navigation/Sidebar';
 import { useTabBadge } from '../../../src/navigation/tabStore';
 import { useIsWide } from '../../../src/navigation/useIsWide';
@@ -25,7 +26,7 @@ const MemberShell = memo(function MemberShell() {
       <BackgroundSync />
       {isWide && <Sidebar />}
       <View style={styles.content}>
-        <Stack screenOptions={{ headerShown: false }} />
+        <ScreenStack />
       </View>
     </View>
   );

@@ -33,7 +33,7 @@ export function MessageScroller({ ref, rows, renderRow, onReachOlder, onReachNew
   useLayoutEffect(() => {
     const anchor = anchorRef.current;
     const viewport = viewportRef.current;
-    if (!anchor?.element.isConnected || viewport.clientHeight === 0) return;
+    if (!anchor?.element.isConnected) return;
     const shift = getOffsetFromBottom(viewport, anchor.element) - anchor.offset;
     if (shift !== 0) viewport.scrollTop -= shift;
   }, [rows]);
@@ -55,8 +55,7 @@ export function MessageScroller({ ref, rows, renderRow, onReachOlder, onReachNew
 
   function reportViewport() {
     const viewport = viewportRef.current;
-    // A screen lower in the navigation stack has no height.
-    if (viewport.clientHeight === 0 || rowLimit < rows.length) return;
+    if (rowLimit < rows.length) return;
     if (pendingKeyRef.current) scrollToRow(pendingKeyRef.current);
     const visibleBottom = viewport.getBoundingClientRect().bottom - MIN_VISIBLE_PX;
     const elements = [...listRef.current.children].reverse();

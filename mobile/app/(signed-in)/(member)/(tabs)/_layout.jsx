@@ -1,7 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
 import { BottomTabBar } from '../../../../src/navigation/BottomTabBar';
 import { DESTINATIONS } from '../../../../src/navigation/destinations';
-import { TabPage } from '../../../../src/navigation/TabPage';
+import { RoutePage } from '../../../../src/navigation/RoutePage';
 import { useIsWide } from '../../../../src/navigation/useIsWide';
 import { useEnterprise } from '../../../../src/session/sessionStore';
 
@@ -13,7 +13,7 @@ export default function TabsLayout() {
       tabBar={(props) => (isWide ? null : <BottomTabBar {...props} />)}
       screenOptions={{ headerShown: false }}
       // The key resets each tab's selection and search when the enterprise changes.
-      screenLayout={({ children }) => <TabPage key={enterprise.id}>{children}</TabPage>}
+      screenLayout={({ children }) => <RoutePage key={enterprise.id}>{children}</RoutePage>}
     >
       {DESTINATIONS.map(({ name }) => (
         <Tabs.Screen key={name} name={name} />

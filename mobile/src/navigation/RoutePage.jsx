@@ -1,9 +1,9 @@
 import { useIsFocused } from 'expo-router';
 import { Platform, StyleSheet, View } from 'react-native';
 
-export function TabPage({ children }) {
+export function RoutePage({ children }) {
   const isFocused = useIsFocused();
-  // On the web an inactive tab is only covered, so the keyboard would still reach its controls.
+  // On the web an inactive screen is only covered, so the keyboard would still reach its controls.
   const isHidden = !isFocused && Platform.OS === 'web';
   return <View style={[styles.page, isHidden && styles.hidden]}>{children}</View>;
 }
