@@ -1,7 +1,8 @@
-import { Linking, StyleSheet, Text } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useMemberSelector } from '../../chats/conversationContext';
 import { splitMessageText } from '../../chats/messageText';
+import { openLink } from '../../device/openLink';
 import { AppText } from '../ui/AppText';
 
 export function MessageBodyText({ message: { body, mentionIds = [] } }) {
@@ -18,7 +19,7 @@ export function MessageBodyText({ message: { body, mentionIds = [] } }) {
       <Text
         key={index}
         role={isLink ? 'link' : undefined}
-        onPress={isLink ? () => Linking.openURL(text) : undefined}
+        onPress={isLink ? () => openLink(text) : undefined}
         style={[
           { color: colors.readMark },
           isLink ? styles.link : { fontFamily: fonts.titleMedium.fontFamily },

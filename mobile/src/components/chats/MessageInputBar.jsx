@@ -18,6 +18,9 @@ import { MessageQuote } from './MessageQuote';
 import { MessageTextInput } from './MessageTextInput';
 import { VoiceCaptureBar } from './VoiceCaptureBar';
 
+// A browser would move the focus to the pressed button, which closes a phone's keyboard.
+const keepInputFocus = (event) => event.preventDefault();
+
 export function MessageInputBar({ chat, repliedMessage, onClearReply, onSent }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -90,6 +93,7 @@ export function MessageInputBar({ chat, repliedMessage, onClearReply, onSent }) 
             icon={body ? 'send' : 'microphone-outline'}
             label={t(body ? 'chats.send' : 'chats.record')}
             disabled={isTooLong}
+            onMouseDown={keepInputFocus}
             onPress={body ? sendText : async () => setIsRecording(await requestMicrophone())}
           />
         </View>

@@ -10,6 +10,8 @@ import { LoadError } from './LoadError';
 import { LoadingState } from './LoadingState';
 
 const DRAW_DISTANCE = Platform.select({ web: 500, default: 250 });
+// A phone's keyboard would hide the last rows. In a browser, scrolling must leave the search field focused.
+const KEYBOARD_DISMISS_MODE = Platform.select({ web: 'none', default: 'on-drag' });
 // By default FlashList fills its first screen two rows at a time, with a layout after each pair.
 const SINGLE_BATCH = { initialDrawBatchSize: 20 };
 
@@ -65,6 +67,7 @@ export function ResourceList({
         onEndReachedThreshold={1}
         // By default FlashList keeps the old first row in view, which would hide rows added above it.
         maintainVisibleContentPosition={{ disabled: true }}
+        keyboardDismissMode={KEYBOARD_DISMISS_MODE}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
         {...refreshProps}
