@@ -1,4 +1,4 @@
-import { MAX_PAGE_SIZE } from '@daybench/rules/commonSchemas';
+import { MAX_PAGE_SIZE } from '@daybench/rules/pageLimits';
 import { http } from './httpClient';
 
 export const listEnterprises = () => http.get('/enterprises', { limit: MAX_PAGE_SIZE });

@@ -1,4 +1,4 @@
-import { MAX_PAGE_SIZE } from '@daybench/rules/commonSchemas';
+import { MAX_PAGE_SIZE } from '@daybench/rules/pageLimits';
 import {
   getHelpChat,
   getLatestHelpChat,
