@@ -8,7 +8,7 @@ import { expect } from '@playwright/test';
 const DEPLOY_DIRECTORY = path.join(import.meta.dirname, '../../deploy');
 const START_TIMEOUT_MS = 30_000;
 
-export const ISOLATED_ADDRESS = '192.0.2.1';
+const ISOLATED_ADDRESS = '192.0.2.1';
 export const JANUS_ENVIRONMENT = { JANUS_URL: 'ws://127.0.0.1:8188' };
 export const TURN_ENVIRONMENT = {
   TURN_URL: `turn:${ISOLATED_ADDRESS}:3478`,

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from 'react-native-paper';
 import { SPACING } from '../../theme/tokens';
 import { ActionButton } from '../ui/ActionButton';
+import { ContentFooter } from '../ui/ContentFooter';
 import { ResourceList } from '../ui/ResourceList';
 import { SegmentedTabs } from '../ui/SegmentedTabs';
 import { SubmitError } from '../ui/SubmitError';
@@ -12,7 +12,7 @@ import { ImportSummary } from './ImportSummary';
 
 export function ImportPreview({ staffImport: { preview, saving, chooseFile, changeSource } }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+
   const [view, setView] = useState('all');
   const { items, newCount, problemCount } = preview;
   const tabs = [
@@ -32,7 +32,7 @@ export function ImportPreview({ staffImport: { preview, saving, chooseFile, chan
         header={view === 'all' && <ImportSummary preview={preview} onChangeSource={changeSource} />}
         empty={{ icon: 'file-search-outline', message: t('staffImport.empty') }}
       />
-      <View style={[styles.footer, { borderColor: colors.border }]}>
+      <ContentFooter>
         <SubmitError submission={saving} />
         <View style={styles.buttons}>
           <ActionButton
@@ -50,18 +50,12 @@ export function ImportPreview({ staffImport: { preview, saving, chooseFile, chan
             style={styles.button}
           />
         </View>
-      </View>
+      </ContentFooter>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  footer: {
-    paddingHorizontal: SPACING.md,
-    paddingVertical: 12,
-    gap: SPACING.sm,
-    borderTopWidth: StyleSheet.hairlineWidth,
-  },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   button: { flexGrow: 1 },
 });
