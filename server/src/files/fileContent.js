@@ -4,7 +4,7 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import { MAX_FILE_BYTES, MAX_PHOTO_SHORT_SIDE_PX } from '@daybench/rules/files/fileLimits';
 import { FieldError } from '../platform/errors.js';
-import { createSerialQueue } from '../platform/serialQueue.js';
+import { runHeavyOperation } from '../platform/serialQueue.js';
 
 const PHOTO_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
 const MAX_PHOTO_PIXELS = 110_000_000;
@@ -14,8 +14,6 @@ const CONVERSION_TIMEOUT_MS = 30_000;
 const PHOTO_PROCESS_PATH = path.join(import.meta.dirname, 'photoProcess.js');
 
 const execFileAsync = promisify(execFile);
-// One conversion at a time bounds their memory.
-const runSerially = createSerialQueue();
 
 /** Keeps the end of an overlong name, because that holds the extension. */
 function sanitizeName(name) {
@@ -71,7 +69,7 @@ export async function prepareFileContent({ name: uploadedName, filePath, isPhoto
   const name = sanitizeName(uploadedName);
   const type = (await fileTypeFromFile(filePath))?.mime ?? 'application/octet-stream';
   const isConverted = PHOTO_TYPES.includes(type) && (await needsConversion(filePath, isPhoto));
-  if (isConverted) await runSerially(() => convertPhoto(filePath));
+  if (isConverted) await runHeavyOperation(() => convertPhoto(filePath));
   const { size } = await stat(filePath);
   if (!isConverted || type === 'image/jpeg') return { name, type, size };
   return { name: `${path.parse(name).name}.jpg`, type: 'image/jpeg', size };
