@@ -60,7 +60,7 @@ export default defineConfig([
   restrictImports(['adapters/**/*.{js,jsx}'], [APP_IMPORTS, SERVER_IMPORTS]),
   restrictImports(['mobile/index.js'], [SERVER_IMPORTS]),
   restrictImports(['mobile/src/**/*.js'], [...APP_PATTERNS, COMPONENT_IMPORTS]),
-  restrictImports(['mobile/{app,src}/**/*.jsx'], [...APP_PATTERNS, RESOURCE_IMPORTS]),
+  restrictImports(['mobile/{app,routes,src}/**/*.jsx'], [...APP_PATTERNS, RESOURCE_IMPORTS]),
   restrictImports(['server/**/*.js'], SERVER_PATTERNS),
   restrictImports(['server/**/*Routes.js'], [...SERVER_PATTERNS, STORE_IMPORTS]),
   {

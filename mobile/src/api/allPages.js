@@ -1,4 +1,4 @@
-import { MAX_PAGE_SIZE } from '@daybench/rules/commonSchemas';
+import { MAX_PAGE_SIZE } from '@daybench/rules/pageLimits';
 
 /** Joins the items of every page, under the first page's other fields. `loadPage` takes `{ cursor, limit }`. */
 export async function loadAllPages(loadPage) {
