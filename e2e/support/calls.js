@@ -5,6 +5,9 @@ import { installMediaProbe } from './mediaProbe.js';
 const SMALL_CAMERA = { width: 120, height: 120, frameRate: 5 };
 const SMALL_SCREEN = { width: { max: 320 }, height: { max: 180 }, frameRate: 5 };
 
+// Without these, Chromium gathers candidates only on the default route, which an isolated network lacks.
+export const CALL_PERMISSIONS = ['camera', 'microphone'];
+
 const expect = baseExpect.configure({ timeout: 40_000 });
 
 export const getSwitch = (page, name) => page.getByRole('switch', { name, exact: true });
@@ -21,7 +24,7 @@ export function startCall(firm, host, invitees, fields) {
 }
 
 export async function openCall(openApp, user, meeting, probeOptions) {
-  const page = await openApp(user, { path: 'about:blank' });
+  const page = await openApp(user, { path: 'about:blank', permissions: CALL_PERMISSIONS });
   await page.addInitScript(installMediaProbe, {
     camera: SMALL_CAMERA,
     screen: SMALL_SCREEN,
@@ -45,6 +48,8 @@ export async function sampleMediaFlow(page, durationMs) {
       frameRate:
         (1000 * (stream.framesDecoded - earlier.framesDecoded)) / (stream.timestamp - earlier.timestamp),
       frameHeight: stream.frameHeight,
+      packetRate:
+        (1000 * (stream.packetsReceived - earlier.packetsReceived)) / (stream.timestamp - earlier.timestamp),
       audioEnergy: stream.totalAudioEnergy - earlier.totalAudioEnergy,
     };
   });

@@ -3,6 +3,14 @@ import { ConflictError } from '../platform/errors.js';
 
 const DEVICES_OFF = { microphone: false, camera: false, screen: false };
 
+/** With DTX, a silent microphone sends almost no packets. Clients do not offer it, and Janus only answers an offer. */
+function enableOpusDtx(signal) {
+  const { description } = signal;
+  if (!description || description.sdp.includes('usedtx')) return signal;
+  const sdp = description.sdp.replaceAll('useinbandfec=1', 'useinbandfec=1;usedtx=1');
+  return { ...signal, description: { ...description, sdp } };
+}
+
 /**
  * The connected participants of one meeting, and their devices. `topology` decides which peer connections
  * each opens. It has `addClient(client)`, `removeClient(userId)`, `relaySignal(userId, signal)` and `close()`.
@@ -89,7 +97,7 @@ export function createCallRoom({ meetingId, roomName, maxCameraCount, topology, 
   return {
     getConnection: (userId) => participants.get(userId)?.connection,
     isEmpty: () => participants.size === 0,
-    relaySignal: topology.relaySignal,
+    relaySignal: (userId, signal) => topology.relaySignal(userId, enableOpusDtx(signal)),
     addParticipant,
     removeParticipant,
     setDeviceState,

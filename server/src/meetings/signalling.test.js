@@ -13,6 +13,15 @@ test('a signal reaches only the other end of its peer connection', async ({ firm
   expect(await adminClient.listEvents('media.signal')).toEqual([]);
 });
 
+test('a relayed description asks for Opus DTX', async ({ alice, bob, call }) => {
+  const aliceClient = await enterCall(alice, call);
+  const bobClient = await enterCall(bob, call);
+  const { peerId } = await bobClient.waitForEvent('media.open');
+  const sdp = 'a=fmtp:111 minptime=10;useinbandfec=1';
+  await bobClient.sendFrame('media.signal', { peerId, description: { type: 'offer', sdp } });
+  expect((await aliceClient.waitForEvent('media.signal')).description.sdp).toBe(`${sdp};usedtx=1`);
+});
+
 test('a signal for the peer connection of two others is dropped', async ({ firm, alice, bob, call }) => {
   const aliceClient = await enterCall(alice, call);
   const bobClient = await enterCall(bob, call);
