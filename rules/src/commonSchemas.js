@@ -1,10 +1,10 @@
 import * as z from 'zod';
+import { MAX_PAGE_SIZE } from './pageLimits.js';
 import { toIso } from './time.js';
 
 // A custom zod message is a translation key from rules/locales; see validation.js.
 
 const DEFAULT_PAGE_SIZE = 50;
-export const MAX_PAGE_SIZE = 200;
 const MIN_DATE = '1970-01-02';
 const MAX_DATE = '2200-01-01';
 
