@@ -1,9 +1,11 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { listRequiredJobTypes } from '../../src/jobs/jobDependencies.js';
 import { buildCall } from '../access/calls.js';
 import { ROWS } from '../access/rows/index.js';
 import { startSandbox } from '../access/sandbox.js';
 import { START_TIME } from '../testServer.js';
 
+const RECORD_JOB_TYPES = listRequiredJobTypes('post');
 const READER_ROLES = ['author', 'participant', 'providerAdmin', 'admin'];
 // A notice that is not sent yet is late, not wrong. An export writes to the admin log.
 const SKIPPED_ROUTE_PATTERN = /^GET (\/notifications|\/enterprises\/:enterpriseId\/export)/;
@@ -23,60 +25,57 @@ afterAll(() => sandbox.server.destroy());
 
 const sendRow = (role, row) => sandbox.sendCall(role, buildCall(row, sandbox.values));
 
-function listJobs() {
-  return sandbox.server.context.database
-    .prepare('SELECT type, key, due_at AS dueAt, payload FROM jobs')
-    .all();
-}
-
-/** Leaves only the jobs of `type`, overdue and unable to commit. Returns a function that lets them commit. */
-function blockJobs(type) {
+/** Leaves only the selected jobs, overdue and unable to commit. Returns a function that lets them commit. */
+function blockJobs(isSelected) {
   const { clock, database, jobs } = sandbox.server.context;
-  const blockedJobs = listJobs().filter((job) => job.type === type);
+  const blockedJobs = database
+    .prepare('SELECT type, key, due_at AS dueAt, payload FROM jobs')
+    .all()
+    .filter(isSelected);
+  expect(blockedJobs).not.toEqual([]);
   database.exec('DELETE FROM jobs');
-  for (const { key, dueAt, payload } of blockedJobs) jobs.scheduleJob(type, key, dueAt, JSON.parse(payload));
+  for (const { type, key, dueAt, payload } of blockedJobs)
+    jobs.scheduleJob(type, key, dueAt, JSON.parse(payload));
   database.exec('CREATE TEMP TRIGGER full_disk BEFORE DELETE ON jobs BEGIN SELECT throw_disk_full(); END');
   clock.setTime(Math.max(...blockedJobs.map(({ dueAt }) => dueAt)));
   return () => database.exec('DROP TRIGGER full_disk');
 }
 
-function runWithBlockedJobs(type, runTrial) {
+function runWithBlockedJobs(isSelected, runTrial) {
   return sandbox.runAndRollBack(SEATED, () =>
-    runTrial(blockJobs(type)).finally(() => sandbox.server.clock.setTime(START_TIME)),
+    runTrial(blockJobs(isSelected)).finally(() => sandbox.server.clock.setTime(START_TIME)),
   );
 }
 
-async function readEveryRoute() {
+async function listOutdatedRoutes(unblockJobs) {
   const answers = [];
   for (const row of READ_ROWS) {
     for (const role of READER_ROLES.filter((name) => row.allowed.includes(name)).slice(0, 2))
-      answers.push({ route: row.route, ...(await sendRow(role, row)) });
+      answers.push({ row, role, ...(await sendRow(role, row)) });
   }
-  return answers;
+  unblockJobs();
+  const routes = [];
+  for (const { row, role, text } of answers.filter(({ status }) => status !== 503)) {
+    if ((await sendRow(role, row)).text !== text) routes.push(row.route);
+  }
+  return routes;
 }
 
-test('no route shows what an overdue job has yet to change', async () => {
-  const jobTypes = new Set((await sandbox.runAndRollBack(SEATED, listJobs)).map(({ type }) => type));
-  expect(jobTypes).toContain('ticket.release');
+test.for(RECORD_JOB_TYPES)('no route shows what an overdue %s has yet to change', async (type) => {
+  expect(await runWithBlockedJobs((job) => job.type === type, listOutdatedRoutes)).toEqual([]);
+});
 
-  for (const type of [...jobTypes].filter((name) => !name.endsWith('.purge'))) {
-    await runWithBlockedJobs(type, async (unblockJobs) => {
-      const blockedAnswers = await readEveryRoute();
-      unblockJobs();
-      const freshAnswers = await readEveryRoute();
-      const staleAnswers = blockedAnswers.filter(
-        ({ status, text }, index) => status !== 503 && text !== freshAnswers[index].text,
-      );
-      expect.soft(new Set(staleAnswers.map(({ route }) => route)), type).toEqual(new Set());
-    });
-  }
-}, 120_000);
+test('the other jobs change what no route shows', async () => {
+  const isOtherJob = ({ type }) => !RECORD_JOB_TYPES.includes(type);
+  expect(await runWithBlockedJobs(isOtherJob, listOutdatedRoutes)).toEqual([]);
+});
 
 test.for([
   ['GET /enterprises/:enterpriseId/tickets', 503],
   ['POST /enterprises/:enterpriseId/help-chats', 503],
   ['GET /enterprises/:enterpriseId/tasks', 200],
 ])('with a release that cannot commit, %s answers %i', async ([route, expectedStatus]) => {
-  const { status } = await runWithBlockedJobs('ticket.release', () => sendRow('author', { route }));
+  const isRelease = ({ type }) => type === 'ticket.release';
+  const { status } = await runWithBlockedJobs(isRelease, () => sendRow('author', { route }));
   expect(status).toBe(expectedStatus);
 });
