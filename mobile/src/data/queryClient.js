@@ -1,14 +1,24 @@
 import { QueryCache, QueryClient } from '@tanstack/react-query';
 import { isRefusal } from '../api/httpClient';
+import { useDeviceStore } from '../device/deviceStore';
 import { showErrorToast } from '../feedback/toasts';
 import { onSessionEnd } from '../session/sessionLifecycle';
 
+let hasReportedOffline = false;
+
+useDeviceStore.subscribe(({ isOnline }) => {
+  if (isOnline) hasReportedOffline = false;
+});
+
+/** Every screen says that the device is offline, so one toast is enough until it is online again. */
+function reportLoadError(error) {
+  if (isRefusal(error) || hasReportedOffline) return;
+  hasReportedOffline = !useDeviceStore.getState().isOnline;
+  showErrorToast(error.message);
+}
+
 export const queryClient = new QueryClient({
-  queryCache: new QueryCache({
-    onError: (error) => {
-      if (!isRefusal(error)) showErrorToast(error.message);
-    },
-  }),
+  queryCache: new QueryCache({ onError: reportLoadError }),
   // A load fails visibly instead of waiting for the network, and useServerConnection decides when to reload.
   defaultOptions: { queries: { retry: false, networkMode: 'always', refetchOnWindowFocus: false } },
 });

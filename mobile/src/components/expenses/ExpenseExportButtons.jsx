@@ -9,7 +9,7 @@ export function ExpenseExportButtons({ month }) {
   const { workbook, printout } = useExpenseExport(month);
   return (
     <>
-      <Row minItemWidth={160}>
+      <Row minItemWidth={172}>
         <ActionButton
           variant="secondary"
           icon="file-excel-outline"

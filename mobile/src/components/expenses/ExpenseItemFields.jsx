@@ -27,7 +27,7 @@ export function ExpenseItemFields({ form, index, currency, onRemove }) {
           <IconAction icon="trash-can-outline" label={t('common.removeNamed', { name })} onPress={onRemove} />
         </Row>
       )}
-      <Row minItemWidth={140}>
+      <Row minItemWidth={150}>
         <FormField
           form={form}
           name={`items.${index}.amountCents`}

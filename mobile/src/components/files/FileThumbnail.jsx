@@ -1,9 +1,10 @@
 import { INLINE_IMAGE_TYPES } from '@daybench/rules/files/fileLimits';
 import { Image } from 'expo-image';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { getFilePath } from '../../api/fileApi';
 import { MEDIA_COLORS, RADIUS } from '../../theme/tokens';
+import { Icon } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
 import { ServerImage } from './ServerImage';
 
@@ -13,9 +14,15 @@ export function FileThumbnail({ file, size = 48 }) {
   const style = [styles.thumbnail, { width: size, height: size, borderColor: colors.strongBorder }];
   if (!INLINE_IMAGE_TYPES.includes(file.type)) return <IconTile icon="file-document-outline" size={size} />;
   if (file.uri) return <Image source={file.uri} accessibilityLabel="" style={style} />;
-  return <ServerImage path={getFilePath(file.id)} style={style} />;
+  return (
+    <View style={[style, styles.frame]}>
+      <Icon name="image-outline" color={colors.fieldBorder} />
+      <ServerImage path={getFilePath(file.id)} style={StyleSheet.absoluteFill} />
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
+  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
   thumbnail: { borderRadius: RADIUS.control, borderWidth: 1, backgroundColor: MEDIA_COLORS.foreground },
 });

@@ -67,5 +67,5 @@ export function PeopleField({
 
 const styles = StyleSheet.create({
   person: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginBottom: SPACING.xs },
-  name: { flex: 1 },
+  name: { flex: 1, paddingVertical: SPACING.xs },
 });

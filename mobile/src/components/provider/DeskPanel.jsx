@@ -34,7 +34,7 @@ export function DeskPanel({ provider }) {
 
   return (
     <Panel isList title={t('desk.title')}>
-      <Row minItemWidth={120} style={styles.counts}>
+      <Row minItemWidth="40%" style={styles.counts}>
         {Object.entries(COUNT_TONES).map(([view, tone]) => (
           <MetricTile
             key={view}

@@ -13,7 +13,7 @@ export function MetricsContent({ metrics }) {
   const { t } = useTranslation();
   const { formatMoney, formatNumber } = useFormatter();
   const formatMinutes = (minutes) => (minutes === null ? null : formatDuration(minutes * MINUTE_MS, t));
-  const formatRating = (rating) => (rating === null ? undefined : `${formatNumber(rating)} / 5`);
+  const formatRating = (rating) => (rating === null ? undefined : `★ ${formatNumber(rating)} / 5`);
 
   return (
     <>

@@ -35,7 +35,7 @@ export function ApproversField({ defaults, label, value, error, onChange }) {
       <PeopleField
         isOrdered
         label={label}
-        hint={t('requests.approversHint')}
+        hint={value.length > 1 ? t('requests.approversHint') : undefined}
         addLabel={t(value.length === 0 ? 'requests.chooseApprover' : 'requests.addNextApprover')}
         maxCount={MAX_APPROVER_COUNT}
         excludedIds={[user.id]}

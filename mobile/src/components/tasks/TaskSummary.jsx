@@ -35,7 +35,7 @@ export function TaskSummary({ task, menuItems }) {
           <MenuButton items={menuItems} />
         </View>
       </View>
-      <Row minItemWidth={140}>
+      <Row minItemWidth={156}>
         <DetailItem label={t('tasks.fields.assignee')}>
           <View style={styles.person}>
             <PersonAvatar name={task.assigneeName} avatarUrl={task.assigneeAvatarUrl} size={22} />

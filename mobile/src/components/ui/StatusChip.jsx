@@ -18,7 +18,7 @@ const styles = StyleSheet.create({
   chip: {
     alignSelf: 'flex-start',
     maxWidth: '100%',
-    borderRadius: RADIUS.pill,
+    borderRadius: RADIUS.card,
     paddingHorizontal: 10,
     paddingVertical: SPACING.xs,
   },
