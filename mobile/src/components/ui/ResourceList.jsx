@@ -10,6 +10,8 @@ import { LoadError } from './LoadError';
 import { LoadingState } from './LoadingState';
 
 const DRAW_DISTANCE = Platform.select({ web: 500, default: 250 });
+// In a browser, each update of FlashList costs more than a row, so rows are recycled a few at a time.
+const SCROLL_EVENT_INTERVAL_MS = Platform.select({ web: 100, default: 16 });
 // A phone's keyboard would hide the last rows. In a browser, scrolling must leave the search field focused.
 const KEYBOARD_DISMISS_MODE = Platform.select({ web: 'none', default: 'on-drag' });
 // By default FlashList fills its first screen two rows at a time, with a layout after each pair.
@@ -17,7 +19,7 @@ const SINGLE_BATCH = { initialDrawBatchSize: 20 };
 
 const getItemId = (item) => item.id;
 // FlashList wraps this in Animated. Its default is an Animated view already, and both render for each new row.
-const renderScrollView = (props) => <ScrollView scrollEventThrottle={16} {...props} />;
+const renderScrollView = (props) => <ScrollView scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS} {...props} />;
 
 /**
  * The items of a useResource as rows of one card, with paging, pull to refresh, and the loading, empty,
