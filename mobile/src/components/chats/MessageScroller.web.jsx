@@ -9,7 +9,7 @@ import {
 import { SPACING } from '../../theme/tokens';
 import { LoadingState } from '../ui/LoadingState';
 
-const INITIAL_ROW_COUNT = 16;
+const INITIAL_ROW_COUNT = 12;
 const MIN_VISIBLE_PX = 24;
 const PREFETCH_SCREEN_COUNT = 1.5;
 
@@ -75,7 +75,7 @@ export function MessageScroller({ ref, rows, renderRow, onReachOlder, onReachNew
 
   const reportLayout = useEffectEvent(reportViewport);
 
-  // A new observer reports once after the next layout, and then whenever the viewport is resized or shown.
+  // A new observer reports once after the next layout, and then whenever the viewport is resized.
   useEffect(() => {
     const observer = new ResizeObserver(() => viewportRef.current && reportLayout());
     observer.observe(viewportRef.current);

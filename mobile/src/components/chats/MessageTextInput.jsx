@@ -1,6 +1,7 @@
-import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, TextInput } from 'react-native';
+import { Platform, TextInput } from 'react-native';
 import { useTheme } from 'react-native-paper';
+import { useFormatter } from '../../i18n/useFormatter';
+import { createThemedStyles } from '../../theme/createThemedStyles';
 import { SIZES, SPACING } from '../../theme/tokens';
 
 // Safari ends a composition before its last key event, which then has only this code.
@@ -8,8 +9,9 @@ const INPUT_METHOD_KEY_CODE = 229;
 
 /** Grows with its text. On the web, Enter calls `onSubmit` and Shift+Enter starts a new line. */
 export function MessageTextInput({ ref, value, onChange, onSubmit }) {
-  const { t } = useTranslation();
-  const { colors, fonts } = useTheme();
+  const label = useFormatter().t('chats.message');
+  const { colors } = useTheme();
+  const styles = useStyles();
 
   function submitOnEnter(event) {
     const { key, shiftKey, isComposing, keyCode } = event.nativeEvent;
@@ -22,19 +24,21 @@ export function MessageTextInput({ ref, value, onChange, onSubmit }) {
     <TextInput
       ref={ref}
       multiline
-      aria-label={t('chats.message')}
-      placeholder={t('chats.message')}
+      aria-label={label}
+      placeholder={label}
       placeholderTextColor={colors.secondaryText}
       value={value}
       onChangeText={onChange}
-      style={[styles.input, fonts.bodyLarge, { color: colors.text }]}
+      style={styles.input}
       {...(Platform.OS === 'web' && { rows: 1, enterKeyHint: 'send', onKeyPress: submitOnEnter })}
     />
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors, fonts }) => ({
   input: {
+    ...fonts.bodyLarge,
+    color: colors.text,
     flex: 1,
     minHeight: SIZES.touchTarget,
     maxHeight: 132,
@@ -43,4 +47,4 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.md,
     ...Platform.select({ web: { fieldSizing: 'content', outlineStyle: 'none' } }),
   },
-});
+}));

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { useTheme } from 'react-native-paper';
 import { useConversationContext } from '../../chats/conversationContext';
+import { useFormatter } from '../../i18n/useFormatter';
 import { FooterAction } from './FooterAction';
 
 export function ReadMark({ message, isGroup, unreadCount }) {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const { colors } = useTheme();
   const { openDialog } = useConversationContext();
   const showReaders = () => openDialog('readers', message);
