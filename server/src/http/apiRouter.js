@@ -18,7 +18,7 @@ function sendJson(response, status, answer) {
 
 /**
  * Routes are declared as `api.post(path, options, handler)`. The handler receives
- * `{ user, session, params, query, body, locale, request, response, commit }` and returns the JSON answer, as a
+ * `{ user, session, params, query, body, locale, request, response, commit, isReplay }` and returns the JSON answer, as a
  * value or as a Buffer.
  * Every handler except a GET's runs synchronously inside `write`, and a POST's honours Idempotency-Key.
  *
@@ -49,13 +49,13 @@ export function createApiRouter(context) {
     const session = options.isPublic ? null : services.sessions.authenticateCall(getBearerToken(request));
     const key = request.headers['idempotency-key'];
     const isIdempotent = request.method === 'POST' && key && session && !options.hasSecret;
+    const scope = { userId: session?.user.id, route: request.originalUrl, key };
 
     /** `payload` identifies the call under its Idempotency-Key. A multipart route passes its own. */
     function commit(operation, payload = request.body ?? {}) {
       const wrapper = commitWrappers.get(routeName);
       const runOperation = wrapper ? () => wrapper(call, operation) : operation;
       if (!session) return write(runOperation);
-      const scope = { userId: session.user.id, route: request.originalUrl, key };
       const runOnce = isIdempotent ? () => idempotency.runOnce(scope, payload, runOperation) : runOperation;
       return write(() => services.quota.runWithGrowthLimit(scope.userId, runOnce));
     }
@@ -72,6 +72,7 @@ export function createApiRouter(context) {
       request,
       response,
       commit,
+      isReplay: () => Boolean(isIdempotent) && idempotency.hasRecord(scope),
     };
     return call;
   }

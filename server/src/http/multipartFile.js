@@ -6,12 +6,17 @@ import { limitChunkedBody } from './chunkedBody.js';
 const MULTIPART_OVERHEAD_BYTES = 64 * 1024;
 const DISK_SYSTEM_CALLS = ['open', 'write'];
 
+/** The least size that the file of a multipart `request` can have, by its Content-Length. */
+export function getMinFileBytes(request) {
+  return Math.max(0, Number(request.headers['content-length'] ?? 0) - MULTIPART_OVERHEAD_BYTES);
+}
+
 /** Streams the multipart field `file` to `filePath`, and resolves with its name. Throws 413 past `maxBytes`. */
 export async function saveMultipartFile({ request, response }, filePath, maxBytes) {
   const createSizeError = () =>
     new ApiError(413, 'fileTooLarge', { values: { limit: maxBytes / 1024 / 1024 } });
   const maxBodyBytes = maxBytes + MULTIPART_OVERHEAD_BYTES;
-  if (Number(request.headers['content-length']) > maxBodyBytes) throw createSizeError();
+  if (getMinFileBytes(request) > maxBytes) throw createSizeError();
 
   // Loaded on first use, because it adds to the idle server's memory.
   const { default: multer } = await import('multer');

@@ -35,5 +35,5 @@ export function createIdempotencyService({ database, clock, hooks, jobs }) {
     return result;
   }
 
-  return { runOnce };
+  return { runOnce, hasRecord: (scope) => Boolean(store.findRecord(scope)) };
 }

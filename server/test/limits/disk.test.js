@@ -44,6 +44,13 @@ test('an account that has used its share of the quota is refused, and others are
   expect(await bob.uploadFile('note.txt', 'a')).toMatchObject({ size: 1 });
 });
 
+test('the upload that has filled the share can be replayed', async ({ alice }) => {
+  const form = new FormData();
+  form.append('file', new Blob([Buffer.alloc(SHARE_BYTES)]), 'big.bin');
+  const upload = () => alice.post('/files', form, { 'Idempotency-Key': 'first' });
+  expect(await upload()).toEqual(await upload());
+});
+
 test("a deleted file returns to its owner's share", async ({ server, alice }) => {
   await alice.uploadFile('big.bin', Buffer.alloc(SHARE_BYTES));
   await server.advanceTime(8 * DAY_MS);
