@@ -1,7 +1,7 @@
 import { promisify } from 'node:util';
 import { INLINE_IMAGE_TYPES, MAX_FILE_BYTES } from '@daybench/rules/files/fileLimits';
 import { uploadQuerySchema } from '@daybench/rules/files/fileSchemas';
-import { saveMultipartFile } from '../http/multipartFile.js';
+import { getMinFileBytes, saveMultipartFile } from '../http/multipartFile.js';
 
 const INLINE_TYPES = [...INLINE_IMAGE_TYPES, 'application/pdf'];
 
@@ -19,15 +19,16 @@ async function sendFile(response, file, directory) {
   }
 }
 
-export function registerFileRoutes(api, { files, uploads }) {
-  api.post('/files', { query: uploadQuerySchema, isAsync: true, status: 201 }, (call) =>
-    uploads.storeUpload(
+export function registerFileRoutes(api, { files, quota, uploads }) {
+  api.post('/files', { query: uploadQuerySchema, isAsync: true, status: 201 }, (call) => {
+    if (!call.isReplay()) quota.assertFileFits(call.user.id, getMinFileBytes(call.request));
+    return uploads.storeUpload(
       call.user,
       (filePath) => saveMultipartFile(call, filePath, MAX_FILE_BYTES),
       call.commit,
       call.query,
-    ),
-  );
+    );
+  });
   api.get('/files/:fileId', {}, ({ user, params, response }) =>
     sendFile(response, files.viewFile(user, params.fileId), uploads.directory),
   );
