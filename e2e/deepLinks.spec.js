@@ -6,6 +6,8 @@ import { getButton, getField, getTab, getText } from './support/locators.js';
 
 const UNKNOWN_ID = '00000000-0000-7000-8000-000000000000';
 const UNKNOWN_CHAT_ID = '999999';
+// The first two open without Sign-in, and the third is where Sign-in leads anyway.
+const UNRESUMED_SCREEN_NAMES = ['not-found', 'contacts-invite-link', 'enterprise-picker'];
 const PASSWORD = 'correct horse battery';
 const UNAVAILABLE_MESSAGE = /does not exist|no longer exists|^Only /;
 
@@ -15,7 +17,7 @@ function selectScreens(screens, stride) {
 }
 
 function listSignedInScreens(server) {
-  return server.sample.screens.filter(({ name, person }) => person && name !== 'not-found');
+  return server.sample.screens.filter(({ person }) => person);
 }
 
 function listRecordScreens(server) {
@@ -39,7 +41,7 @@ test.describe('with the sample', () => {
     for (const { name, person, path, expectedText } of screens) {
       const page = await openApp(await server.signIn(server.sample.people[person].id), { path });
       await expect.soft(page.getByText(expectedText).filter({ visible: true }).first(), name).toBeVisible();
-      const exitControl = getButton(page, /^(Back|Minimise the call)$/).or(getTab(page, /^Me$/));
+      const exitControl = getButton(page, /^(Back|Cancel|Minimise the call)$/).or(getTab(page, /^Me$/));
       await exitControl.first().click();
       await expect.soft(getTab(page, 'Workbench'), name).toBeVisible();
       await page.close();
@@ -50,7 +52,8 @@ test.describe('with the sample', () => {
     server,
     openApp,
   }) => {
-    const screens = selectScreens(listSignedInScreens(server).toReversed(), 120);
+    const isResumed = ({ name }) => !UNRESUMED_SCREEN_NAMES.includes(name);
+    const screens = selectScreens(listSignedInScreens(server).filter(isResumed).toReversed(), 120);
     test.setTimeout(30_000 + screens.length * 30_000);
     for (const person of new Set(screens.map((screen) => screen.person))) {
       const user = await server.signIn(server.sample.people[person].id);

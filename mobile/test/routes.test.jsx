@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import * as taskApi from '../src/api/taskListApi';
 import { renderApp, routes, sampleServer } from './renderApp';
 
-const EXIT_LABEL = /^(Back$|Minimise the call$|Workbench)/;
+const EXIT_LABEL = /^(Back$|Cancel$|Minimise the call$|Workbench)/;
 
 /** Converts a route's file name to a pattern of the paths that open it. */
 function toPathPattern(fileName) {

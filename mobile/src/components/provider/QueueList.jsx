@@ -42,7 +42,7 @@ export function QueueList({ initialView, selectedId, onSelect }) {
           />
         )}
         empty={{
-          icon: isSearching ? 'magnify' : 'tray',
+          icon: isSearching ? 'magnify' : 'inbox-outline',
           message: t(`desk.emptyViews.${isSearching ? 'search' : view}`),
         }}
       />
