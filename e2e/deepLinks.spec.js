@@ -43,6 +43,8 @@ test.describe('with the sample', () => {
       await expect.soft(page.getByText(expectedText).filter({ visible: true }).first(), name).toBeVisible();
       const exitControl = getButton(page, /^(Back|Cancel|Minimise the call)$/).or(getTab(page, /^Me$/));
       await exitControl.first().click();
+      // A minimised call shows its meeting first.
+      if (path.endsWith('/call')) await getButton(page, 'Back').click();
       await expect.soft(getTab(page, 'Workbench'), name).toBeVisible();
       await page.close();
     }
