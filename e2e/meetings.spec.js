@@ -52,6 +52,21 @@ test('Start now rings an invitee, who accepts', async ({ alice, bob, openApp }) 
   await expect(getSwitch(bobPage, 'Camera')).not.toBeChecked();
 });
 
+test('an open dialog gives way to an accepted call, and keeps its input', async ({
+  firm,
+  alice,
+  bob,
+  openApp,
+}) => {
+  const page = await openApp(bob, { path: '/market' });
+  await getButton(page, 'Request subscription').first().click();
+  await getField(page, 'Reason').fill('Month end');
+  await startCall(firm, alice, [bob], { mode: 'voice' });
+  await getButton(page, 'Accept').click();
+  await getButton(page, 'Leave').click();
+  await expect(getField(page, 'Reason')).toHaveValue('Month end');
+});
+
 test('the caller is told of a declined call', async ({ firm, alice, bob, openApp }) => {
   const bobPage = await openApp(bob);
   const alicePage = await openCall(openApp, alice, await startCall(firm, alice, [bob], { mode: 'voice' }));

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { Portal } from 'react-native-paper';
 import Animated, { FadeIn } from 'react-native-reanimated';
@@ -8,7 +9,10 @@ import { useBackButton } from '../../navigation/useBackButton';
  * present a system picker, or a second native modal, while a native modal is closing.
  */
 export function Overlay({ label, onClose, children }) {
-  useBackButton(onClose);
+  // A call or a notification can open another screen meanwhile.
+  const isFocused = useIsFocused();
+  useBackButton(onClose, isFocused);
+  if (!isFocused) return null;
   return (
     <Portal>
       <Animated.View
