@@ -4,6 +4,8 @@ import { buffer } from 'node:stream/consumers';
 import { API_PREFIX } from '@daybench/rules/socketProtocol';
 import { unzipSync } from 'fflate';
 
+// Node answers headers over 16 KB itself, with no body, and may then reset the connection.
+export const HEADERS_TOO_LARGE = 431;
 const BOUNDARY = 'test-boundary';
 
 /** Replaces each '$name' in `template` with `values[name]`. */
@@ -62,6 +64,10 @@ export async function sendHttpCall(serverUrl, token, call) {
   // node:http takes a third of the time of fetch, and leaves the path as it is.
   const request = createRequest(serverUrl, { method: call.method, path: encodeUrl(call), headers });
   const [response] = await once(request.end(content), 'response');
+  if (response.statusCode === HEADERS_TOO_LARGE) {
+    request.destroy();
+    return { status: HEADERS_TOO_LARGE, text: '' };
+  }
   const answer = await buffer(response);
   const isArchive = response.headers['content-type'] === 'application/zip';
   const files = isArchive ? Object.values(unzipSync(answer)) : [answer];

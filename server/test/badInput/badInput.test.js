@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { buildCall } from '../access/calls.js';
+import { buildCall, HEADERS_TOO_LARGE } from '../access/calls.js';
 import { ROWS, toTestCases } from '../access/rows/index.js';
 import { startSandbox } from '../access/sandbox.js';
 import { createMutatedCallArbitrary } from './mutations.js';
@@ -10,8 +10,6 @@ const RUN_COUNT = Number(process.env.BAD_INPUT_RUNS ?? 10);
 const SLOW_ROW_DIVISOR = 8;
 // Below the per-user rate limit, which the frozen clock never refills.
 const MAX_CALLS_BETWEEN_RESTARTS = 4000;
-// Node answers headers over 16 KB itself, with no body.
-const HEADERS_TOO_LARGE = 431;
 
 let sandbox;
 let initialContent;
