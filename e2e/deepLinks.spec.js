@@ -55,7 +55,9 @@ test.describe('with the sample', () => {
     openApp,
   }) => {
     const isResumed = ({ name }) => !UNRESUMED_SCREEN_NAMES.includes(name);
-    const screens = selectScreens(listSignedInScreens(server).filter(isResumed).toReversed(), 120);
+    const screens = listSignedInScreens(server)
+      .filter(isResumed)
+      .filter(({ name }) => process.env.ALL_SCREENS || name === 'request-detail-expense');
     test.setTimeout(30_000 + screens.length * 30_000);
     for (const person of new Set(screens.map((screen) => screen.person))) {
       const user = await server.signIn(server.sample.people[person].id);

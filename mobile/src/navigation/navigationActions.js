@@ -1,11 +1,14 @@
 import { router } from 'expo-router';
 import { storeEnterprise, switchEnterprise } from '../session/sessionStore';
 
+const SIGN_IN_FLOW_PATHS = ['/', '/sign-in', '/enterprises'];
+
 // The deep link that was opened while signed out.
 let deferredHref = null;
 
+/** The redirect to Sign-in carries a record's id along as a query, so only the path is compared. */
 export function deferHref(href) {
-  deferredHref = href;
+  if (!SIGN_IN_FLOW_PATHS.includes(href.split('?')[0])) deferredHref = href;
 }
 
 /** A screen opened by a deep link or a reload may have no history. */
