@@ -9,8 +9,6 @@ import { ScreenStack } from '../../src/navigation/ScreenStack';
 import { useNotificationAlerts } from '../../src/notifications/useNotificationAlerts';
 import { useSessionStore } from '../../src/session/sessionStore';
 
-const SIGN_IN_FLOW_HREFS = ['/', '/sign-in', '/enterprises'];
-
 // A screen that throws fails alone: the navigation around it, and a call in progress, keep working.
 export const unstable_settings = { screenErrorBoundary: ScreenFailure };
 
@@ -32,7 +30,7 @@ export default function SignedInLayout() {
   const [isOpenedSignedOut] = useState(!user);
 
   useEffect(() => {
-    if (isOpenedSignedOut && !user && !SIGN_IN_FLOW_HREFS.includes(href)) deferHref(href);
+    if (isOpenedSignedOut && !user) deferHref(href);
   }, [isOpenedSignedOut, user, href]);
 
   if (!user) return <Redirect href="/sign-in" />;
