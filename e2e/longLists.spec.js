@@ -1,3 +1,4 @@
+import { WIDE_VIEWPORT } from './support/browser.js';
 import { expect, test } from './support/fixtures.js';
 import { getButton, getText } from './support/locators.js';
 
@@ -29,3 +30,15 @@ test('a long list under another screen keeps its place and mounts few rows', asy
   await expect(getText(page, title)).toBeInViewport();
   expect(await page.getByRole('checkbox').count()).toBeLessThan(50);
 });
+
+for (const path of ['/market', '/requests/new?type=leave']) {
+  test(`the wheel scrolls ${path} from beside its column`, async ({ alice, openApp }) => {
+    const page = await openApp(alice, { path, viewport: WIDE_VIEWPORT });
+    const firstControl = page.getByRole('main').getByRole('button').first();
+    await expect(firstControl).toBeInViewport();
+    const { y } = await firstControl.boundingBox();
+    await page.mouse.move(WIDE_VIEWPORT.width - 60, 400);
+    await page.mouse.wheel(0, 100);
+    await expect.poll(async () => (await firstControl.boundingBox()).y).toBeLessThan(y);
+  });
+}

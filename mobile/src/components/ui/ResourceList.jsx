@@ -8,6 +8,7 @@ import { EmptyState } from './EmptyState';
 import { ListCell } from './ListCell';
 import { LoadError } from './LoadError';
 import { LoadingState } from './LoadingState';
+import { useSideMarginStyles } from './sideMargins';
 
 const DRAW_DISTANCE = Platform.select({ web: 500, default: 250 });
 // In a browser, each update of FlashList costs more than a row, so rows are recycled a few at a time.
@@ -34,6 +35,7 @@ export function ResourceList({
   header,
 }) {
   const styles = useStyles();
+  const marginStyles = useSideMarginStyles();
   const refreshProps = usePullToRefresh(resource.reload);
   // The rows on screen paint before those beyond its edge are rendered.
   const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
@@ -71,7 +73,8 @@ export function ResourceList({
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardDismissMode={KEYBOARD_DISMISS_MODE}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
+        style={marginStyles.scroller}
+        contentContainerStyle={marginStyles.content}
         {...refreshProps}
       />
     </View>
@@ -80,7 +83,6 @@ export function ResourceList({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   container: { flex: 1 },
-  content: { padding: SPACING.md },
   error: { marginHorizontal: SPACING.md, marginTop: SPACING.md },
   header: { gap: SPACING.md, paddingBottom: SPACING.md },
   cell: {

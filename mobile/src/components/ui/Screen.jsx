@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDeviceStore } from '../../device/deviceStore';
@@ -8,6 +8,7 @@ import { useIsWide } from '../../navigation/useIsWide';
 import { SIZES, SPACING } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { IconAction } from './IconAction';
+import { SideMarginContext } from './sideMargins';
 
 /**
  * The frame of every screen: safe areas, the header with `actions`, and the offline line. Its body is a
@@ -21,6 +22,7 @@ export function Screen({ title, subtitle, actions, isTab, hasBackButton = !isTab
   const isWide = useIsWide();
   const isOnline = useDeviceStore((state) => state.isOnline);
   const paddingBottom = isTab && !isWide ? 0 : insets.bottom;
+  const freeWidth = useWindowDimensions().width - SIZES.sidebar - SIZES.formContent;
 
   return (
     <View
@@ -69,7 +71,7 @@ export function Screen({ title, subtitle, actions, isTab, hasBackButton = !isTab
         role="main"
         style={[styles.body, { maxWidth: isFullWidth ? SIZES.wideContent : SIZES.formContent }]}
       >
-        {children}
+        <SideMarginContext value={isFullWidth ? 0 : Math.max(0, freeWidth / 2)}>{children}</SideMarginContext>
       </View>
     </View>
   );

@@ -7,6 +7,7 @@ import { useIsWide } from '../../navigation/useIsWide';
 import { SPACING } from '../../theme/tokens';
 import { ContentFooter } from './ContentFooter';
 import { InvalidFieldsContext, useScrollToInvalidField } from './invalidFields';
+import { useSideMarginStyles } from './sideMargins';
 
 /**
  * A scrolling screen body. `footer` stays in view above the keyboard, and the focused field above the footer.
@@ -14,6 +15,7 @@ import { InvalidFieldsContext, useScrollToInvalidField } from './invalidFields';
  */
 export function ScrollContent({ children, footer, submitError, onRefresh }) {
   const insets = useSafeAreaInsets();
+  const marginStyles = useSideMarginStyles();
   const refreshProps = usePullToRefresh(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
   const { invalidFields, scrollRef, contentRef } = useScrollToInvalidField(submitError);
@@ -29,9 +31,9 @@ export function ScrollContent({ children, footer, submitError, onRefresh }) {
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
-        style={isFooterAttached ? styles.fitted : styles.container}
+        style={[isFooterAttached ? styles.fitted : styles.container, marginStyles.scroller]}
       >
-        <View ref={contentRef} style={styles.content}>
+        <View ref={contentRef} style={[styles.content, marginStyles.content]}>
           <InvalidFieldsContext value={invalidFields}>{children}</InvalidFieldsContext>
         </View>
       </KeyboardAwareScrollView>
@@ -49,5 +51,5 @@ export function ScrollContent({ children, footer, submitError, onRefresh }) {
 const styles = StyleSheet.create({
   container: { flex: 1 },
   fitted: { flexGrow: 0, flexShrink: 1 },
-  content: { padding: SPACING.md, gap: SPACING.md },
+  content: { gap: SPACING.md },
 });
