@@ -1,5 +1,5 @@
 import { getAlert, getUnreadAlertCount, listAlerts } from '../api/alertApi';
-import { getMonitoring } from '../api/monitoringApi';
+import { getMonitoring } from '../api/alertSetupApi';
 import { useResource } from '../data/useResource';
 import { useEnterprise } from '../session/sessionStore';
 

@@ -10,7 +10,7 @@ export const DAY_STATUS_STYLES = {
   leave: { tone: 'primary', icon: 'beach' },
 };
 
-/** Returns the `{ label, tone }` of a StatusChip for each fact of `day`. */
+/** Returns the `{ label, tone }` of a StatusTag for each fact of `day`. */
 export function listDayChips({ status, isRestDay, leaveTypes, figures }, t) {
   const { missingCount, lateMin, earlyMin, fieldCount, leaveDays, overtimeHours } = figures;
   const hasStatusChip = !['missing', 'late', 'early', 'leave'].includes(status);

@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { loadPrefixedValues } from '../data/prefixedStorage';
 import { showErrorToast } from '../feedback/toasts';
 import { i18n } from '../i18n/i18n';
 import { getUserStorageKey } from '../session/userStorage';
-import { loadPrefixedValues } from './prefixedStorage';
 import { deleteQueuedFile, getQueuedFileUri, listQueuedFileKeys, saveQueuedFile } from './queuedFiles';
 
 export async function deleteQueuedFilesExcept(keptKeys) {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useStartCall } from '../meetings/useStartCall';
 import { useCurrentUser } from '../session/sessionStore';
 
-/** A voice or video call to a chat's members, as items for an ActionMenu. */
+/** A voice or video call to a chat's members, as items for an MenuDialog. */
 export function useChatCall() {
   const { t } = useTranslation();
   const user = useCurrentUser();

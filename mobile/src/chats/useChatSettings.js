@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { updateChatSettings } from '../api/conversationApi';
 import { useSubmit } from '../data/useSubmit';
 
-/** Pin and mute, as items for an ActionMenu. */
+/** Pin and mute, as items for an MenuDialog. */
 export function useChatSettings() {
   const { t } = useTranslation();
   const submission = useSubmit(({ id, ...changes }) => updateChatSettings(id, changes));

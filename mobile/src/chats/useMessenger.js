@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { uploadFile } from '../api/fileApi';
 import { listChatChanges, listMessages } from '../api/messageApi';
+import { restoreDrafts } from '../data/draftStore';
 import { readCachedValue, writeCachedValue } from '../data/offlineCache';
 import { useDeviceStore } from '../device/deviceStore';
 import { showErrorToast } from '../feedback/toasts';
@@ -8,7 +9,6 @@ import { i18n } from '../i18n/i18n';
 import { useServices } from '../services/servicesContext';
 import { onSessionEnd } from '../session/sessionLifecycle';
 import { useSessionStore } from '../session/sessionStore';
-import { restoreDrafts } from './draftStore';
 import { createQueueStorage, deleteQueuedFilesExcept } from './queueStorage';
 import { createMessenger } from './sync/messenger';
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
+import { listMonitoredEnterprises } from '../api/alertSetupApi';
 import { loadAllPages } from '../api/allPages';
-import { listMonitoredEnterprises } from '../api/monitoringApi';
 import { useResource } from '../data/useResource';
 import { useEnterprise } from '../session/sessionStore';
 

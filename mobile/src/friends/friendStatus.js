@@ -2,7 +2,7 @@ export function isIncomingRequest({ status, requesterId, userId }) {
   return status === 'pending' && requesterId === userId;
 }
 
-/** Returns the props of the StatusChip for `friend`. */
+/** Returns the props of the StatusTag for `friend`. */
 export function getFriendChip(friend, t) {
   if (friend.status === 'accepted') return { label: t('contacts.kinds.friend'), tone: 'success' };
   return isIncomingRequest(friend)

@@ -1,5 +1,5 @@
 import { openHelpChat, sendHelpChatAction } from '../api/helpApi';
-import { removeSentText, saveDraft, useDraft } from '../chats/draftStore';
+import { removeSentText, saveDraft, useDraft } from '../data/draftStore';
 import { useSubmit } from '../data/useSubmit';
 import { useEnterprise } from '../session/sessionStore';
 

@@ -2,7 +2,7 @@ import { getEndTime } from '@daybench/rules/meetings/meetingRules';
 
 export const MODE_ICONS = { video: 'video-outline', voice: 'phone-outline' };
 
-/** Returns the props of a StatusChip. */
+/** Returns the props of a StatusTag. */
 export function describeMeetingStatus({ status, endReason, invitees }, userId, t) {
   if (status === 'live') return { label: t('meetings.statuses.live'), tone: 'success' };
   if (status === 'scheduled') return { label: t('meetings.statuses.scheduled'), tone: 'primary' };

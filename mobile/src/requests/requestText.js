@@ -12,7 +12,7 @@ export const REQUEST_ICONS = {
 
 const STATUS_TONES = { pending: 'warning', approved: 'success', rejected: 'error', reimbursed: 'primary' };
 
-/** Returns the `{ label, tone }` of a request's StatusChip. */
+/** Returns the `{ label, tone }` of a request's StatusTag. */
 export function describeStatus({ status, reimbursedAt, currentStep, steps }, { t }) {
   const shownStatus = reimbursedAt ? 'reimbursed' : status;
   return {

@@ -18,7 +18,7 @@ export function getEntryAppearance({ kind, response, meetingMode }) {
   return { icon: MODE_ICONS[meetingMode] ?? icon, tone };
 }
 
-export function getEntryKey({ kind, id, date, startDate }) {
+export function getAgendaKey({ kind, id, date, startDate }) {
   return `${kind}/${id}/${date ?? startDate}`;
 }
 

@@ -28,7 +28,7 @@ export function describePaymentStatus({ paymentStatus }, t) {
 }
 
 /** Formats a duration by its two largest units, such as '2 d 5 h'. */
-export function formatDuration(durationMs, t) {
+export function formatTimeSpan(durationMs, t) {
   const totalMs = Math.max(0, durationMs);
   const days = Math.floor(totalMs / DAY_MS);
   const hours = Math.floor((totalMs % DAY_MS) / HOUR_MS);

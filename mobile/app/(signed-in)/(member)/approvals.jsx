@@ -4,8 +4,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RequestDetail } from '../../../src/components/requests/RequestDetail';
 import { RequestTabs } from '../../../src/components/requests/RequestTabs';
-import { ActionMenu } from '../../../src/components/ui/ActionMenu';
 import { IconAction } from '../../../src/components/ui/IconAction';
+import { MenuDialog } from '../../../src/components/ui/MenuDialog';
 import { Screen } from '../../../src/components/ui/Screen';
 import { SplitView } from '../../../src/components/ui/SplitView';
 import { useIsWide } from '../../../src/navigation/useIsWide';
@@ -50,7 +50,7 @@ export default function ApprovalCenterScreen() {
         emptyDetail={{ icon: 'clipboard-text-outline', message: t('requests.chooseOne') }}
       />
       {isChoosingType && (
-        <ActionMenu title={t('requests.new')} items={typeItems} onClose={() => setIsChoosingType(false)} />
+        <MenuDialog title={t('requests.new')} items={typeItems} onClose={() => setIsChoosingType(false)} />
       )}
     </Screen>
   );

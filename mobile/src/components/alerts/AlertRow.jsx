@@ -5,7 +5,7 @@ import { useFormatter } from '../../i18n/useFormatter';
 import { AppText } from '../ui/AppText';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
-import { StatusChip } from '../ui/StatusChip';
+import { StatusTag } from '../ui/StatusTag';
 import { AlertChips } from './AlertChips';
 
 export function AlertRow({ alert }) {
@@ -23,7 +23,7 @@ export function AlertRow({ alert }) {
         {formatInstant(alert.at, 'dateTime') + repeatSuffix}
       </AppText>
       <AlertChips alert={alert}>
-        {!alert.readAt && !alert.resolvedAt && <StatusChip label={t('alerts.unread')} tone="secondary" />}
+        {!alert.readAt && !alert.resolvedAt && <StatusTag label={t('alerts.unread')} tone="secondary" />}
       </AlertChips>
     </ListRow>
   );

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { getAlertAppearance } from '../../alerts/alertAppearance';
 import { useFormatter } from '../../i18n/useFormatter';
-import { IconHeading } from '../devices/IconHeading';
 import { AppText } from '../ui/AppText';
 import { DetailItem } from '../ui/DetailItem';
+import { IconHeading } from '../ui/IconHeading';
 import { Panel } from '../ui/Panel';
 import { Row } from '../ui/Row';
 import { AlertChips } from './AlertChips';

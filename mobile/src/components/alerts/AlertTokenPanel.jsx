@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { replaceAlertToken, revokeAlertToken } from '../../api/monitoringApi';
+import { replaceAlertToken, revokeAlertToken } from '../../api/alertSetupApi';
 import { useConfirmedSubmit } from '../../data/useConfirmedSubmit';
 import { useFormatter } from '../../i18n/useFormatter';
 import { ActionButton } from '../ui/ActionButton';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../ui/AppText';
 import { ListRow } from '../ui/ListRow';
-import { PersonAvatar } from '../ui/PersonAvatar';
+import { NameAvatar } from '../ui/NameAvatar';
 import { Row } from '../ui/Row';
 
 export function MemberBalancesRow({ member, onPress }) {
@@ -12,7 +12,7 @@ export function MemberBalancesRow({ member, onPress }) {
     <ListRow
       title={name}
       subtitle={balances.length === 0 && t('allowances.none')}
-      leading={<PersonAvatar name={name} avatarUrl={avatarUrl} />}
+      leading={<NameAvatar name={name} avatarUrl={avatarUrl} />}
       onPress={onPress}
     >
       {balances.map(({ subtype, remainingDays }) => (

@@ -10,7 +10,7 @@ import { useNow } from '../../session/serverClock';
 import { useEnterprise } from '../../session/sessionStore';
 import { ActionButton } from '../ui/ActionButton';
 import { Panel } from '../ui/Panel';
-import { StatusChip } from '../ui/StatusChip';
+import { StatusTag } from '../ui/StatusTag';
 import { FailedPunchNotice } from './FailedPunchNotice';
 import { PunchSlots } from './PunchSlots';
 
@@ -44,7 +44,7 @@ export function ClockInCard({ attendance: loadedAttendance }) {
       title={t('punch.cardTitle') + formatZoneSuffix(shiftEnd, timeZone)}
       action={
         !isEstimate && (
-          <StatusChip tone={status === 'in' ? 'success' : 'neutral'} label={t(`punch.dayStatus.${status}`)} />
+          <StatusTag tone={status === 'in' ? 'success' : 'neutral'} label={t(`punch.dayStatus.${status}`)} />
         )
       }
     >

@@ -3,14 +3,14 @@ import { StyleSheet } from 'react-native';
 import { listDayChips } from '../../attendance/dayDescription';
 import { SPACING } from '../../theme/tokens';
 import { Row } from '../ui/Row';
-import { StatusChip } from '../ui/StatusChip';
+import { StatusTag } from '../ui/StatusTag';
 
 export function DayChips({ day, style }) {
   const { t } = useTranslation();
   return (
     <Row style={[styles.chips, style]}>
       {listDayChips(day, t).map((chip) => (
-        <StatusChip key={chip.label} {...chip} />
+        <StatusTag key={chip.label} {...chip} />
       ))}
     </Row>
   );

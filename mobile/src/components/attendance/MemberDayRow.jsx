@@ -5,7 +5,7 @@ import { useFormatter } from '../../i18n/useFormatter';
 import { useEnterprise } from '../../session/sessionStore';
 import { scaleWithText } from '../../theme/fontScale';
 import { ListRow } from '../ui/ListRow';
-import { PersonAvatar } from '../ui/PersonAvatar';
+import { NameAvatar } from '../ui/NameAvatar';
 import { DayChips } from './DayChips';
 
 /** One person's day, which opens its punches. The date is left out when it equals the list's own `listDate`. */
@@ -19,7 +19,7 @@ export function MemberDayRow({ day, listDate }) {
   ];
   return (
     <ListRow
-      leading={<PersonAvatar name={day.name} avatarUrl={day.avatarUrl} />}
+      leading={<NameAvatar name={day.name} avatarUrl={day.avatarUrl} />}
       title={day.name}
       subtitle={lines.filter(Boolean).join('\n') || day.title}
       trailing={<DayChips day={day} style={[styles.chips, { maxWidth: scaleWithText(140) }]} />}

@@ -5,7 +5,7 @@ import { useTheme } from 'react-native-paper';
 import { describePunch } from '../../attendance/punchVerdict';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
-import { StatusChip } from '../ui/StatusChip';
+import { StatusTag } from '../ui/StatusTag';
 
 /** One side of a work day: the expected time, and the punch that counts, if any. */
 export function PunchSlot({ kind, punch, expectedAt, isMissing, timeZone }) {
@@ -21,9 +21,9 @@ export function PunchSlot({ kind, punch, expectedAt, isMissing, timeZone }) {
       <AppText variant="headlineSmall" tone={punch ? undefined : 'neutral'}>
         {punch ? getZonedTime(punch.at, timeZone) : '--:--'}
       </AppText>
-      {punch && <StatusChip {...describePunch(punch, t)} />}
-      {punch?.isField && <StatusChip tone="secondary" label={t('punch.field')} />}
-      {!punch && isMissing && <StatusChip tone="error" label={t('punch.missing')} />}
+      {punch && <StatusTag {...describePunch(punch, t)} />}
+      {punch?.isField && <StatusTag tone="secondary" label={t('punch.field')} />}
+      {!punch && isMissing && <StatusTag tone="error" label={t('punch.missing')} />}
     </View>
   );
 }

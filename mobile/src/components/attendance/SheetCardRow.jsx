@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { openFigureDays } from '../../attendance/attendanceLinks';
 import { describeFigures, formatFigure } from '../../attendance/figureDescription';
 import { SIZES, SPACING } from '../../theme/tokens';
-import { StatusChip } from '../ui/StatusChip';
+import { StatusTag } from '../ui/StatusTag';
 import { Touchable } from '../ui/Touchable';
 import { SheetPerson } from './SheetPerson';
 
@@ -22,7 +22,7 @@ export function SheetCardRow({ person, month }) {
               onPress={() => openFigureDays({ month, userId: person.userId, figure: figure.name })}
               style={styles.target}
             >
-              <StatusChip tone={figure.tone} label={formatFigure(figure)} style={styles.chip} />
+              <StatusTag tone={figure.tone} label={formatFigure(figure)} style={styles.chip} />
             </Touchable>
           ))}
         </View>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { openMemberDay } from '../../attendance/attendanceLinks';
 import { ListRow } from '../ui/ListRow';
-import { PersonAvatar } from '../ui/PersonAvatar';
+import { NameAvatar } from '../ui/NameAvatar';
 
 /** The name of a row of the monthly sheet, which opens that person's calendar. */
 export function SheetPerson({ person, month, ...rowProps }) {
@@ -13,7 +13,7 @@ export function SheetPerson({ person, month, ...rowProps }) {
   ];
   return (
     <ListRow
-      leading={<PersonAvatar name={person.name} avatarUrl={person.avatarUrl} />}
+      leading={<NameAvatar name={person.name} avatarUrl={person.avatarUrl} />}
       title={person.name}
       subtitle={facts.filter(Boolean).join(' · ')}
       onPress={() => openMemberDay({ userId: person.userId, date: `${month}-01` })}

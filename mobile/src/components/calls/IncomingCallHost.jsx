@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useCallStore } from '../../meetings/callStore';
 import { useIncomingCalls } from '../../meetings/meetingResources';
-import { IncomingCallDialog } from './IncomingCallDialog';
+import { RingingCallDialog } from './RingingCallDialog';
 
 export function IncomingCallHost() {
   const [dismissedIds, setDismissedIds] = useState([]);
@@ -11,7 +11,7 @@ export function IncomingCallHost() {
   );
   if (!meeting) return null;
   return (
-    <IncomingCallDialog
+    <RingingCallDialog
       key={meeting.id}
       meeting={meeting}
       onDismiss={() => setDismissedIds([...dismissedIds, meeting.id])}

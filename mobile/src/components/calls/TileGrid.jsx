@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layOutTiles } from '../../meetings/tileLayout';
 import { SPACING } from '../../theme/tokens';
-import { ParticipantTile } from './ParticipantTile';
+import { CallTile } from './CallTile';
 
 export function TileGrid({ remoteTiles, localTile }) {
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
@@ -18,7 +18,7 @@ export function TileGrid({ remoteTiles, localTile }) {
   return (
     <View onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)} style={styles.grid}>
       {tiles.map((tile, index) => (
-        <ParticipantTile key={tile.userId} tile={tile} frame={frames[index]} />
+        <CallTile key={tile.userId} tile={tile} frame={frames[index]} />
       ))}
     </View>
   );

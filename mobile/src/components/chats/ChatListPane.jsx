@@ -7,8 +7,8 @@ import { useChatSettings } from '../../chats/useChatSettings';
 import { useMessenger } from '../../chats/useMessenger';
 import { useDebouncedValue } from '../../data/useDebouncedValue';
 import { SPACING } from '../../theme/tokens';
-import { ActionMenu } from '../ui/ActionMenu';
 import { ChoiceChips } from '../ui/ChoiceChips';
+import { MenuDialog } from '../ui/MenuDialog';
 import { ResourceList } from '../ui/ResourceList';
 import { SearchField } from '../ui/SearchField';
 import { SubmitError } from '../ui/SubmitError';
@@ -69,7 +69,7 @@ export function ChatListPane({ selectedId, onOpen, onStartChat }) {
         />
       )}
       {menuChat && (
-        <ActionMenu
+        <MenuDialog
           title={menuChat.title}
           items={settings.buildMenuItems(menuChat)}
           onClose={() => setMenuChat(null)}

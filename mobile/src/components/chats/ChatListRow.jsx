@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { useDraft } from '../../chats/draftStore';
 import { describeMessage } from '../../chats/messageText';
 import { useMessenger } from '../../chats/useMessenger';
+import { useDraft } from '../../data/draftStore';
 import { useCurrentUser } from '../../session/sessionStore';
 import { AppText } from '../ui/AppText';
 import { CountBadge } from '../ui/CountBadge';

@@ -5,7 +5,7 @@ import { SOURCE_ICONS } from '../../chats/sourceIcons';
 import { useDayLabel } from '../../chats/useDayLabel';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
-import { PersonAvatar } from '../ui/PersonAvatar';
+import { NameAvatar } from '../ui/NameAvatar';
 import { Touchable } from '../ui/Touchable';
 
 /** A row with the avatar and title of `chat` and the time `instant`. `children` form its second line. */
@@ -16,7 +16,7 @@ export function ChatRowFrame({ chat, instant, isSelected, children, ...props }) 
   const icon = chat.kind === 'group' ? SOURCE_ICONS[chat.sourceType] : undefined;
   return (
     <Touchable style={[styles.row, isSelected && { backgroundColor: tones.primary.tint }]} {...props}>
-      <PersonAvatar name={chat.title} avatarUrl={chat.avatarUrl} icon={icon} size={52} />
+      <NameAvatar name={chat.title} avatarUrl={chat.avatarUrl} icon={icon} size={52} />
       <View style={styles.lines}>
         <View style={styles.line}>
           <AppText variant="titleMedium" numberOfLines={1} style={styles.title}>

@@ -2,12 +2,12 @@ import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useDayLabel } from '../../chats/useDayLabel';
 import { SPACING } from '../../theme/tokens';
-import { StatusChip } from '../ui/StatusChip';
+import { StatusTag } from '../ui/StatusTag';
 
 export function DaySeparator({ instant }) {
   const { colors } = useTheme();
   return (
-    <StatusChip label={useDayLabel(instant)} style={[styles.chip, { backgroundColor: colors.mutedPanel }]} />
+    <StatusTag label={useDayLabel(instant)} style={[styles.chip, { backgroundColor: colors.mutedPanel }]} />
   );
 }
 

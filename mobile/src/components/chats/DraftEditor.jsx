@@ -1,8 +1,8 @@
 import { MAX_MESSAGE_LENGTH } from '@daybench/rules/chats/messageSchemas';
 import { memo, useCallback, useLayoutEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { saveDraft, useDraft } from '../../chats/draftStore';
 import { completeMention, findMentionQuery, listMentionIds } from '../../chats/messageText';
+import { saveDraft, useDraft } from '../../data/draftStore';
 import { useFormatter } from '../../i18n/useFormatter';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { SIZES, SPACING } from '../../theme/tokens';

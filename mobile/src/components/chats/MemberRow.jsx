@@ -1,8 +1,8 @@
 import { ListRow } from '../ui/ListRow';
-import { PersonAvatar } from '../ui/PersonAvatar';
+import { NameAvatar } from '../ui/NameAvatar';
 
 export function MemberRow({ member: { name, avatarUrl }, ...props }) {
   return (
-    <ListRow title={name} leading={<PersonAvatar name={name} avatarUrl={avatarUrl} size={40} />} {...props} />
+    <ListRow title={name} leading={<NameAvatar name={name} avatarUrl={avatarUrl} size={40} />} {...props} />
   );
 }

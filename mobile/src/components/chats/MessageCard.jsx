@@ -5,7 +5,7 @@ import { useFormatter } from '../../i18n/useFormatter';
 import { RADIUS, SHADOWS, SIZES, SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Touchable } from '../ui/Touchable';
-import { FileAttachment } from './FileAttachment';
+import { DocumentAttachment } from './DocumentAttachment';
 import { ImageAttachment } from './ImageAttachment';
 import { MessageBodyText } from './MessageBodyText';
 import { MessageFooter } from './MessageFooter';
@@ -13,7 +13,7 @@ import { MessageQuote } from './MessageQuote';
 import { ReactionChips } from './ReactionChips';
 import { VoiceAttachment } from './VoiceAttachment';
 
-const ATTACHMENT_COMPONENTS = { image: ImageAttachment, voice: VoiceAttachment, file: FileAttachment };
+const ATTACHMENT_COMPONENTS = { image: ImageAttachment, voice: VoiceAttachment, file: DocumentAttachment };
 
 /** The bubble. Pressing it opens the message's menu. */
 export function MessageCard({ message, isOwn, isGroup, startsSeries, status, unreadCount }) {

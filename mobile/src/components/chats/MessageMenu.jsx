@@ -3,7 +3,7 @@ import { buildCopyMenuItem } from '../../chats/copyMenuItem';
 import { confirmAction } from '../../feedback/confirmation';
 import { openPrefilledForm } from '../../navigation/openPrefilledForm';
 import { useCurrentUser } from '../../session/sessionStore';
-import { ActionMenu } from '../ui/ActionMenu';
+import { MenuDialog } from '../ui/MenuDialog';
 import { ReactionPicker } from './ReactionPicker';
 
 const TASK_TITLE_LENGTH = 80;
@@ -55,7 +55,7 @@ export function MessageMenu({ chat, message, onOpenDialog, onReact, onReply, onD
   ];
 
   return (
-    <ActionMenu
+    <MenuDialog
       title={message.senderName}
       header={<ReactionPicker message={message} members={chat.members} onChoose={chooseReaction} />}
       items={items}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useMemberSelector } from '../../chats/conversationContext';
 import { SPACING } from '../../theme/tokens';
-import { PersonAvatar } from '../ui/PersonAvatar';
+import { NameAvatar } from '../ui/NameAvatar';
 import { DaySeparator } from './DaySeparator';
 import { MessageCard } from './MessageCard';
 import { UnreadSeparator } from './UnreadSeparator';
@@ -32,7 +32,7 @@ export const MessageRow = memo(function MessageRow({ startsDay, startsUnread, is
         {isGroup && !isOwn && (
           <View style={styles.avatar}>
             {startsSeries && (
-              <PersonAvatar name={message.senderName} avatarUrl={avatarUrl} size={AVATAR_SIZE} />
+              <NameAvatar name={message.senderName} avatarUrl={avatarUrl} size={AVATAR_SIZE} />
             )}
           </View>
         )}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { buildCopyMenuItem } from '../../chats/copyMenuItem';
 import { useMessenger } from '../../chats/useMessenger';
-import { ActionMenu } from '../ui/ActionMenu';
+import { MenuDialog } from '../ui/MenuDialog';
 
 export function UnsentMessageMenu({ message, onClose }) {
   const { t } = useTranslation();
@@ -21,7 +21,7 @@ export function UnsentMessageMenu({ message, onClose }) {
     },
   ];
   return (
-    <ActionMenu
+    <MenuDialog
       title={t(message.isFailed ? 'chats.notSent' : 'chats.queued')}
       items={items}
       onClose={onClose}

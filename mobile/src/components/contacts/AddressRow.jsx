@@ -3,7 +3,7 @@ import { copyText } from '../../device/copyText';
 import { openLink } from '../../device/openLink';
 import { IconAction } from '../ui/IconAction';
 import { ListRow } from '../ui/ListRow';
-import { RowWithAction } from './RowWithAction';
+import { RowWithAction } from '../ui/RowWithAction';
 
 const LINK_SCHEMES = { email: 'mailto', phone: 'tel' };
 

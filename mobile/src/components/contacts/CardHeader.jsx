@@ -1,18 +1,18 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
+import { NameAvatar } from '../ui/NameAvatar';
 import { Panel } from '../ui/Panel';
-import { PersonAvatar } from '../ui/PersonAvatar';
 import { Row } from '../ui/Row';
-import { StatusChip } from '../ui/StatusChip';
+import { StatusTag } from '../ui/StatusTag';
 
-/** The top of a contact card. `chips` hold the props of StatusChips, and `children` are its actions. */
+/** The top of a contact card. `chips` hold the props of StatusTags, and `children` are its actions. */
 export function CardHeader({ name, avatarUrl, icon, subtitle, chips = [], children }) {
   const shownChips = chips.filter(Boolean);
   return (
     <Panel>
       <View style={styles.identity}>
-        <PersonAvatar name={name} avatarUrl={avatarUrl} icon={icon} size={88} />
+        <NameAvatar name={name} avatarUrl={avatarUrl} icon={icon} size={88} />
         <View>
           <AppText role="heading" aria-level={2} variant="headlineSmall" selectable style={styles.centered}>
             {name}
@@ -26,7 +26,7 @@ export function CardHeader({ name, avatarUrl, icon, subtitle, chips = [], childr
         {shownChips.length > 0 && (
           <Row style={styles.chips}>
             {shownChips.map((chip) => (
-              <StatusChip key={chip.label} {...chip} />
+              <StatusTag key={chip.label} {...chip} />
             ))}
           </Row>
         )}

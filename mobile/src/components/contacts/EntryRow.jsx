@@ -1,23 +1,23 @@
 import { StyleSheet } from 'react-native';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
-import { PersonAvatar } from '../ui/PersonAvatar';
-import { StatusChip } from '../ui/StatusChip';
+import { NameAvatar } from '../ui/NameAvatar';
+import { StatusTag } from '../ui/StatusTag';
 
 const GROUP_TILES = {
   department: { icon: 'sitemap-outline' },
   team: { icon: 'account-group-outline', tone: 'secondary' },
 };
 
-/** `chip` holds the props of a StatusChip. Other props are ListRow's. */
+/** `chip` holds the props of a StatusTag. Other props are ListRow's. */
 export function EntryRow({ entry, chip, selectedId, onOpen, ...rowProps }) {
   const tile = GROUP_TILES[entry.kind];
   return (
     <ListRow
       title={entry.name}
       subtitle={entry.detail}
-      leading={tile ? <IconTile {...tile} /> : <PersonAvatar name={entry.name} avatarUrl={entry.avatarUrl} />}
-      trailing={chip ? <StatusChip {...chip} style={styles.chip} /> : undefined}
+      leading={tile ? <IconTile {...tile} /> : <NameAvatar name={entry.name} avatarUrl={entry.avatarUrl} />}
+      trailing={chip ? <StatusTag {...chip} style={styles.chip} /> : undefined}
       isSelected={entry.id === selectedId}
       onPress={() => onOpen(entry)}
       {...rowProps}

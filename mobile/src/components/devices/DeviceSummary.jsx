@@ -4,10 +4,10 @@ import { useEnterpriseDate } from '../../attendance/useEnterpriseDate';
 import { DEVICE_ICONS } from '../../devices/deviceIcons';
 import { useFormatter } from '../../i18n/useFormatter';
 import { DetailItem } from '../ui/DetailItem';
+import { IconHeading } from '../ui/IconHeading';
 import { Panel } from '../ui/Panel';
 import { Row } from '../ui/Row';
-import { StatusChip } from '../ui/StatusChip';
-import { IconHeading } from './IconHeading';
+import { StatusTag } from '../ui/StatusTag';
 
 const WARRANTY_TONES = { active: 'success', ending: 'warning', expired: 'neutral' };
 
@@ -25,7 +25,7 @@ export function DeviceSummary({ device }) {
     <Panel>
       <IconHeading icon={DEVICE_ICONS[device.type]} title={device.name}>
         {warrantyStatus && (
-          <StatusChip label={t(`devices.warranty.${warrantyStatus}`)} tone={WARRANTY_TONES[warrantyStatus]} />
+          <StatusTag label={t(`devices.warranty.${warrantyStatus}`)} tone={WARRANTY_TONES[warrantyStatus]} />
         )}
       </IconHeading>
       <Row minItemWidth={130}>

@@ -8,7 +8,7 @@ import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
 import { Panel } from '../ui/Panel';
-import { StatusChip } from '../ui/StatusChip';
+import { StatusTag } from '../ui/StatusTag';
 import { StepContent } from './StepContent';
 
 const MAX_SHOWN_CAUSE_COUNT = 4;
@@ -39,7 +39,7 @@ export function DiagnosisResult({ category, articles, answers, onPrevious }) {
       <Panel isList title={t('diagnosis.causes')}>
         {causes.slice(0, MAX_SHOWN_CAUSE_COUNT).map((cause) => (
           <ListRow key={cause.id} title={cause.name} subtitle={describeCauseReason(cause, t)}>
-            <StatusChip
+            <StatusTag
               label={t(`diagnosis.likelihoods.${cause.likelihood}`)}
               tone={LIKELIHOOD_TONES[cause.likelihood]}
             />

@@ -4,12 +4,12 @@ import { joinDetails } from '../../contacts/directoryEntries';
 import { useConfirmedSubmit } from '../../data/useConfirmedSubmit';
 import { enterEnterprise } from '../../navigation/navigationActions';
 import { refreshAccount } from '../../session/accountActions';
-import { RowWithAction } from '../contacts/RowWithAction';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 import { MenuButton } from '../ui/MenuButton';
 import { Panel } from '../ui/Panel';
-import { StatusChip } from '../ui/StatusChip';
+import { RowWithAction } from '../ui/RowWithAction';
+import { StatusTag } from '../ui/StatusTag';
 import { SubmitError } from '../ui/SubmitError';
 
 export function EnterpriseList({ enterprises, currentId }) {
@@ -38,7 +38,7 @@ export function EnterpriseList({ enterprises, currentId }) {
           trailing={null}
           onPress={() => enterEnterprise(id)}
         >
-          {id === currentId && <StatusChip label={t('enterprises.current')} tone="primary" />}
+          {id === currentId && <StatusTag label={t('enterprises.current')} tone="primary" />}
         </ListRow>
       </RowWithAction>
     );

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../ui/AppText';
 import { ListRow } from '../ui/ListRow';
+import { NameAvatar } from '../ui/NameAvatar';
 import { Panel } from '../ui/Panel';
-import { PersonAvatar } from '../ui/PersonAvatar';
-import { StatusChip } from '../ui/StatusChip';
+import { StatusTag } from '../ui/StatusTag';
 
 const RESPONSE_TONES = { owner: 'primary', accepted: 'success', declined: 'error', pending: 'neutral' };
 
@@ -26,11 +26,11 @@ export function AttendeeList({ event }) {
       {people.map(({ userId, name, avatarUrl, response }) => (
         <ListRow
           key={userId}
-          leading={<PersonAvatar name={name} avatarUrl={avatarUrl} size={32} />}
+          leading={<NameAvatar name={name} avatarUrl={avatarUrl} size={32} />}
           title={name}
           trailing={
             <View>
-              <StatusChip tone={RESPONSE_TONES[response]} label={t(`events.responses.${response}`)} />
+              <StatusTag tone={RESPONSE_TONES[response]} label={t(`events.responses.${response}`)} />
             </View>
           }
         />

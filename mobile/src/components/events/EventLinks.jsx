@@ -8,8 +8,8 @@ import { useConfirmedSubmit } from '../../data/useConfirmedSubmit';
 import { useSubmit } from '../../data/useSubmit';
 import { MODE_ICONS } from '../../meetings/meetingText';
 import { useDayFormatter } from '../../schedule/useDayFormatter';
-import { ActionMenu } from '../ui/ActionMenu';
 import { ListRow } from '../ui/ListRow';
+import { MenuDialog } from '../ui/MenuDialog';
 import { Panel } from '../ui/Panel';
 import { SubmitError } from '../ui/SubmitError';
 
@@ -80,7 +80,7 @@ export function EventLinks({ event, isOwner }) {
       <SubmitError submission={attachment} />
       <SubmitError submission={detachment} />
       {isChoosingMode && (
-        <ActionMenu
+        <MenuDialog
           title={t('events.attachMeeting')}
           items={modeItems}
           onClose={() => setIsChoosingMode(false)}

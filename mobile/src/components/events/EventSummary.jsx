@@ -5,7 +5,7 @@ import { useFormatter } from '../../i18n/useFormatter';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Panel } from '../ui/Panel';
-import { StatusChip } from '../ui/StatusChip';
+import { StatusTag } from '../ui/StatusTag';
 
 export function EventSummary({ event }) {
   const { t } = useTranslation();
@@ -32,7 +32,7 @@ export function EventSummary({ event }) {
       <AppText role="heading" aria-level={2} variant="titleLarge" selectable>
         {occurrence.title}
       </AppText>
-      {occurrence.isCancelled && <StatusChip tone="error" label={t('events.cancelled')} />}
+      {occurrence.isCancelled && <StatusTag tone="error" label={t('events.cancelled')} />}
       {facts.filter(Boolean).map(({ icon, text, caption }) => (
         <View key={icon} style={styles.fact}>
           <Icon name={icon} size={22} />

@@ -5,7 +5,7 @@ import { cancelEvent } from '../../api/eventApi';
 import { useConfirmedSubmit } from '../../data/useConfirmedSubmit';
 import { goBack } from '../../navigation/navigationActions';
 import { ActionButton } from '../ui/ActionButton';
-import { ActionMenu } from '../ui/ActionMenu';
+import { MenuDialog } from '../ui/MenuDialog';
 import { Row } from '../ui/Row';
 import { SubmitError } from '../ui/SubmitError';
 
@@ -60,7 +60,7 @@ export function OwnerActions({ event }) {
         <ActionButton label={t('common.edit')} onPress={() => startAction(t('events.edit'), openForm)} />
       </Row>
       {pendingAction && (
-        <ActionMenu title={pendingAction.title} items={scopeItems} onClose={() => setPendingAction(null)} />
+        <MenuDialog title={pendingAction.title} items={scopeItems} onClose={() => setPendingAction(null)} />
       )}
     </>
   );

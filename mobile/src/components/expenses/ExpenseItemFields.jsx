@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { SPACING } from '../../theme/tokens';
-import { AmountField } from '../money/AmountField';
+import { AmountField } from '../ui/AmountField';
 import { AppText } from '../ui/AppText';
 import { FormField } from '../ui/FormField';
 import { IconAction } from '../ui/IconAction';

@@ -2,8 +2,8 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { pickOriginalDocuments, pickOriginalPhotos, takeOriginalPhoto } from '../../files/filePickers';
 import { ActionButton } from '../ui/ActionButton';
-import { ActionMenu } from '../ui/ActionMenu';
 import { FieldFrame } from '../ui/FieldFrame';
+import { MenuDialog } from '../ui/MenuDialog';
 import { AttachmentRow } from './AttachmentRow';
 
 /**
@@ -62,7 +62,7 @@ export function AttachmentField({ attachments, label, error, value, onChange, is
           onPress={() => setIsMenuOpen(true)}
         />
       )}
-      {isMenuOpen && <ActionMenu title={addLabel} items={menuItems} onClose={() => setIsMenuOpen(false)} />}
+      {isMenuOpen && <MenuDialog title={addLabel} items={menuItems} onClose={() => setIsMenuOpen(false)} />}
     </FieldFrame>
   );
 }

@@ -1,7 +1,7 @@
 import { useHelpChat } from '../../help/helpResources';
 import { useMarkRecordRead } from '../../notifications/useMarkRecordRead';
 import { ListRow } from '../ui/ListRow';
-import { PersonAvatar } from '../ui/PersonAvatar';
+import { NameAvatar } from '../ui/NameAvatar';
 import { ResourceContent } from '../ui/ResourceContent';
 import { HelpConversation } from './HelpConversation';
 
@@ -16,7 +16,7 @@ export function HelpChatDetail({ chatId }) {
             <ListRow
               title={chat.userName}
               subtitle={chat.enterpriseName}
-              leading={<PersonAvatar name={chat.userName} />}
+              leading={<NameAvatar name={chat.userName} />}
             />
           )}
           <HelpConversation chat={chat} onChange={resource.setData} />

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../i18n/useFormatter';
 import { AppText } from '../ui/AppText';
 import { ListRow } from '../ui/ListRow';
-import { PersonAvatar } from '../ui/PersonAvatar';
+import { NameAvatar } from '../ui/NameAvatar';
 import { Row } from '../ui/Row';
-import { StatusChip } from '../ui/StatusChip';
+import { StatusTag } from '../ui/StatusTag';
 
 const MAX_PREVIEW_LENGTH = 90;
 const STATUS_TONES = {
@@ -29,11 +29,11 @@ export function HelpChatRow({ chat, isAtDesk, ...rowProps }) {
     <ListRow
       title={isAtDesk ? `${chat.userName} · ${chat.enterpriseName}` : question}
       subtitle={isAtDesk && question}
-      leading={isAtDesk && <PersonAvatar name={chat.userName} />}
+      leading={isAtDesk && <NameAvatar name={chat.userName} />}
       {...rowProps}
     >
       <Row>
-        <StatusChip
+        <StatusTag
           label={t(`help.statuses.${status}`, { name: chat.agentName })}
           tone={STATUS_TONES[status]}
         />

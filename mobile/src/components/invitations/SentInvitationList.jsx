@@ -8,13 +8,13 @@ import { useSentInvitations } from '../../contacts/directoryResources';
 import { useSubmit } from '../../data/useSubmit';
 import { showInvitationToast } from '../../invitations/invitationToast';
 import { SPACING } from '../../theme/tokens';
-import { ActionMenu } from '../ui/ActionMenu';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
-import { PersonAvatar } from '../ui/PersonAvatar';
+import { MenuDialog } from '../ui/MenuDialog';
+import { NameAvatar } from '../ui/NameAvatar';
 import { ResourceList } from '../ui/ResourceList';
-import { StatusChip } from '../ui/StatusChip';
+import { StatusTag } from '../ui/StatusTag';
 import { SubmitError } from '../ui/SubmitError';
 
 export function SentInvitationList({ searchText }) {
@@ -37,12 +37,12 @@ export function SentInvitationList({ searchText }) {
       <ListRow
         title={name ?? email ?? phone}
         subtitle={name && (email ?? phone)}
-        leading={<PersonAvatar name={name} />}
+        leading={<NameAvatar name={name} />}
         trailing={<Icon name="dots-vertical" />}
         onPress={() => setMenuInvitation(invitation)}
       >
         {Boolean(position) && <AppText tone="neutral">{position}</AppText>}
-        {chip && <StatusChip {...chip} />}
+        {chip && <StatusTag {...chip} />}
       </ListRow>
     );
   }
@@ -62,7 +62,7 @@ export function SentInvitationList({ searchText }) {
         }}
       />
       {menuInvitation && (
-        <ActionMenu
+        <MenuDialog
           title={menuInvitation.name ?? menuInvitation.email ?? menuInvitation.phone}
           items={[
             {

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { setCreditLimit } from '../../api/ledgerApi';
 import { useServerForm } from '../../data/useServerForm';
 import { useFormatter } from '../../i18n/useFormatter';
-import { AmountField } from '../money/AmountField';
+import { AmountField } from '../ui/AmountField';
 import { FormDialog } from '../ui/FormDialog';
 import { FormField } from '../ui/FormField';
 import { SwitchField } from '../ui/SwitchField';

@@ -3,7 +3,7 @@ import { parseAmountInput } from '@daybench/rules/money';
 import { useTranslation } from 'react-i18next';
 import { recordTransfer } from '../../api/ledgerApi';
 import { useServerForm } from '../../data/useServerForm';
-import { AmountField } from '../money/AmountField';
+import { AmountField } from '../ui/AmountField';
 import { ChoiceChips } from '../ui/ChoiceChips';
 import { FormDialog } from '../ui/FormDialog';
 import { FormField } from '../ui/FormField';

@@ -5,7 +5,7 @@ import { SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { IconTile } from '../ui/IconTile';
 import { Panel } from '../ui/Panel';
-import { StatusChip } from '../ui/StatusChip';
+import { StatusTag } from '../ui/StatusTag';
 import { SubscribedAppActions } from './SubscribedAppActions';
 import { SubscriptionRequestButton } from './SubscriptionRequestButton';
 
@@ -35,7 +35,7 @@ export function MarketAppCard({ app }) {
           {app.name}
         </AppText>
         {app.status !== 'available' && (
-          <StatusChip
+          <StatusTag
             label={t(`market.statuses.${app.status}`)}
             tone={STATUS_TONES[app.status]}
             style={styles.status}

@@ -10,7 +10,7 @@ import { SPACING } from '../../theme/tokens';
 import { ActionButton } from '../ui/ActionButton';
 import { AppText } from '../ui/AppText';
 import { Row } from '../ui/Row';
-import { StatusChip } from '../ui/StatusChip';
+import { StatusTag } from '../ui/StatusTag';
 import { SubmitError } from '../ui/SubmitError';
 import { SubscriptionRejectDialog } from './SubscriptionRejectDialog';
 
@@ -33,7 +33,7 @@ export function SubscriptionRequestRow({ request, scope }) {
             {joinDetails(request.requesterName, formatInstant(request.createdAt, 'dateWithYear'))}
           </AppText>
         </View>
-        <StatusChip label={t(`market.statuses.${status}`)} tone={STATUS_TONES[status]} />
+        <StatusTag label={t(`market.statuses.${status}`)} tone={STATUS_TONES[status]} />
       </View>
       <AppText variant="bodyLarge">{request.reason}</AppText>
       {request.decidedBy && (

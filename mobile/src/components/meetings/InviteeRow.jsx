@@ -2,8 +2,8 @@ import { hasSeat } from '@daybench/rules/meetings/meetingRules';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ListRow } from '../ui/ListRow';
-import { PersonAvatar } from '../ui/PersonAvatar';
-import { StatusChip } from '../ui/StatusChip';
+import { NameAvatar } from '../ui/NameAvatar';
+import { StatusTag } from '../ui/StatusTag';
 
 const ATTENDANCE_TONES = { seated: 'success', ringing: 'primary', missed: 'warning' };
 
@@ -14,10 +14,10 @@ export function InviteeRow({ meeting, member }) {
     <ListRow
       title={member.name}
       subtitle={member.userId === meeting.hostId && t('meetings.host')}
-      leading={<PersonAvatar name={member.name} avatarUrl={member.avatarUrl} size={36} />}
+      leading={<NameAvatar name={member.name} avatarUrl={member.avatarUrl} size={36} />}
       trailing={
         attendance !== 'invited' && (
-          <StatusChip
+          <StatusTag
             label={t(`meetings.attendance.${attendance}`)}
             tone={ATTENDANCE_TONES[attendance]}
             style={styles.chip}

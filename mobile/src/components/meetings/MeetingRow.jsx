@@ -5,7 +5,7 @@ import { AppText } from '../ui/AppText';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 import { Row } from '../ui/Row';
-import { StatusChip } from '../ui/StatusChip';
+import { StatusTag } from '../ui/StatusTag';
 
 export function MeetingRow({ meeting, userId, onPress }) {
   const { t } = useTranslation();
@@ -19,7 +19,7 @@ export function MeetingRow({ meeting, userId, onPress }) {
       onPress={onPress}
     >
       <Row>
-        {meeting.status !== 'scheduled' && <StatusChip {...status} />}
+        {meeting.status !== 'scheduled' && <StatusTag {...status} />}
         <AppText variant="bodySmall" tone="neutral">
           {meeting.host.name} · {t('meetings.personCount', { count: meeting.invitees.length + 1 })}
         </AppText>

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useFormatter } from '../../i18n/useFormatter';
+import { describeMeetingStatus, describeMeetingTime, MODE_ICONS } from '../../meetings/meetingText';
+import { SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { IconTile } from '../ui/IconTile';
 import { Panel } from '../ui/Panel';
 import { Row } from '../ui/Row';
-import { StatusChip } from '../ui/StatusChip';
-import { useFormatter } from '../../i18n/useFormatter';
-import { describeMeetingStatus, describeMeetingTime, MODE_ICONS } from '../../meetings/meetingText';
-import { SPACING } from '../../theme/tokens';
+import { StatusTag } from '../ui/StatusTag';
 
 export function MeetingSummary({ meeting, userId }) {
   const { t } = useTranslation();
@@ -22,8 +22,8 @@ export function MeetingSummary({ meeting, userId }) {
         </AppText>
         <AppText tone="neutral">{describeMeetingTime(meeting, formatInstant, 'fullDate')}</AppText>
         <Row style={styles.chips}>
-          <StatusChip {...status} />
-          <StatusChip label={t(`meetings.modes.${meeting.mode}`)} />
+          <StatusTag {...status} />
+          <StatusTag label={t(`meetings.modes.${meeting.mode}`)} />
         </Row>
       </View>
     </Panel>

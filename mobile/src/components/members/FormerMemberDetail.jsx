@@ -5,8 +5,8 @@ import { useConfirmedSubmit } from '../../data/useConfirmedSubmit';
 import { useFormatter } from '../../i18n/useFormatter';
 import { EmptyState } from '../ui/EmptyState';
 import { ListRow } from '../ui/ListRow';
+import { NameAvatar } from '../ui/NameAvatar';
 import { Panel } from '../ui/Panel';
-import { PersonAvatar } from '../ui/PersonAvatar';
 import { ResourceView } from '../ui/ResourceView';
 import { ScrollContent } from '../ui/ScrollContent';
 import { SubmitError } from '../ui/SubmitError';
@@ -37,7 +37,7 @@ export function FormerMemberDetail({ member }) {
         <ListRow
           title={name}
           subtitle={t('members.leftOn', { date: formatInstant(leftAt, 'dateWithYear') })}
-          leading={<PersonAvatar name={name} avatarUrl={avatarUrl} />}
+          leading={<NameAvatar name={name} avatarUrl={avatarUrl} />}
         />
         <ListRow
           icon="account-reactivate-outline"

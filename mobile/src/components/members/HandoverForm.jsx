@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { transferHandoverItem } from '../../api/memberApi';
 import { useServerForm } from '../../data/useServerForm';
 import { showSuccessToast } from '../../feedback/toasts';
-import { RowWithAction } from '../contacts/RowWithAction';
 import { PersonField } from '../people/PersonField';
 import { ActionButton } from '../ui/ActionButton';
 import { FormField } from '../ui/FormField';
 import { IconAction } from '../ui/IconAction';
 import { OptionRow } from '../ui/OptionRow';
 import { Panel } from '../ui/Panel';
+import { RowWithAction } from '../ui/RowWithAction';
 import { SubmitError } from '../ui/SubmitError';
 
 const KIND_ICONS = {

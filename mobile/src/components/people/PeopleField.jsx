@@ -6,7 +6,7 @@ import { ActionButton } from '../ui/ActionButton';
 import { AppText } from '../ui/AppText';
 import { FieldFrame } from '../ui/FieldFrame';
 import { IconAction } from '../ui/IconAction';
-import { PersonAvatar } from '../ui/PersonAvatar';
+import { NameAvatar } from '../ui/NameAvatar';
 import { PeoplePicker } from './PeoplePicker';
 
 /** `value` is an array of `{ userId, name, avatarUrl }`. `isOrdered` numbers the people, and adds one at a time. */
@@ -35,7 +35,7 @@ export function PeopleField({
     <FieldFrame label={label} hint={hint} error={error}>
       {value.map((person, index) => (
         <View key={person.userId} style={styles.person}>
-          <PersonAvatar name={person.name} avatarUrl={person.avatarUrl} size={32} />
+          <NameAvatar name={person.name} avatarUrl={person.avatarUrl} size={32} />
           <AppText variant="bodyLarge" style={styles.name}>
             {isOrdered ? `${index + 1}. ${person.name}` : person.name}
           </AppText>

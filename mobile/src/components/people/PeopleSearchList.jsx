@@ -5,8 +5,8 @@ import { useMemberSearch } from '../../members/useMemberSearch';
 import { useEnterprise } from '../../session/sessionStore';
 import { SPACING } from '../../theme/tokens';
 import { ListRow } from '../ui/ListRow';
+import { NameAvatar } from '../ui/NameAvatar';
 import { OptionRow } from '../ui/OptionRow';
-import { PersonAvatar } from '../ui/PersonAvatar';
 import { ResourceList } from '../ui/ResourceList';
 import { SearchField } from '../ui/SearchField';
 
@@ -31,7 +31,7 @@ export function PeopleSearchList({
     const rowProps = {
       title: name,
       subtitle: title ?? email,
-      leading: <PersonAvatar name={name} avatarUrl={avatarUrl} />,
+      leading: <NameAvatar name={name} avatarUrl={avatarUrl} />,
       onPress: () => onToggle({ userId, name, avatarUrl }),
     };
     if (!selectedIds) return <ListRow {...rowProps} />;

@@ -7,8 +7,8 @@ import { saveAvatar } from '../../profile/avatarUpload';
 import { storeUser, useCurrentUser } from '../../session/sessionStore';
 import { SPACING } from '../../theme/tokens';
 import { ActionButton } from '../ui/ActionButton';
-import { ActionMenu } from '../ui/ActionMenu';
-import { PersonAvatar } from '../ui/PersonAvatar';
+import { MenuDialog } from '../ui/MenuDialog';
+import { NameAvatar } from '../ui/NameAvatar';
 import { SubmitError } from '../ui/SubmitError';
 
 /** A new photo is saved at once, apart from the form around it. */
@@ -44,7 +44,7 @@ export function AvatarEditor() {
   return (
     <>
       <View style={styles.editor}>
-        <PersonAvatar name={name} avatarUrl={avatarUrl} size={88} />
+        <NameAvatar name={name} avatarUrl={avatarUrl} size={88} />
         <ActionButton
           variant="text"
           label={t('profile.changePhoto')}
@@ -54,7 +54,7 @@ export function AvatarEditor() {
       </View>
       <SubmitError submission={change} />
       {isMenuOpen && (
-        <ActionMenu title={t('profile.changePhoto')} items={items} onClose={() => setIsMenuOpen(false)} />
+        <MenuDialog title={t('profile.changePhoto')} items={items} onClose={() => setIsMenuOpen(false)} />
       )}
     </>
   );

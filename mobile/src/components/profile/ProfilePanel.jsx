@@ -5,8 +5,8 @@ import { useCurrentUser, useEnterprise } from '../../session/sessionStore';
 import { CardAction } from '../contacts/CardAction';
 import { AppText } from '../ui/AppText';
 import { ListRow } from '../ui/ListRow';
+import { NameAvatar } from '../ui/NameAvatar';
 import { Panel } from '../ui/Panel';
-import { PersonAvatar } from '../ui/PersonAvatar';
 import { Row } from '../ui/Row';
 
 export function ProfilePanel() {
@@ -19,7 +19,7 @@ export function ProfilePanel() {
         aria-label={`${t('profile.edit')}, ${user.name}`}
         title={user.name}
         subtitle={enterprise.title}
-        leading={<PersonAvatar name={user.name} avatarUrl={user.avatarUrl} size={64} />}
+        leading={<NameAvatar name={user.name} avatarUrl={user.avatarUrl} size={64} />}
         onPress={() => router.push('/settings/profile')}
       >
         <AppText tone="neutral">{user.email ?? user.phone}</AppText>

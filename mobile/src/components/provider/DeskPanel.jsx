@@ -8,7 +8,7 @@ import { CountBadge } from '../ui/CountBadge';
 import { ListRow } from '../ui/ListRow';
 import { Panel } from '../ui/Panel';
 import { Row } from '../ui/Row';
-import { MetricTile } from './MetricTile';
+import { DeskFigureTile } from './DeskFigureTile';
 
 const COUNT_TONES = { unassigned: 'primary', mine: 'secondary', waiting: 'warning', disputed: 'error' };
 
@@ -36,7 +36,7 @@ export function DeskPanel({ provider }) {
     <Panel isList title={t('desk.title')}>
       <Row minItemWidth="40%" style={styles.counts}>
         {Object.entries(COUNT_TONES).map(([view, tone]) => (
-          <MetricTile
+          <DeskFigureTile
             key={view}
             label={t(`desk.views.${view}`)}
             value={counts?.[view]}

@@ -1,28 +1,28 @@
 import { MINUTE_MS } from '@daybench/rules/time';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../i18n/useFormatter';
-import { formatDuration } from '../../tickets/ticketText';
+import { formatTimeSpan } from '../../tickets/ticketText';
 import { ListRow } from '../ui/ListRow';
+import { NameAvatar } from '../ui/NameAvatar';
 import { Panel } from '../ui/Panel';
-import { PersonAvatar } from '../ui/PersonAvatar';
 import { Row } from '../ui/Row';
-import { MetricTile } from './MetricTile';
+import { DeskFigureTile } from './DeskFigureTile';
 import { StatusBars } from './StatusBars';
 
 export function MetricsContent({ metrics }) {
   const { t } = useTranslation();
   const { formatMoney, formatNumber } = useFormatter();
-  const formatMinutes = (minutes) => (minutes === null ? null : formatDuration(minutes * MINUTE_MS, t));
+  const formatMinutes = (minutes) => (minutes === null ? null : formatTimeSpan(minutes * MINUTE_MS, t));
   const formatRating = (rating) => (rating === null ? undefined : `★ ${formatNumber(rating)} / 5`);
 
   return (
     <>
       <Panel title={t('desk.lastDays', { days: metrics.dayCount })}>
         <Row minItemWidth={130}>
-          <MetricTile label={t('desk.timeToQuote')} value={formatMinutes(metrics.medianQuoteMin)} />
-          <MetricTile label={t('desk.timeToClose')} value={formatMinutes(metrics.medianCloseMin)} />
-          <MetricTile label={t('desk.closedTickets')} value={formatNumber(metrics.closedCount)} />
-          <MetricTile
+          <DeskFigureTile label={t('desk.timeToQuote')} value={formatMinutes(metrics.medianQuoteMin)} />
+          <DeskFigureTile label={t('desk.timeToClose')} value={formatMinutes(metrics.medianCloseMin)} />
+          <DeskFigureTile label={t('desk.closedTickets')} value={formatNumber(metrics.closedCount)} />
+          <DeskFigureTile
             label={t('desk.ratingCount', { count: metrics.ratingCount })}
             value={formatRating(metrics.averageRating)}
           />
@@ -33,8 +33,11 @@ export function MetricsContent({ metrics }) {
       </Panel>
       <Panel title={t('desk.money')}>
         <Row minItemWidth={130}>
-          <MetricTile label={t('ledger.held')} value={formatMoney(metrics.heldCents, metrics.currency)} />
-          <MetricTile label={t('desk.earned')} value={formatMoney(metrics.earnedCents, metrics.currency)} />
+          <DeskFigureTile label={t('ledger.held')} value={formatMoney(metrics.heldCents, metrics.currency)} />
+          <DeskFigureTile
+            label={t('desk.earned')}
+            value={formatMoney(metrics.earnedCents, metrics.currency)}
+          />
         </Row>
       </Panel>
       {metrics.agents.length > 0 && (
@@ -42,7 +45,7 @@ export function MetricsContent({ metrics }) {
           {metrics.agents.map(({ userId, name, closedCount, medianCloseMin, averageRating }) => (
             <ListRow
               key={userId}
-              leading={<PersonAvatar name={name} />}
+              leading={<NameAvatar name={name} />}
               title={name}
               subtitle={t('desk.agentSummary', {
                 count: closedCount,

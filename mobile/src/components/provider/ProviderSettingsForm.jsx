@@ -5,7 +5,7 @@ import { updateProvider } from '../../api/providerApi';
 import { useServerForm } from '../../data/useServerForm';
 import { showSuccessToast } from '../../feedback/toasts';
 import { goBack } from '../../navigation/navigationActions';
-import { AmountField } from '../money/AmountField';
+import { AmountField } from '../ui/AmountField';
 import { FormContent } from '../ui/FormContent';
 import { FormField } from '../ui/FormField';
 import { Panel } from '../ui/Panel';

@@ -10,7 +10,7 @@ import { AppText } from '../ui/AppText';
 import { EmptyState } from '../ui/EmptyState';
 import { ResourceView } from '../ui/ResourceView';
 import { Row } from '../ui/Row';
-import { StatusChip } from '../ui/StatusChip';
+import { StatusTag } from '../ui/StatusTag';
 import { SubmitError } from '../ui/SubmitError';
 import { QrImage } from './QrImage';
 
@@ -35,7 +35,7 @@ export function PersonalQrCode({ nonce, onRenew }) {
     return (
       <>
         <QrImage ref={imageRef} text={payload} label={t('qr.mine')} />
-        <StatusChip
+        <StatusTag
           label={t('qr.expiresIn', { time: formatTimer(remainingSeconds * SECOND_MS) })}
           tone={remainingSeconds < 60 ? 'warning' : 'neutral'}
           style={styles.countdown}

@@ -9,9 +9,9 @@ import { useFormatter } from '../../i18n/useFormatter';
 import { useEnterprise } from '../../session/sessionStore';
 import { SPACING } from '../../theme/tokens';
 import { openTicketForm } from '../../tickets/openTicketForm';
-import { IconHeading } from '../devices/IconHeading';
 import { ActionButton } from '../ui/ActionButton';
 import { AppText } from '../ui/AppText';
+import { IconHeading } from '../ui/IconHeading';
 import { Row } from '../ui/Row';
 import { SubmitError } from '../ui/SubmitError';
 

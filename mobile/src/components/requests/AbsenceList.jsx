@@ -1,10 +1,10 @@
 import { describeHalfDayRange } from '../../requests/requestText';
 import { useRequestFormat } from '../../requests/useRequestFormat';
 import { ListRow } from '../ui/ListRow';
+import { NameAvatar } from '../ui/NameAvatar';
 import { Notice } from '../ui/Notice';
 import { Panel } from '../ui/Panel';
-import { PersonAvatar } from '../ui/PersonAvatar';
-import { StatusChip } from '../ui/StatusChip';
+import { StatusTag } from '../ui/StatusTag';
 
 /** Who else is away during a leave request. `absences` are the first of `totalCount`. */
 export function AbsenceList({ absences, totalCount }) {
@@ -18,9 +18,9 @@ export function AbsenceList({ absences, totalCount }) {
           key={absence.userId + absence.firstHalfDay}
           title={absence.name}
           subtitle={describeHalfDayRange(absence, format)}
-          leading={<PersonAvatar name={absence.name} avatarUrl={absence.avatarUrl} size={32} />}
+          leading={<NameAvatar name={absence.name} avatarUrl={absence.avatarUrl} size={32} />}
           trailing={
-            absence.status === 'pending' && <StatusChip tone="warning" label={t('requests.requested')} />
+            absence.status === 'pending' && <StatusTag tone="warning" label={t('requests.requested')} />
           }
         />
       ))}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconAction } from '../ui/IconAction';
 import { ListRow } from '../ui/ListRow';
-import { PersonAvatar } from '../ui/PersonAvatar';
+import { NameAvatar } from '../ui/NameAvatar';
 
 export function ApproverRuleStepRow({ step, order, disabled, onMoveUp, onRemove }) {
   const { t } = useTranslation();
@@ -30,7 +30,7 @@ export function ApproverRuleStepRow({ step, order, disabled, onMoveUp, onRemove 
     <ListRow
       title={`${order}. ${name}`}
       leading={
-        <PersonAvatar
+        <NameAvatar
           name={name}
           avatarUrl={step.avatarUrl}
           icon={isDepartmentHead ? 'account-tie-outline' : undefined}

@@ -7,8 +7,8 @@ import { PeopleField } from '../people/PeopleField';
 import { ActionButton } from '../ui/ActionButton';
 import { AppText } from '../ui/AppText';
 import { FieldFrame } from '../ui/FieldFrame';
+import { NameAvatar } from '../ui/NameAvatar';
 import { Notice } from '../ui/Notice';
-import { PersonAvatar } from '../ui/PersonAvatar';
 import { Row } from '../ui/Row';
 
 /** `defaults` come from useRequestDefaults, and say whether the requester picks the approvers. */
@@ -23,7 +23,7 @@ export function ApproversField({ defaults, label, value, error, onChange }) {
       <FieldFrame label={label} hint={t('requests.fixedApproversHint')} error={error}>
         {approvers.map(({ userId, name, avatarUrl }, index) => (
           <Row key={userId} style={styles.approver}>
-            <PersonAvatar name={name} avatarUrl={avatarUrl} size={32} />
+            <NameAvatar name={name} avatarUrl={avatarUrl} size={32} />
             <AppText variant="bodyLarge" style={styles.name}>{`${index + 1}. ${name}`}</AppText>
           </Row>
         ))}

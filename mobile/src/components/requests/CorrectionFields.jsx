@@ -1,7 +1,7 @@
 import { PUNCH_KINDS } from '@daybench/rules/attendance/attendanceSchemas';
 import { useTranslation } from 'react-i18next';
-import { DateTimeField } from '../schedule/DateTimeField';
 import { ChoiceChips } from '../ui/ChoiceChips';
+import { DateTimeField } from '../ui/DateTimeField';
 import { FormField } from '../ui/FormField';
 import { Notice } from '../ui/Notice';
 import { Panel } from '../ui/Panel';

@@ -4,9 +4,9 @@ import { useRequestFormat } from '../../requests/useRequestFormat';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { ListRow } from '../ui/ListRow';
-import { PersonAvatar } from '../ui/PersonAvatar';
+import { NameAvatar } from '../ui/NameAvatar';
 import { Row } from '../ui/Row';
-import { StatusChip } from '../ui/StatusChip';
+import { StatusTag } from '../ui/StatusTag';
 
 export function RequestRow({ request, isSelected, onPress }) {
   const format = useRequestFormat();
@@ -14,7 +14,7 @@ export function RequestRow({ request, isSelected, onPress }) {
     <ListRow
       title={`${request.requesterName} · ${describeType(request, format)}`}
       subtitle={describeDates(request, format)}
-      leading={<PersonAvatar name={request.requesterName} avatarUrl={request.requesterAvatarUrl} />}
+      leading={<NameAvatar name={request.requesterName} avatarUrl={request.requesterAvatarUrl} />}
       trailing={null}
       isSelected={isSelected}
       onPress={onPress}
@@ -25,7 +25,7 @@ export function RequestRow({ request, isSelected, onPress }) {
         </AppText>
       )}
       <Row style={styles.footer}>
-        <StatusChip {...describeStatus(request, format)} />
+        <StatusTag {...describeStatus(request, format)} />
         <AppText variant="titleSmall">{describeQuantity(request, format)}</AppText>
       </Row>
     </ListRow>

@@ -7,21 +7,21 @@ import {
   listRequestFields,
 } from '../../requests/requestText';
 import { useRequestFormat } from '../../requests/useRequestFormat';
+import { BalanceMeter } from '../allowances/BalanceMeter';
 import { AttachmentList } from '../files/AttachmentList';
 import { AppText } from '../ui/AppText';
 import { DetailItem } from '../ui/DetailItem';
+import { NameAvatar } from '../ui/NameAvatar';
 import { Panel } from '../ui/Panel';
-import { PersonAvatar } from '../ui/PersonAvatar';
 import { Row } from '../ui/Row';
-import { StatusChip } from '../ui/StatusChip';
-import { BalanceMeter } from '../allowances/BalanceMeter';
+import { StatusTag } from '../ui/StatusTag';
 
 export function RequestSummary({ request }) {
   const format = useRequestFormat();
   return (
     <Panel>
       <Row style={styles.requester}>
-        <PersonAvatar name={request.requesterName} avatarUrl={request.requesterAvatarUrl} size={44} />
+        <NameAvatar name={request.requesterName} avatarUrl={request.requesterAvatarUrl} size={44} />
         <View style={styles.names}>
           <AppText role="heading" aria-level={2} variant="titleMedium">
             {request.requesterName}
@@ -31,7 +31,7 @@ export function RequestSummary({ request }) {
       </Row>
       <Row style={styles.headline}>
         <AppText variant="headlineSmall">{describeQuantity(request, format)}</AppText>
-        <StatusChip {...describeStatus(request, format)} style={styles.status} />
+        <StatusTag {...describeStatus(request, format)} style={styles.status} />
       </Row>
       <Divider />
       {listRequestFields(request, format).map(([label, value]) => (

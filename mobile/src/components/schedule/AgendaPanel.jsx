@@ -3,7 +3,7 @@ import { toEpochMs } from '@daybench/rules/time';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../i18n/useFormatter';
-import { getEntryKey } from '../../schedule/entryAppearance';
+import { getAgendaKey } from '../../schedule/entryAppearance';
 import { useNow } from '../../session/serverClock';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
@@ -29,7 +29,7 @@ export function AgendaPanel({ title, entries, date, maxRowCount = Infinity }) {
   return (
     <Panel isList title={title} role="region" aria-label={title}>
       {pickRelevantEntries(dayEntries, maxRowCount, now).map((entry) => (
-        <AgendaRow key={getEntryKey(entry)} entry={entry} date={date} now={now} />
+        <AgendaRow key={getAgendaKey(entry)} entry={entry} date={date} now={now} />
       ))}
       {dayEntries.length > maxRowCount && (
         <ListRow

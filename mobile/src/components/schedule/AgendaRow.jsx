@@ -6,7 +6,7 @@ import { getEntryAppearance, getEntryTitle } from '../../schedule/entryAppearanc
 import { useEntryTimeFormatter } from '../../schedule/useEntryTimeFormatter';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
-import { StatusChip } from '../ui/StatusChip';
+import { StatusTag } from '../ui/StatusTag';
 
 const STATE_TONES = { pending: 'warning', declined: 'neutral', ongoing: 'success' };
 
@@ -22,7 +22,7 @@ export function AgendaRow({ entry, date, now }) {
   const state = getEntryState(entry, now);
   const chip = state && (
     <View>
-      <StatusChip tone={STATE_TONES[state]} label={t(`schedule.states.${state}`)} />
+      <StatusTag tone={STATE_TONES[state]} label={t(`schedule.states.${state}`)} />
     </View>
   );
   return (

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { getEntryAppearance, getEntryKey } from '../../schedule/entryAppearance';
+import { getEntryAppearance, getAgendaKey } from '../../schedule/entryAppearance';
 import { RADIUS } from '../../theme/tokens';
 import { Icon } from '../ui/Icon';
 
@@ -14,7 +14,7 @@ export function DayMarkers({ icon, tone, entries }) {
       {Boolean(icon) && <Icon name={icon} tone={tone} size={13} />}
       {entries.slice(-MAX_DOT_COUNT).map((entry) => (
         <View
-          key={getEntryKey(entry)}
+          key={getAgendaKey(entry)}
           style={[styles.dot, { backgroundColor: tones[getEntryAppearance(entry).tone].color }]}
         />
       ))}

@@ -7,7 +7,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useFormatter } from '../../i18n/useFormatter';
 import { layOutEntries, listHourStarts } from '../../schedule/dayLayout';
-import { getEntryKey } from '../../schedule/entryAppearance';
+import { getAgendaKey } from '../../schedule/entryAppearance';
 import { useNow } from '../../session/serverClock';
 import { scaleWithText } from '../../theme/fontScale';
 import { RADIUS, SIZES, SPACING } from '../../theme/tokens';
@@ -69,7 +69,7 @@ export function DayTimeline({ date, entries }) {
       width: `${100 / columnCount}%`,
     };
     return (
-      <View key={getEntryKey(entry)} style={[styles.frame, frame]}>
+      <View key={getAgendaKey(entry)} style={[styles.frame, frame]}>
         <EntryBlock
           entry={entry}
           date={date}

@@ -2,7 +2,7 @@ import { listDayEntries } from '@daybench/rules/events/scheduleEntries';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useFormatter } from '../../i18n/useFormatter';
-import { getEntryKey } from '../../schedule/entryAppearance';
+import { getAgendaKey } from '../../schedule/entryAppearance';
 import { SIZES, SPACING } from '../../theme/tokens';
 import { DateSwitcher } from '../ui/DateSwitcher';
 import { ResourceContent } from '../ui/ResourceContent';
@@ -25,7 +25,7 @@ export function DayView({ schedule, date, onSelect }) {
         {pinnedEntries.length > 0 && (
           <ScrollView style={styles.pinnedScroller} contentContainerStyle={styles.pinnedEntries}>
             {pinnedEntries.map((entry) => (
-              <EntryBlock key={getEntryKey(entry)} entry={entry} date={date} style={styles.pinnedEntry} />
+              <EntryBlock key={getAgendaKey(entry)} entry={entry} date={date} style={styles.pinnedEntry} />
             ))}
           </ScrollView>
         )}

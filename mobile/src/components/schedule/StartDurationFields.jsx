@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DateTimeField } from '../ui/DateTimeField';
 import { FormField } from '../ui/FormField';
 import { SelectField } from '../ui/SelectField';
-import { DateTimeField } from './DateTimeField';
 
 /** The instant `start` and the `durationMin` of `form`. A saved duration is offered even if `durationsMin` lacks it. */
 export function StartDurationFields({ form, durationsMin }) {

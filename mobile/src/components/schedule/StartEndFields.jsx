@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { DateTimeField } from '../ui/DateTimeField';
 import { FormField } from '../ui/FormField';
-import { DateTimeField } from './DateTimeField';
 
 /** The instants `start` and `end` of `form`. `timeZone` defaults to the viewer's. */
 export function StartEndFields({ form, timeZone, onStartChange }) {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { joinDetails } from '../../contacts/directoryEntries';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
-import { StatusChip } from '../ui/StatusChip';
+import { StatusTag } from '../ui/StatusTag';
 
 const STATUS_TONES = { new: 'success', problem: 'error' };
 
@@ -20,7 +20,7 @@ export function ImportRow({ item }) {
           </AppText>
           {name && <AppText variant="bodyLarge">{name}</AppText>}
         </View>
-        <StatusChip label={t(`staffImport.statuses.${status}`)} tone={STATUS_TONES[status]} />
+        <StatusTag label={t(`staffImport.statuses.${status}`)} tone={STATUS_TONES[status]} />
       </View>
       {lines.length > 0 && <AppText tone="neutral">{lines.join('\n')}</AppText>}
       {problems.length > 0 && (

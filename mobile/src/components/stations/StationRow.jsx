@@ -4,7 +4,7 @@ import { formatDistance } from '../../i18n/formatDistance';
 import { AppText } from '../ui/AppText';
 import { ListRow } from '../ui/ListRow';
 import { Row } from '../ui/Row';
-import { StatusChip } from '../ui/StatusChip';
+import { StatusTag } from '../ui/StatusTag';
 
 export function StationRow({ station, now, onPress }) {
   const { t } = useTranslation();
@@ -18,7 +18,7 @@ export function StationRow({ station, now, onPress }) {
       onPress={onPress}
     >
       <Row>
-        <StatusChip
+        <StatusTag
           tone={isOpen ? 'success' : 'neutral'}
           label={t(isOpen ? 'stations.open' : 'stations.closed')}
         />

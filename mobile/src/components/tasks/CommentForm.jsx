@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { postTaskComment } from '../../api/taskListApi';
-import { removeSentText, saveDraft, useDraft } from '../../chats/draftStore';
+import { removeSentText, saveDraft, useDraft } from '../../data/draftStore';
 import { useSubmit } from '../../data/useSubmit';
 import { ActionButton } from '../ui/ActionButton';
 import { SubmitError } from '../ui/SubmitError';

@@ -5,7 +5,7 @@ import { useAttachments } from '../../files/useAttachments';
 import { useEnterprise } from '../../session/sessionStore';
 import { AttachmentField } from '../files/AttachmentField';
 import { PersonField } from '../people/PersonField';
-import { DateTimeField } from '../schedule/DateTimeField';
+import { DateTimeField } from '../ui/DateTimeField';
 import { FormContent } from '../ui/FormContent';
 import { FormField } from '../ui/FormField';
 import { Panel } from '../ui/Panel';

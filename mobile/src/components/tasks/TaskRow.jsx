@@ -6,10 +6,10 @@ import { useDayFormatter } from '../../schedule/useDayFormatter';
 import { useCurrentUser } from '../../session/sessionStore';
 import { TASK_STATUS_APPEARANCE } from '../../tasks/taskAppearance';
 import { SPACING } from '../../theme/tokens';
-import { IconText } from '../schedule/IconText';
 import { AppText } from '../ui/AppText';
 import { IconAction } from '../ui/IconAction';
-import { StatusChip } from '../ui/StatusChip';
+import { IconText } from '../ui/IconText';
+import { StatusTag } from '../ui/StatusTag';
 import { Touchable } from '../ui/Touchable';
 
 export function TaskRow({ task, isSelected, onPress, onToggle }) {
@@ -43,8 +43,8 @@ export function TaskRow({ task, isSelected, onPress, onToggle }) {
           {title}
         </AppText>
         <View style={styles.facts}>
-          {isOverdue && <StatusChip tone="error" label={t('tasks.overdue')} />}
-          {status === 'doing' && <StatusChip tone="primary" label={t('tasks.statuses.doing')} />}
+          {isOverdue && <StatusTag tone="error" label={t('tasks.overdue')} />}
+          {status === 'doing' && <StatusTag tone="primary" label={t('tasks.statuses.doing')} />}
           {due !== null && !isDone && (
             <IconText
               icon="flag-outline"

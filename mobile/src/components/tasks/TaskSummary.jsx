@@ -8,10 +8,10 @@ import { AttachmentList } from '../files/AttachmentList';
 import { AppText } from '../ui/AppText';
 import { DetailItem } from '../ui/DetailItem';
 import { MenuButton } from '../ui/MenuButton';
+import { NameAvatar } from '../ui/NameAvatar';
 import { Panel } from '../ui/Panel';
-import { PersonAvatar } from '../ui/PersonAvatar';
 import { Row } from '../ui/Row';
-import { StatusChip } from '../ui/StatusChip';
+import { StatusTag } from '../ui/StatusTag';
 
 export function TaskSummary({ task, menuItems }) {
   const { t } = useTranslation();
@@ -24,11 +24,11 @@ export function TaskSummary({ task, menuItems }) {
             {task.title}
           </AppText>
           <Row>
-            <StatusChip
+            <StatusTag
               tone={TASK_STATUS_APPEARANCE[task.status].tone}
               label={t(`tasks.statuses.${task.status}`)}
             />
-            {isTaskOverdue(task, now) && <StatusChip tone="error" label={t('tasks.overdue')} />}
+            {isTaskOverdue(task, now) && <StatusTag tone="error" label={t('tasks.overdue')} />}
           </Row>
         </View>
         <View style={styles.menu}>
@@ -38,7 +38,7 @@ export function TaskSummary({ task, menuItems }) {
       <Row minItemWidth={156}>
         <DetailItem label={t('tasks.fields.assignee')}>
           <View style={styles.person}>
-            <PersonAvatar name={task.assigneeName} avatarUrl={task.assigneeAvatarUrl} size={22} />
+            <NameAvatar name={task.assigneeName} avatarUrl={task.assigneeAvatarUrl} size={22} />
             <AppText variant="bodyLarge" style={styles.name}>
               {task.assigneeName}
             </AppText>

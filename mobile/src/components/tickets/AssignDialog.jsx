@@ -5,8 +5,8 @@ import { useSubmit } from '../../data/useSubmit';
 import { useAgents } from '../../provider/providerResources';
 import { SPACING } from '../../theme/tokens';
 import { AppDialog } from '../ui/AppDialog';
+import { NameAvatar } from '../ui/NameAvatar';
 import { OptionRow } from '../ui/OptionRow';
-import { PersonAvatar } from '../ui/PersonAvatar';
 import { ResourceContent } from '../ui/ResourceContent';
 import { SubmitError } from '../ui/SubmitError';
 
@@ -22,7 +22,7 @@ export function AssignDialog({ ticket, button, onChanged, onClose }) {
     return (
       <OptionRow
         key={userId}
-        leading={<PersonAvatar name={name} avatarUrl={avatarUrl} />}
+        leading={<NameAvatar name={name} avatarUrl={avatarUrl} />}
         title={name}
         subtitle={t('desk.activeCount', { count: activeCount })}
         isChecked={isAssigned}

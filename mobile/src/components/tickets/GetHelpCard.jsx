@@ -8,7 +8,7 @@ import { IconTile } from '../ui/IconTile';
 import { Notice } from '../ui/Notice';
 import { Panel } from '../ui/Panel';
 import { Row } from '../ui/Row';
-import { StatusChip } from '../ui/StatusChip';
+import { StatusTag } from '../ui/StatusTag';
 
 /** `provider` is undefined while it loads, and null if the server has none. */
 export function GetHelpCard({ provider }) {
@@ -19,7 +19,7 @@ export function GetHelpCard({ provider }) {
         <IconTile icon="face-agent" size={56} />
         <View style={styles.texts}>
           <AppText variant="titleMedium">{provider?.name ?? t('itHome.title')}</AppText>
-          <StatusChip
+          <StatusTag
             label={t(provider?.isStaffed ? 'itHome.staffed' : 'itHome.unstaffed')}
             tone={provider?.isStaffed ? 'success' : 'neutral'}
           />

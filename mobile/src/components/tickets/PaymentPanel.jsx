@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../i18n/useFormatter';
 import { useNow } from '../../session/serverClock';
-import { describePaymentStatus, formatDuration } from '../../tickets/ticketText';
+import { describePaymentStatus, formatTimeSpan } from '../../tickets/ticketText';
 import { PaymentInstructions } from '../ledger/PaymentInstructions';
 import { AppText } from '../ui/AppText';
 import { Notice } from '../ui/Notice';
 import { Panel } from '../ui/Panel';
 import { Row } from '../ui/Row';
-import { StatusChip } from '../ui/StatusChip';
+import { StatusTag } from '../ui/StatusTag';
 import { MoneyFlow } from './MoneyFlow';
 
 export function PaymentPanel({ ticket, provider }) {
@@ -25,7 +25,7 @@ export function PaymentPanel({ ticket, provider }) {
       <View>
         <Row style={styles.heading}>
           <AppText variant="headlineSmall">{formatAmount(ticket.quoteCents)}</AppText>
-          <StatusChip {...describePaymentStatus(ticket, t)} style={styles.chip} />
+          <StatusTag {...describePaymentStatus(ticket, t)} style={styles.chip} />
         </Row>
         {status !== 'cancelled' && (
           <AppText tone="neutral">
@@ -39,7 +39,7 @@ export function PaymentPanel({ ticket, provider }) {
           tone="warning"
           icon="timer-sand"
           message={t('tickets.releaseCountdown', {
-            duration: formatDuration(toEpochMs(releaseAt) - now, t),
+            duration: formatTimeSpan(toEpochMs(releaseAt) - now, t),
             time: formatInstant(releaseAt, 'dateTime'),
           })}
         />

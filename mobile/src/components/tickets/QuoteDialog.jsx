@@ -2,7 +2,7 @@ import { formatAmountInput, parseAmountInput } from '@daybench/rules/money';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useTicketActionForm } from '../../tickets/useTicketActionForm';
-import { AmountField } from '../money/AmountField';
+import { AmountField } from '../ui/AmountField';
 import { FormDialog } from '../ui/FormDialog';
 import { FormField } from '../ui/FormField';
 import { FundingNotice } from './FundingNotice';

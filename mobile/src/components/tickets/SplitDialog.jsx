@@ -2,7 +2,7 @@ import { parseAmountInput } from '@daybench/rules/money';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../i18n/useFormatter';
 import { useTicketActionForm } from '../../tickets/useTicketActionForm';
-import { AmountField } from '../money/AmountField';
+import { AmountField } from '../ui/AmountField';
 import { AppText } from '../ui/AppText';
 import { FormDialog } from '../ui/FormDialog';
 import { FormField } from '../ui/FormField';

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../ui/AppText';
-import { PersonAvatar } from '../ui/PersonAvatar';
+import { NameAvatar } from '../ui/NameAvatar';
 
 export function TicketParty({ name, avatarUrl, captions }) {
   return (
     <View style={styles.party}>
-      <PersonAvatar name={name} avatarUrl={avatarUrl} size={36} />
+      <NameAvatar name={name} avatarUrl={avatarUrl} size={36} />
       <View style={styles.texts}>
         <AppText variant="bodyLarge">{name}</AppText>
         <AppText variant="bodySmall" tone="neutral">

@@ -10,7 +10,7 @@ import { AppText } from '../ui/AppText';
 import { Notice } from '../ui/Notice';
 import { Panel } from '../ui/Panel';
 import { Row } from '../ui/Row';
-import { StatusChip } from '../ui/StatusChip';
+import { StatusTag } from '../ui/StatusTag';
 import { ProcessSteps } from './ProcessSteps';
 import { StatusComment } from './StatusComment';
 import { TicketChatButton } from './TicketChatButton';
@@ -35,7 +35,7 @@ export function TicketProgress({ ticket, isProviderMissing }) {
       <View style={styles.heading}>
         <Row style={styles.caption}>
           <AppText tone="neutral">{t('tickets.number', { number: ticket.number })}</AppText>
-          <StatusChip {...describeTicketStatus(ticket, t)} />
+          <StatusTag {...describeTicketStatus(ticket, t)} />
         </Row>
         <AppText role="heading" aria-level={2} variant="titleLarge" selectable>
           {ticket.device}

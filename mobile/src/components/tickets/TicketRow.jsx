@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../i18n/useFormatter';
 import { describePaymentStatus, describeTicketStatus } from '../../tickets/ticketText';
-import { StatusChip } from '../ui/StatusChip';
+import { StatusTag } from '../ui/StatusTag';
 import { TicketRowLayout } from './TicketRowLayout';
 
 /** A ticket as its customer sees it in a list: the price, and where the money is. */
@@ -17,8 +17,8 @@ export function TicketRow({ ticket, isSelected, onPress }) {
       isSelected={isSelected}
       onPress={onPress}
     >
-      <StatusChip {...describeTicketStatus(ticket, t)} />
-      <StatusChip {...describePaymentStatus(ticket, t)} />
+      <StatusTag {...describeTicketStatus(ticket, t)} />
+      <StatusTag {...describePaymentStatus(ticket, t)} />
     </TicketRowLayout>
   );
 }

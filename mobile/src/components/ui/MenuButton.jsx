@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionMenu } from './ActionMenu';
 import { IconAction } from './IconAction';
+import { MenuDialog } from './MenuDialog';
 
-/** An IconAction that opens an ActionMenu of `items`. It renders nothing when there are none. */
+/** An IconAction that opens an MenuDialog of `items`. It renders nothing when there are none. */
 export function MenuButton({ items, label, icon = 'dots-vertical', ...props }) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
@@ -12,7 +12,7 @@ export function MenuButton({ items, label, icon = 'dots-vertical', ...props }) {
   return (
     <>
       <IconAction icon={icon} label={title} onPress={() => setIsOpen(true)} {...props} />
-      {isOpen && <ActionMenu title={title} items={items} onClose={() => setIsOpen(false)} />}
+      {isOpen && <MenuDialog title={title} items={items} onClose={() => setIsOpen(false)} />}
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { listMonthWeeks } from '../../calendar/monthLayout';
+import { listMonthWeeks } from '../../i18n/monthLayout';
 import { useFormatter } from '../../i18n/useFormatter';
 import { RADIUS, SIZES, SPACING } from '../../theme/tokens';
 import { AppText } from './AppText';

@@ -4,7 +4,7 @@ import { confirmSetupStep } from '../../api/workbenchApi';
 import { useSubmit } from '../../data/useSubmit';
 import { useEnterprise } from '../../session/sessionStore';
 import { Panel } from '../ui/Panel';
-import { StatusChip } from '../ui/StatusChip';
+import { StatusTag } from '../ui/StatusTag';
 import { SubmitError } from '../ui/SubmitError';
 import { SetupStepRow } from './SetupStepRow';
 
@@ -23,7 +23,7 @@ export function SetupCard({ progress }) {
       <Panel
         isList
         title={t('workbench.setup.title')}
-        action={<StatusChip tone="primary" label={progressText} />}
+        action={<StatusTag tone="primary" label={progressText} />}
       >
         {pendingSteps.map((step) => (
           <SetupStepRow

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { NotificationBell } from '../../../../src/components/notifications/NotificationBell';
+import { InboxButton } from '../../../../src/components/notifications/InboxButton';
 import { ResourceView } from '../../../../src/components/ui/ResourceView';
 import { Screen } from '../../../../src/components/ui/Screen';
 import { ScrollContent } from '../../../../src/components/ui/ScrollContent';
@@ -24,7 +24,7 @@ export default function WorkbenchScreen() {
       isFullWidth
       title={enterprise.name}
       subtitle={t(`roles.${enterprise.role}`)}
-      actions={<NotificationBell />}
+      actions={<InboxButton />}
     >
       <ScrollContent onRefresh={workbench.reload}>
         <Greeting today={today} />

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { LinkPanel } from '../../../../src/components/profile/LinkPanel';
 import { ProfilePanel } from '../../../../src/components/profile/ProfilePanel';
 import { CountBadge } from '../../../../src/components/ui/CountBadge';
+import { LinkPanel } from '../../../../src/components/ui/LinkPanel';
 import { ListRow } from '../../../../src/components/ui/ListRow';
 import { Panel } from '../../../../src/components/ui/Panel';
 import { Screen } from '../../../../src/components/ui/Screen';

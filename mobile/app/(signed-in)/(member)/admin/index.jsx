@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { LinkPanel } from '../../../../src/components/profile/LinkPanel';
 import { Columns } from '../../../../src/components/ui/Columns';
+import { LinkPanel } from '../../../../src/components/ui/LinkPanel';
 import { Screen } from '../../../../src/components/ui/Screen';
 import { ScrollContent } from '../../../../src/components/ui/ScrollContent';
 import { useServices } from '../../../../src/services/servicesContext';

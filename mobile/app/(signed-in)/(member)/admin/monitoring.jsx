@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useMonitoring } from '../../../../src/alerts/alertResources';
-import { updateMonitoring } from '../../../../src/api/monitoringApi';
+import { updateMonitoring } from '../../../../src/api/alertSetupApi';
 import { AlertTokenPanel } from '../../../../src/components/alerts/AlertTokenPanel';
 import { HookPanel } from '../../../../src/components/alerts/HookPanel';
 import { Panel } from '../../../../src/components/ui/Panel';

@@ -7,7 +7,7 @@ import { Panel } from '../../../../src/components/ui/Panel';
 import { ResourceView } from '../../../../src/components/ui/ResourceView';
 import { Screen } from '../../../../src/components/ui/Screen';
 import { ScrollContent } from '../../../../src/components/ui/ScrollContent';
-import { StatusChip } from '../../../../src/components/ui/StatusChip';
+import { StatusTag } from '../../../../src/components/ui/StatusTag';
 import { SubmitError } from '../../../../src/components/ui/SubmitError';
 import { useSubmit } from '../../../../src/data/useSubmit';
 import { usePlans } from '../../../../src/enterprises/usePlans';
@@ -28,7 +28,7 @@ export default function PlanScreen() {
       <Panel
         key={id}
         title={name}
-        action={isCurrent && <StatusChip label={t('plan.current')} tone="success" />}
+        action={isCurrent && <StatusTag label={t('plan.current')} tone="success" />}
       >
         <AppText variant="headlineSmall">
           {t(`plan.prices.${period}`, { price: formatMoney(priceCents, currency) })}

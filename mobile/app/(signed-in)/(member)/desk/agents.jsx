@@ -4,7 +4,7 @@ import { updateMember } from '../../../../src/api/memberApi';
 import { PeoplePicker } from '../../../../src/components/people/PeoplePicker';
 import { IconAction } from '../../../../src/components/ui/IconAction';
 import { ListRow } from '../../../../src/components/ui/ListRow';
-import { PersonAvatar } from '../../../../src/components/ui/PersonAvatar';
+import { NameAvatar } from '../../../../src/components/ui/NameAvatar';
 import { ResourceList } from '../../../../src/components/ui/ResourceList';
 import { Screen } from '../../../../src/components/ui/Screen';
 import { SubmitError } from '../../../../src/components/ui/SubmitError';
@@ -45,7 +45,7 @@ export default function AgentsScreen() {
     );
     return (
       <ListRow
-        leading={<PersonAvatar name={name} avatarUrl={avatarUrl} />}
+        leading={<NameAvatar name={name} avatarUrl={avatarUrl} />}
         title={name}
         subtitle={`${t(`roles.${role}`)} · ${t('desk.activeCount', { count: activeCount })}`}
         trailing={removeAction}

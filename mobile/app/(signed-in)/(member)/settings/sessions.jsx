@@ -7,7 +7,7 @@ import { IconTile } from '../../../../src/components/ui/IconTile';
 import { ListRow } from '../../../../src/components/ui/ListRow';
 import { ResourceList } from '../../../../src/components/ui/ResourceList';
 import { Screen } from '../../../../src/components/ui/Screen';
-import { StatusChip } from '../../../../src/components/ui/StatusChip';
+import { StatusTag } from '../../../../src/components/ui/StatusTag';
 import { SubmitError } from '../../../../src/components/ui/SubmitError';
 import { useSubmit } from '../../../../src/data/useSubmit';
 import { useFormatter } from '../../../../src/i18n/useFormatter';
@@ -40,7 +40,7 @@ export default function SessionsScreen() {
         }
       >
         {isCurrent ? (
-          <StatusChip label={t('sessions.current')} tone="success" />
+          <StatusTag label={t('sessions.current')} tone="success" />
         ) : (
           <AppText tone="neutral">
             {t('sessions.lastUsed', { time: formatInstant(lastUsedAt, 'dateTime') })}

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { ListRow } from '../ui/ListRow';
-import { Panel } from '../ui/Panel';
+import { ListRow } from './ListRow';
+import { Panel } from './Panel';
 
 /** A card of rows that open other screens. `links` are `{ icon, labelKey, path }`, plus any ListRow props. */
 export function LinkPanel({ title, links }) {

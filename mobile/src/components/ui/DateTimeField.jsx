@@ -4,9 +4,9 @@ import { useFormatter } from '../../i18n/useFormatter';
 import { getNow } from '../../session/serverClock';
 import { scaleWithText } from '../../theme/fontScale';
 import { SIZES, SPACING } from '../../theme/tokens';
-import { DateField } from '../ui/DateField';
-import { FieldFrame } from '../ui/FieldFrame';
-import { TimeField } from '../ui/TimeField';
+import { DateField } from './DateField';
+import { FieldFrame } from './FieldFrame';
+import { TimeField } from './TimeField';
 
 const DATE_WIDTH = 172;
 const TIME_WIDTH = 112;

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme/tokens';
-import { AppText } from '../ui/AppText';
-import { Icon } from '../ui/Icon';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
 
 /** A short secondary fact after its icon. */
 export function IconText({ icon, text, tone = 'neutral' }) {

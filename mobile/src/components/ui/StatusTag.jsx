@@ -3,7 +3,7 @@ import { useTheme } from 'react-native-paper';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from './AppText';
 
-export function StatusChip({ label, tone = 'neutral', style }) {
+export function StatusTag({ label, tone = 'neutral', style }) {
   const { tones } = useTheme();
   return (
     <View style={[styles.chip, { backgroundColor: tones[tone].tint }, style]}>

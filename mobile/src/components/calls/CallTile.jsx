@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { AppText } from '../ui/AppText';
-import { PersonAvatar } from '../ui/PersonAvatar';
-import { TileLabel } from './TileLabel';
 import { useCallStore } from '../../meetings/callStore';
 import { useServices } from '../../services/servicesContext';
 import { RADIUS, SPACING } from '../../theme/tokens';
+import { AppText } from '../ui/AppText';
+import { NameAvatar } from '../ui/NameAvatar';
+import { TileLabel } from './TileLabel';
 
 const MIN_AVATAR_SIZE = 28;
 const MAX_AVATAR_SIZE = 112;
@@ -23,7 +23,7 @@ function listStates({ isConnected, devices }, isSpeaking) {
   return states.filter(Boolean);
 }
 
-export function ParticipantTile({ tile, frame }) {
+export function CallTile({ tile, frame }) {
   const { t } = useTranslation();
   const { colors, tones } = useTheme();
   const { VideoView } = useServices().meetingClient;
@@ -49,7 +49,7 @@ export function ParticipantTile({ tile, frame }) {
       {hasVideo ? (
         <VideoView userId={userId} isLocal={isLocal} fit={devices.screen ? 'contain' : 'cover'} />
       ) : (
-        <PersonAvatar name={name} avatarUrl={avatarUrl} size={avatarSize} />
+        <NameAvatar name={name} avatarUrl={avatarUrl} size={avatarSize} />
       )}
       {!hasVideo && captionState && shortSide >= MIN_CAPTIONED_TILE_SIZE && (
         <AppText tone="neutral">{t(`call.tileStates.${captionState}`)}</AppText>

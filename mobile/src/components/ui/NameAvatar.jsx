@@ -22,7 +22,7 @@ function hashName(name) {
 }
 
 /** Shows `avatarUrl`, or else `icon`, or else the initials of `name`. */
-export function PersonAvatar({ name, avatarUrl, icon, size = 40 }) {
+export function NameAvatar({ name, avatarUrl, icon, size = 40 }) {
   const { colors, tones } = useTheme();
   const backgroundColor = tones[AVATAR_TONES[hashName(name ?? '') % AVATAR_TONES.length]].color;
   return (

@@ -1,7 +1,7 @@
 import { parseAmountInput } from '@daybench/rules/money';
 import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native-paper';
-import { TextField } from '../ui/TextField';
+import { TextField } from './TextField';
 
 /**
  * `value` is the typed text. A form submits `parseAmountInput(value, locale).cents ?? NaN`. When its schema

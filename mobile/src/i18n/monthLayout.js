@@ -1,7 +1,7 @@
 import { addDaysToDate, getIsoWeekday, getMonthRange, listDates } from '@daybench/rules/time';
 
 /** The ISO weekday on which the week starts: Sunday in Taiwan, Monday in France, China and the UK. */
-export function getFirstWeekday(locale) {
+function getFirstWeekday(locale) {
   return locale === 'zh-Hant' ? 7 : 1;
 }
 

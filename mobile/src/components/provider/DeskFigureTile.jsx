@@ -5,7 +5,7 @@ import { AppText } from '../ui/AppText';
 import { Touchable } from '../ui/Touchable';
 
 /** A figure above its label. A missing `value` shows a dash. */
-export function MetricTile({ label, value, tone, onPress }) {
+export function DeskFigureTile({ label, value, tone, onPress }) {
   const { colors, tones } = useTheme();
   const Container = onPress ? Touchable : View;
   return (

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useUnreadNotificationCount } from '../../notifications/notificationResources';
 import { IconAction } from '../ui/IconAction';
 
-export function NotificationBell() {
+export function InboxButton() {
   const { t } = useTranslation();
   const unreadCount = useUnreadNotificationCount();
   return (

@@ -3,10 +3,6 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { declineCall } from '../../api/meetingApi';
-import { CapacityNotice } from '../meetings/CapacityNotice';
-import { AppDialog } from '../ui/AppDialog';
-import { AppText } from '../ui/AppText';
-import { PersonAvatar } from '../ui/PersonAvatar';
 import { useSubmit } from '../../data/useSubmit';
 import { useDeviceStore } from '../../device/deviceStore';
 import { useCallStore } from '../../meetings/callStore';
@@ -14,10 +10,14 @@ import { startRingtone } from '../../meetings/ringtone';
 import { openCallScreen } from '../../meetings/useStartCall';
 import { useServices } from '../../services/servicesContext';
 import { SPACING } from '../../theme/tokens';
+import { CapacityNotice } from '../meetings/CapacityNotice';
+import { AppDialog } from '../ui/AppDialog';
+import { AppText } from '../ui/AppText';
+import { NameAvatar } from '../ui/NameAvatar';
 import { CallButton } from './CallButton';
 
 /** Closing the dialog silences the call without declining it. */
-export function IncomingCallDialog({ meeting, onDismiss }) {
+export function RingingCallDialog({ meeting, onDismiss }) {
   const { t } = useTranslation();
   const { push } = useServices();
   const { id, enterpriseId, host, mode, invitees } = meeting;
@@ -60,7 +60,7 @@ export function IncomingCallDialog({ meeting, onDismiss }) {
   return (
     <AppDialog title={title} hasInput onClose={onDismiss}>
       <View style={styles.caller}>
-        <PersonAvatar name={host.name} avatarUrl={host.avatarUrl} size={88} />
+        <NameAvatar name={host.name} avatarUrl={host.avatarUrl} size={88} />
         <AppText variant="headlineSmall" style={styles.centered}>
           {host.name}
         </AppText>

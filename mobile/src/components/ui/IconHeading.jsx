@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme/tokens';
-import { AppText } from '../ui/AppText';
-import { IconTile } from '../ui/IconTile';
+import { AppText } from './AppText';
+import { IconTile } from './IconTile';
 
 /** The heading of a card. `children` go under the title. */
 export function IconHeading({ icon, tone, title, children }) {

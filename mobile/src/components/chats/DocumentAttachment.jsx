@@ -15,7 +15,7 @@ function formatFileSize(size, t) {
   return t('chats.megabytes', { value: Number((kilobytes / KILOBYTE).toFixed(1)) });
 }
 
-export function FileAttachment({ file, onLongPress }) {
+export function DocumentAttachment({ file, onLongPress }) {
   const { t } = useTranslation();
   const download = useFileDownload();
   return (

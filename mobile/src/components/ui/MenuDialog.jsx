@@ -2,7 +2,7 @@ import { AppDialog } from './AppDialog';
 import { ListRow } from './ListRow';
 
 /** A dialog of `items` (`{ label, icon, isDestructive, onPress }`) under `header`. Falsy items are skipped. */
-export function ActionMenu({ title, header, items, onClose }) {
+export function MenuDialog({ title, header, items, onClose }) {
   function selectItem(item) {
     onClose();
     item.onPress();
