@@ -30,7 +30,7 @@ test('an event reaches 25 members at a time, and its repeats merge', async ({ se
   await broadcastEvent(server, firm);
   expect(await countEvents(members)).toEqual([...Array(25).fill(1), 0]);
 
-  vi.advanceTimersByTime(500);
+  vi.advanceTimersByTime(1000);
   expect(await countEvents(members)).toEqual([...Array(25).fill(2), 1]);
 });
 
@@ -39,6 +39,6 @@ test('a member who is removed before their batch gets no event', async ({ server
   await broadcastEvent(server, firm);
   await firm.admin.delete(`${firm.path}/members/${lastMember.id}`);
 
-  vi.advanceTimersByTime(500);
+  vi.advanceTimersByTime(1000);
   expect(await countEvents([lastMember])).toEqual([0]);
 });

@@ -1,5 +1,5 @@
 const BATCH_SIZE = 25;
-const BATCH_INTERVAL_MS = 250;
+const BATCH_INTERVAL_MS = 500;
 
 /** Events for a whole enterprise. Each open app answers one by reloading several lists, so they go out in batches. */
 export function createBroadcastService({ afterCommit, hooks, realtime, services }) {
