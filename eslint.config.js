@@ -46,7 +46,8 @@ export default defineConfig([
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'max-lines': ['error', 300],
       // The plugin's resolver does not read package `exports`. Node and Metro fail on a bad package import.
-      'import/no-unresolved': ['error', { ignore: ['^[^.]'] }],
+      // Generated assets exist only once the app has been bundled.
+      'import/no-unresolved': ['error', { ignore: ['^[^.]', '/assets/generated/'] }],
     },
     // Checks named imports between our own modules, without parsing every dependency.
     settings: { 'import/ignore': ['node_modules'] },

@@ -1,7 +1,7 @@
 import { MAX_PARTICIPANT_COUNT } from './meetingRules.js';
 
 /** `cameraCount` is enforced. Past `participantCount`, the app warns. See docs/meetings.md. */
-export const DIRECT_MEDIA_LIMITS = { participantCount: 6, cameraCount: 4 };
+export const DIRECT_MEDIA_LIMITS = { participantCount: 8, cameraCount: 4 };
 export const JANUS_MEDIA_LIMITS = {
   participantCount: MAX_PARTICIPANT_COUNT,
   cameraCount: MAX_PARTICIPANT_COUNT,
