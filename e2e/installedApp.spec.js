@@ -1,6 +1,6 @@
 import { appendFileSync, cpSync, rmSync } from 'node:fs';
 import path from 'node:path';
-import { CONNECTION_FAILURE, expect, test } from './support/fixtures.js';
+import { expect, offlineTest, test } from './support/fixtures.js';
 import { getButton, getTab, getText } from './support/locators.js';
 import { measureFirstScreenScripts } from './support/scriptSize.js';
 
@@ -28,57 +28,44 @@ test('the first screen needs under 600 KB of compressed scripts', async ({ openA
   expect(byteCount).toBeLessThan(600_000);
 });
 
-test('without a service worker, a screen opens offline on its first visit', async ({
-  alice,
-  openApp,
-  expectFailedRequest,
-}) => {
-  expectFailedRequest(CONNECTION_FAILURE);
-  const page = await openApp(alice, { path: '/manifest.json' });
-  const [response] = await Promise.all([page.waitForResponse(ROUTES_CHUNK_URL), page.goto('/')]);
-  await response.finished();
-  await page.context().setOffline(true);
-  await getTab(page, /^Me$/).click();
-  await expect(getButton(page, 'Sign out')).toBeVisible();
-});
+offlineTest(
+  'without a service worker, a screen opens offline on its first visit',
+  async ({ alice, openApp }) => {
+    const page = await openApp(alice, { path: '/manifest.json' });
+    const [response] = await Promise.all([page.waitForResponse(ROUTES_CHUNK_URL), page.goto('/')]);
+    await response.finished();
+    await page.context().setOffline(true);
+    await getTab(page, /^Me$/).click();
+    await expect(getButton(page, 'Sign out')).toBeVisible();
+  },
+);
 
-test('a screen whose code fails to load says so, and opens once it loads', async ({
-  alice,
-  openApp,
-  expectFailedRequest,
-}) => {
-  expectFailedRequest(CONNECTION_FAILURE);
-  const page = await openApp(alice, { path: '/manifest.json' });
-  await page.route(ROUTES_CHUNK_URL, (route) => route.abort());
-  await page.goto('/me');
-  await expect(getText(page, 'The server cannot be reached.')).toBeVisible();
-  await page.unroute(ROUTES_CHUNK_URL);
-  await expect(getButton(page, 'Sign out')).toBeVisible();
-});
+offlineTest(
+  'a screen whose code fails to load says so, and opens once it loads',
+  async ({ alice, openApp }) => {
+    const page = await openApp(alice, { path: '/manifest.json' });
+    await page.route(ROUTES_CHUNK_URL, (route) => route.abort());
+    await page.goto('/me');
+    await expect(getText(page, 'The server cannot be reached.')).toBeVisible();
+    await page.unroute(ROUTES_CHUNK_URL);
+    await expect(getButton(page, 'Sign out')).toBeVisible();
+  },
+);
 
-test('the web app starts signed in with the server stopped', async ({
-  server,
-  alice,
-  openApp,
-  expectFailedRequest,
-}) => {
-  expectFailedRequest(CONNECTION_FAILURE);
-  expectFailedRequest(/icon from the Manifest/);
-  const page = await openApp(alice, { serviceWorkers: 'allow' });
-  await expect(getButton(page, 'Punch')).toBeVisible();
-  await waitForServiceWorker(page);
-  await server.stop();
-  await page.reload();
-  await expect(getButton(page, 'Punch')).toBeVisible();
-});
+offlineTest(
+  'the web app starts signed in with the server stopped',
+  async ({ server, alice, openApp, expectFailedRequest }) => {
+    expectFailedRequest(/icon from the Manifest/);
+    const page = await openApp(alice, { serviceWorkers: 'allow' });
+    await expect(getButton(page, 'Punch')).toBeVisible();
+    await waitForServiceWorker(page);
+    await server.stop();
+    await page.reload();
+    await expect(getButton(page, 'Punch')).toBeVisible();
+  },
+);
 
-test('the web app offers a new version, and activates it', async ({
-  server,
-  alice,
-  openApp,
-  expectFailedRequest,
-}) => {
-  expectFailedRequest(CONNECTION_FAILURE);
+offlineTest('the web app offers a new version, and activates it', async ({ server, alice, openApp }) => {
   const page = await openApp(alice, { serviceWorkers: 'allow' });
   await waitForServiceWorker(page);
 

@@ -1,8 +1,7 @@
-import { CONNECTION_FAILURE, expect, test } from './support/fixtures.js';
+import { expect, offlineTest } from './support/fixtures.js';
 import { getButton, getTab, getText } from './support/locators.js';
 
-test('offline, only the first failed load shows a toast', async ({ alice, openApp, expectFailedRequest }) => {
-  expectFailedRequest(CONNECTION_FAILURE);
+offlineTest('offline, only the first failed load shows a toast', async ({ alice, openApp }) => {
   const page = await openApp(alice, { path: '/approvals' });
   const toast = page.getByTestId('toast');
   await expect(getText(page, 'Nothing is waiting for your decision.')).toBeVisible();
