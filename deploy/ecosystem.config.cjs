@@ -9,7 +9,7 @@ module.exports = {
       // One process only: open sockets and rate limits live in its memory.
       exec_mode: 'fork',
       // Leaves time for calls and mail in flight to finish.
-      kill_timeout: 15_000,
+      kill_timeout: 20_000,
       exp_backoff_restart_delay: 500,
     },
   ],

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { createContext } from './createContext.js';
 import { createExpressServer } from './http/expressServer.js';
 import { createHttpApp } from './http/httpApp.js';
+import { awaitWithTimeout } from './platform/timeout.js';
 import { attachSocketServer } from './realtime/socketServer.js';
 
 const POLL_INTERVAL_MS = 1000;
@@ -36,6 +37,9 @@ export async function startServer({ middleware, ...dependencies }) {
     const forceTimer = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
     await Promise.all([new Promise((resolve) => httpServer.close(resolve)), socketServer.close()]);
     clearTimeout(forceTimer);
+    await awaitWithTimeout(context.api.waitForRunningCalls(), SHUTDOWN_TIMEOUT_MS).catch((error) =>
+      logger.warn(error, 'Stopping with calls in flight'),
+    );
     await context.close();
   }
 

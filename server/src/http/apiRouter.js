@@ -38,6 +38,7 @@ export function createApiRouter(context) {
   const createBodyParser = createBodyParserFactory();
   const routes = [];
   const commitWrappers = new Map();
+  const runningCalls = new Set();
 
   router.use((request, response, next) => {
     response.setHeader('Cache-Control', 'no-store');
@@ -77,6 +78,15 @@ export function createApiRouter(context) {
     return call;
   }
 
+  async function trackCall(runningCall) {
+    runningCalls.add(runningCall);
+    try {
+      await runningCall;
+    } finally {
+      runningCalls.delete(runningCall);
+    }
+  }
+
   function addRoute(method, path, options, handler) {
     routes.push({ method: method.toUpperCase(), path, options });
     const routeName = `${method.toUpperCase()} ${path}`;
@@ -84,19 +94,23 @@ export function createApiRouter(context) {
     const runsInsideWrite = method !== 'get' && !options.isAsync;
     const requiredJobTypes = listRequiredJobTypes(method, path);
 
-    getRouter(path)[method](path, async (request, response) => {
+    async function answerCall(request, response) {
       if (parseBody) await parseBody(request, response);
       // No call may observe state that an overdue job is about to change.
       if (jobs.hasDueJobs()) await jobs.requireDueJobs(requiredJobTypes);
       const call = createCall(routeName, options, request, response);
       const result = await (runsInsideWrite ? call.commit(() => handler(call)) : handler(call));
       if (!response.headersSent) sendJson(response, options.status ?? 200, result ?? {});
-    });
+    }
+
+    getRouter(path)[method](path, (request, response) => trackCall(answerCall(request, response)));
   }
 
   return {
     router,
     routes,
+    /** A handler goes on after its caller has disconnected, so closing the connections does not end it. */
+    waitForRunningCalls: () => Promise.allSettled(runningCalls),
     /** Runs `middleware` before the routes under `path` that are declared later. */
     use: (path, middleware) => getRouter(path).use(path, middleware),
     /** Runs the commits of `routeName` ('METHOD path') as `wrapper(call, operation)`, except on a replay. */

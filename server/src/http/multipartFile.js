@@ -20,6 +20,8 @@ export async function saveMultipartFile({ request, response }, filePath, maxByte
 
   // Loaded on first use, because it adds to the idle server's memory.
   const { default: multer } = await import('multer');
+  // multer would wait forever for a request that was aborted before it started to listen.
+  if (request.socket.destroyed) throw new ApiError(400, 'unreadable');
   const storage = multer.diskStorage({
     destination: path.dirname(filePath),
     filename: (partRequest, part, done) => done(null, path.basename(filePath)),

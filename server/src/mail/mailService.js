@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@daybench/rules/time';
+import { awaitWithTimeout } from '../platform/timeout.js';
 import { createMailStore } from './mailStore.js';
-import { awaitWithTimeout } from './timeout.js';
 
 const BATCH_SIZE = 5;
 // Long, because a slow SMTP server may have accepted a mail that timed out, and each retry would duplicate it.

@@ -1,4 +1,4 @@
-import { awaitWithTimeout } from './timeout.js';
+import { awaitWithTimeout } from '../platform/timeout.js';
 
 // Shorter than the app's timeout for a call, so that a user who waits for a code gets the server's error.
 const DEFAULT_TIMEOUT_MS = 10_000;
