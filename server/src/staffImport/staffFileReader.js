@@ -5,29 +5,39 @@ import { ApiError } from '../platform/errors.js';
 import { runHeavyOperation } from '../platform/serialQueue.js';
 
 const WORKER_URL = new URL('./staffFileWorker.js', import.meta.url);
-const RESOURCE_LIMITS = { maxOldGenerationSizeMb: 128, maxYoungGenerationSizeMb: 16 };
+const RESOURCE_LIMITS = { maxOldGenerationSizeMb: 128, maxYoungGenerationSizeMb: 32 };
 const TIMEOUT_MS = 30 * SECOND_MS;
 
-async function parseInWorker(filePath, options) {
-  const worker = new Worker(WORKER_URL, {
-    workerData: { filePath, options },
-    resourceLimits: RESOURCE_LIMITS,
+// Reused, because loading its libraries takes longer than parsing most files.
+let idleWorker = null;
+
+function startWorker() {
+  const worker = new Worker(WORKER_URL, { resourceLimits: RESOURCE_LIMITS });
+  worker.on('error', () => {
+    idleWorker = null;
   });
+  worker.unref();
+  return worker;
+}
+
+async function parseInWorker(job) {
+  const worker = idleWorker ?? startWorker();
+  idleWorker = null;
   try {
-    const [{ staffFile, refusal }] = await once(worker, 'message', {
-      signal: AbortSignal.timeout(TIMEOUT_MS),
-    });
-    if (refusal) throw new ApiError(refusal.status, refusal.code, refusal);
-    return staffFile;
+    worker.postMessage(job);
+    const [result] = await once(worker, 'message', { signal: AbortSignal.timeout(TIMEOUT_MS) });
+    idleWorker = worker;
+    return result;
   } catch (error) {
+    await worker.terminate();
     const isOverLimit = error.code === 'ERR_WORKER_OUT_OF_MEMORY' || error.code === 'ABORT_ERR';
     throw isOverLimit ? new ApiError(413, 'staffFileTooComplex') : error;
-  } finally {
-    await worker.terminate();
   }
 }
 
-/** Runs parseStaffFile in a new worker thread, so that it blocks no other call and its memory is freed afterwards. */
-export function readStaffFile(filePath, options) {
-  return runHeavyOperation(() => parseInWorker(filePath, options));
+/** Runs parseStaffFile in a worker thread, so that it blocks no other call and has a heap limit of its own. */
+export async function readStaffFile(filePath, options) {
+  const { staffFile, refusal } = await runHeavyOperation(() => parseInWorker({ filePath, options }));
+  if (refusal) throw new ApiError(refusal.status, refusal.code, refusal);
+  return staffFile;
 }

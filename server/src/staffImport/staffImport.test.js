@@ -51,7 +51,9 @@ test('a department is matched by name at any level, or created from a path', asy
   ).toMatchObject([{ name: 'Export' }, { name: 'Retail' }]);
 });
 
-test('a sparse sheet that outgrows the memory limit is refused', async ({ firm }) => {
+test('a sparse sheet that outgrows the memory limit is refused, and the next file is read', async ({
+  firm,
+}) => {
   const parts = unzipSync(buildWorkbook({ Staff: [['Email']] }));
   const lastRow = '<row r="100000"><c r="XFD100000"><v>1</v></c></row>';
   const sheetPath = 'xl/worksheets/sheet1.xml';
@@ -60,6 +62,7 @@ test('a sparse sheet that outgrows the memory limit is refused', async ({ firm }
     status: 413,
     code: 'staffFileTooComplex',
   });
+  expect(await importFile(firm, 'Email\njo@example.fr')).toMatchObject({ newCount: 1 });
 });
 
 test("the parser's refusal reaches the caller with its message", async ({ firm }) => {

@@ -1,35 +1,47 @@
-import { Unzip, UnzipInflate, zipSync } from 'fflate';
+import { inflateRawSync } from 'node:zlib';
+import { Unzip, UnzipPassThrough, zipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/node';
 import { ApiError, FieldError } from '../platform/errors.js';
 
 const MAX_UNPACKED_BYTES = 20 * 1024 * 1024;
-// Deflate expands at most about 1,000 times, which bounds the output of one chunk.
-const CHUNK_BYTES = 4096;
+const DEFLATE_METHOD = 8;
 
-/**
- * Returns an uncompressed copy of the archive's XML parts. It counts the bytes that they really unpack to, because
- * an archive can understate them, and a worker's heap limit does not cover buffers.
- */
-function unpackWithinLimit(content) {
-  const chunksByName = new Map();
-  let unpackedBytes = 0;
+class DeflatePassThrough extends UnzipPassThrough {
+  static compression = DEFLATE_METHOD;
+}
+
+/** Lists the archive's XML parts as they are stored, compressed or not. */
+function listXmlParts(content) {
+  const parts = [];
   const unzip = new Unzip((file) => {
     if (!/\.(xml|rels)$/.test(file.name)) return;
-    chunksByName.set(file.name, []);
+    const chunks = [];
+    parts.push({ name: file.name, isDeflated: file.compression === DEFLATE_METHOD, chunks });
     file.ondata = (error, chunk) => {
       if (error) throw error;
-      unpackedBytes += chunk.length;
-      chunksByName.get(file.name).push(chunk);
+      chunks.push(chunk);
     };
     file.start();
   });
-  unzip.register(UnzipInflate);
-  for (let offset = 0; offset < content.length; offset += CHUNK_BYTES) {
-    unzip.push(content.subarray(offset, offset + CHUNK_BYTES), offset + CHUNK_BYTES >= content.length);
-    if (unpackedBytes > MAX_UNPACKED_BYTES) throw new ApiError(413, 'staffFileTooComplex');
+  unzip.register(DeflatePassThrough);
+  unzip.push(content, true);
+  return parts;
+}
+
+/**
+ * Returns an uncompressed copy of the archive's XML parts. zlib bounds the bytes that they really unpack to, because
+ * an archive can understate them, and a worker's heap limit does not cover buffers.
+ */
+function unpackWithinLimit(content) {
+  const xmlByName = {};
+  let remainingBytes = MAX_UNPACKED_BYTES;
+  for (const { name, isDeflated, chunks } of listXmlParts(content)) {
+    const bytes = Buffer.concat(chunks);
+    const maxOutputLength = Math.max(remainingBytes, 1);
+    xmlByName[name] = isDeflated ? inflateRawSync(bytes, { maxOutputLength }) : bytes;
+    remainingBytes -= xmlByName[name].length;
   }
-  const parts = Object.fromEntries([...chunksByName].map(([name, chunks]) => [name, Buffer.concat(chunks)]));
-  return Buffer.from(zipSync(parts, { level: 0 }).buffer);
+  return Buffer.from(zipSync(xmlByName, { level: 0 }).buffer);
 }
 
 export async function readWorkbook(content) {
@@ -41,6 +53,7 @@ export async function readWorkbook(content) {
       sheets: sheets.map(({ sheet, data }) => ({ name: sheet, rows: data.map(toTextRow) })),
     };
   } catch (error) {
-    throw error instanceof ApiError ? error : new FieldError('file', 'unreadableWorkbook');
+    if (error.code === 'ERR_BUFFER_TOO_LARGE') throw new ApiError(413, 'staffFileTooComplex');
+    throw new FieldError('file', 'unreadableWorkbook');
   }
 }
