@@ -24,7 +24,8 @@ export function sumFigures(rows) {
 }
 
 /** An out-punch is not missing while the work day lasts. */
-function findMissingKind({ firstIn, lastOut }, isOver) {
+export function findMissingKind(plan, { firstIn, lastOut }, isOver) {
+  if (plan.isExempt) return null;
   if (lastOut && !firstIn) return 'in';
   return firstIn && !lastOut && isOver ? 'out' : null;
 }
@@ -65,7 +66,7 @@ export function evaluateDay({ plan, punches, leaveRanges, overtimeHours, members
     !hasPunches &&
     summary.expected &&
     wasPunchRequired(summary.expected, memberships, firstPunchTime);
-  const missingKind = plan.isExempt ? null : findMissingKind(summary, isOver);
+  const missingKind = findMissingKind(plan, summary, isOver);
   const leaveDays = summary.halfDayLeave.length / 2;
   const workingDays = !plan.isRestDay && (isMember || hasPunches || leaveDays > 0) ? 1 : 0;
   const figures = {

@@ -17,6 +17,7 @@ export function createWorkbenchService({ clock, services }) {
     const scheduleQuery = { firstDate: today, lastDate: tomorrow, timeZone };
     return {
       attendance,
+      missingPunch: services.missingPunches.findMissingPunch(enterpriseId, workSchedule, attendance.workDay),
       pendingApprovalCount: services.approvals.countPendingApprovals(enterpriseId, user.id),
       openTaskCount: openCount,
       overdueTaskCount: overdueCount,

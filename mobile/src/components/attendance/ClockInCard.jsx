@@ -12,6 +12,7 @@ import { ActionButton } from '../ui/ActionButton';
 import { Panel } from '../ui/Panel';
 import { StatusTag } from '../ui/StatusTag';
 import { FailedPunchNotice } from './FailedPunchNotice';
+import { MissingPunchNotice } from './MissingPunchNotice';
 import { PunchSlots } from './PunchSlots';
 
 function getDayStatus({ latestPunch, isRestDay, isExempt, expected }) {
@@ -21,7 +22,7 @@ function getDayStatus({ latestPunch, isRestDay, isExempt, expected }) {
   return expected ? 'notIn' : 'onLeave';
 }
 
-export function ClockInCard({ attendance: loadedAttendance }) {
+export function ClockInCard({ attendance: loadedAttendance, missingPunch }) {
   const { t } = useTranslation();
   const { formatZoneSuffix } = useFormatter();
   const { id: enterpriseId, timeZone } = useEnterprise();
@@ -50,6 +51,7 @@ export function ClockInCard({ attendance: loadedAttendance }) {
     >
       <PunchSlots attendance={attendance} timeZone={timeZone} />
       {failedPunch && <FailedPunchNotice attempt={failedPunch} />}
+      {!failedPunch && missingPunch && <MissingPunchNotice missingPunch={missingPunch} />}
       <ActionButton
         icon="map-marker-check-outline"
         label={t('punch.title')}

@@ -15,7 +15,7 @@ const MAX_AGENDA_ROW_COUNT = 4;
 export function WorkbenchCards({ workbench, today }) {
   const { t } = useTranslation();
   const isWide = useIsWide();
-  const { attendance, schedule, nextTasks, setup } = workbench;
+  const { attendance, missingPunch, schedule, nextTasks, setup } = workbench;
 
   function renderAgenda(title, date) {
     return <AgendaPanel title={title} entries={schedule} date={date} maxRowCount={MAX_AGENDA_ROW_COUNT} />;
@@ -25,7 +25,7 @@ export function WorkbenchCards({ workbench, today }) {
     <Columns
       left={
         <>
-          <ClockInCard attendance={attendance} />
+          <ClockInCard attendance={attendance} missingPunch={missingPunch} />
           {!isWide && <AttentionCards workbench={workbench} />}
           {setup && <SetupCard progress={setup} />}
           {renderAgenda(t('workbench.todaySchedule'), today)}
