@@ -21,6 +21,25 @@ test('Acceptance check 1: New account', async ({ server, openApp }) => {
   await expect(getText(page, 'No tasks — create one')).toBeVisible();
 });
 
+test("a new enterprise's time zone and currency are found by name", async ({ server, openApp }) => {
+  const user = await server.createUser('Nina New');
+  const page = await openApp(user, { path: '/enterprises/create' });
+  await getField(page, 'Enterprise name').fill('Test Co');
+  await getField(page, 'Industry').fill('Retail');
+  await getButton(page, 'Time zone, Europe/Paris').click();
+  await getField(page, 'Search').fill('taipei');
+  await page.getByRole('radio', { name: 'Asia/Taipei' }).click();
+  await getButton(page, /^Currency/).click();
+  await getField(page, 'Search').fill('taiwan');
+  await page.getByRole('radio', { name: 'TWD' }).click();
+  await getButton(page, 'Create').click();
+
+  await expect(page.getByRole('heading', { name: 'Test Co' })).toBeVisible();
+  expect((await user.get('/enterprises')).items).toMatchObject([
+    { timeZone: 'Asia/Taipei', currency: 'TWD' },
+  ]);
+});
+
 test('a password set under Me signs in after sign-out', async ({ alice, openApp }) => {
   const page = await openApp(alice);
   await getTab(page, /^Me$/).click();

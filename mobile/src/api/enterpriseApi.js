@@ -1,6 +1,8 @@
 import { MAX_PAGE_SIZE } from '@daybench/rules/pageLimits';
 import { http } from './httpClient';
 
+export const listTimeZones = (query) => http.get('/time-zones', query);
+export const listCurrencies = (query) => http.get('/currencies', query);
 export const listEnterprises = () => http.get('/enterprises', { limit: MAX_PAGE_SIZE });
 export const createEnterprise = (input) => http.post('/enterprises', input);
 export const joinEnterprise = (input) => http.post('/enterprises/join', input);

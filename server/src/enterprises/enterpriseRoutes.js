@@ -1,12 +1,15 @@
-import { pageQuerySchema } from '@daybench/rules/commonSchemas';
+import { pageQuerySchema, searchQuerySchema } from '@daybench/rules/commonSchemas';
 import {
   enterpriseCreateSchema,
   enterpriseJoinSchema,
   enterpriseUpdateSchema,
 } from '@daybench/rules/enterprises/enterpriseSchemas';
 import { getClientAddress } from '../http/clientAddress.js';
+import { listCurrencies, listTimeZones } from './regionalOptions.js';
 
 export function registerEnterpriseRoutes(api, { enterprises }) {
+  api.get('/time-zones', { query: searchQuerySchema }, ({ locale, query }) => listTimeZones(locale, query));
+  api.get('/currencies', { query: searchQuerySchema }, ({ locale, query }) => listCurrencies(locale, query));
   api.get('/enterprises', { query: pageQuerySchema }, ({ user, query }) =>
     enterprises.listEnterprises(user, query),
   );

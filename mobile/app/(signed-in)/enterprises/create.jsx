@@ -1,6 +1,7 @@
 import { enterpriseCreateSchema } from '@daybench/rules/enterprises/enterpriseSchemas';
 import { useTranslation } from 'react-i18next';
 import { createEnterprise } from '../../../src/api/enterpriseApi';
+import { RegionalOptionField } from '../../../src/components/enterprises/RegionalOptionField';
 import { FormContent } from '../../../src/components/ui/FormContent';
 import { FormField } from '../../../src/components/ui/FormField';
 import { Panel } from '../../../src/components/ui/Panel';
@@ -42,16 +43,16 @@ export default function CreateEnterpriseScreen() {
             name="timeZone"
             label={t('enterprises.timeZone')}
             hint={t('enterprises.timeZoneHint')}
-            autoCapitalize="none"
-            autoCorrect={false}
+            component={RegionalOptionField}
+            kind="timeZone"
           />
           <FormField
             form={form}
             name="currency"
             label={t('enterprises.currency')}
             hint={t('enterprises.currencyHint')}
-            autoCapitalize="characters"
-            autoCorrect={false}
+            component={RegionalOptionField}
+            kind="currency"
           />
         </Panel>
       </FormContent>

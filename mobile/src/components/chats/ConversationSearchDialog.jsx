@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { SearchDialog } from './SearchDialog';
+import { SearchDialog } from '../ui/SearchDialog';
 import { SearchResults } from './SearchResults';
 
 export function ConversationSearchDialog({ chatId, onJump, onClose }) {

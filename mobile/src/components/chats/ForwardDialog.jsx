@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useSendMessage } from '../../chats/useSendMessage';
 import { showSuccessToast } from '../../feedback/toasts';
+import { SearchDialog } from '../ui/SearchDialog';
 import { ChatChoiceList } from './ChatChoiceList';
-import { SearchDialog } from './SearchDialog';
 
 export function ForwardDialog({ message, onClose }) {
   const { t } = useTranslation();

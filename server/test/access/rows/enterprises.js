@@ -8,6 +8,8 @@ const REMOVED = { userId: '$removed' };
 const INVITEE_ONLY = { allowed: ['friend'], isPersonal: true };
 
 export const ENTERPRISE_ROWS = [
+  { route: 'GET /time-zones', ...ANY_ACCOUNT },
+  { route: 'GET /currencies', ...ANY_ACCOUNT },
   { route: 'GET /enterprises', ...ANY_ACCOUNT },
   {
     route: 'POST /enterprises',

@@ -1,6 +1,7 @@
 import { enterpriseUpdateSchema } from '@daybench/rules/enterprises/enterpriseSchemas';
 import { useTranslation } from 'react-i18next';
 import { closeEnterprise } from '../../../../src/api/enterpriseApi';
+import { RegionalOptionField } from '../../../../src/components/enterprises/RegionalOptionField';
 import { ActionButton } from '../../../../src/components/ui/ActionButton';
 import { AppText } from '../../../../src/components/ui/AppText';
 import { DetailItem } from '../../../../src/components/ui/DetailItem';
@@ -39,8 +40,8 @@ export default function EnterpriseDetailsScreen() {
             name="currency"
             label={t('enterprises.currency')}
             hint={t('enterprises.currencyChangeHint')}
-            autoCapitalize="characters"
-            autoCorrect={false}
+            component={RegionalOptionField}
+            kind="currency"
           />
           <DetailItem label={t('enterprises.timeZone')} value={timeZone} />
         </Panel>

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDebouncedValue } from '../../data/useDebouncedValue';
 import { SPACING } from '../../theme/tokens';
-import { AppDialog } from '../ui/AppDialog';
-import { SearchField } from '../ui/SearchField';
+import { AppDialog } from './AppDialog';
+import { SearchField } from './SearchField';
 
 /** A dialog with a search field above `children(query)`. */
 export function SearchDialog({ title, autoFocus, onClose, children }) {

@@ -1,0 +1,23 @@
+import { PickerField } from '../ui/PickerField';
+import { SearchDialog } from '../ui/SearchDialog';
+import { RegionalOptionList } from './RegionalOptionList';
+
+/** Chooses a time zone or a currency, as `kind` says. */
+export function RegionalOptionField({ kind, label, hint, error, value, onChange }) {
+  function renderDialog(close) {
+    function selectOption(id) {
+      close();
+      onChange(id);
+    }
+
+    return (
+      <SearchDialog autoFocus title={label} onClose={close}>
+        {(query) => (
+          <RegionalOptionList kind={kind} query={query} selectedId={value} onSelect={selectOption} />
+        )}
+      </SearchDialog>
+    );
+  }
+
+  return <PickerField label={label} hint={hint} error={error} text={value} renderDialog={renderDialog} />;
+}
