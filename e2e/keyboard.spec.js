@@ -48,3 +48,14 @@ test('a dialog takes the focus, and Escape gives it back', async ({ alice, openA
   await expect(getText(page, 'Keep editing')).toBeHidden();
   await expect(getButton(page, 'Back')).toBeFocused();
 });
+
+test('Tab follows the rows of a list after a row is added above them', async ({ firm, alice, openApp }) => {
+  const addTask = (title, due) => alice.post(`${firm.path}/tasks`, { title, due });
+  await addTask('Later task', '2027-03-20T12:00:00Z');
+  const page = await openApp(alice, { path: '/tasks' });
+  await expect(getText(page, 'Later task')).toBeVisible();
+  await addTask('Sooner task', '2027-03-10T12:00:00Z');
+  await getButton(page, /Sooner task/).focus();
+  await page.keyboard.press('Tab');
+  await expect(page.locator(':focus')).toHaveAccessibleName(/Later task/);
+});
