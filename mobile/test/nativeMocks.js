@@ -1,5 +1,8 @@
 // Replacements for the native modules that jest-expo does not provide.
 
+// The preset's own is a jest.fn, which would record each of the millions of calls that React makes.
+performance.now = Date.now;
+
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock('@react-native-async-storage/async-storage', () =>
