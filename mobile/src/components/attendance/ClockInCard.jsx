@@ -51,12 +51,13 @@ export function ClockInCard({ attendance: loadedAttendance, missingPunch }) {
     >
       <PunchSlots attendance={attendance} timeZone={timeZone} />
       {failedPunch && <FailedPunchNotice attempt={failedPunch} />}
-      {!failedPunch && missingPunch && <MissingPunchNotice missingPunch={missingPunch} />}
       <ActionButton
         icon="map-marker-check-outline"
         label={t('punch.title')}
         onPress={() => router.push('/punch')}
       />
+      {/* Last, so that it does not move the button when it arrives after the cached copy has been drawn. */}
+      {!failedPunch && missingPunch && <MissingPunchNotice missingPunch={missingPunch} />}
     </Panel>
   );
 }
