@@ -24,7 +24,11 @@ function countEvents(members) {
   return Promise.all(members.map(async ({ socket }) => (await socket.listEvents(EVENT_TYPE)).length));
 }
 
-test('an event reaches 25 members at a time, and its repeats merge', async ({ server, firm, members }) => {
+test('an event reaches 25 members at once and the rest later, and its repeats merge', async ({
+  server,
+  firm,
+  members,
+}) => {
   await broadcastEvent(server, firm);
   await broadcastEvent(server, firm);
   await broadcastEvent(server, firm);
@@ -34,7 +38,7 @@ test('an event reaches 25 members at a time, and its repeats merge', async ({ se
   expect(await countEvents(members)).toEqual([...Array(25).fill(2), 1]);
 });
 
-test('a member who is removed before their batch gets no event', async ({ server, firm, members }) => {
+test('a member who is removed before their turn gets no event', async ({ server, firm, members }) => {
   const lastMember = members.at(-1);
   await broadcastEvent(server, firm);
   await firm.admin.delete(`${firm.path}/members/${lastMember.id}`);
