@@ -26,6 +26,8 @@ async function copyPages(database, targetPath) {
   }
 
   await database.backup(targetPath, { progress: flushStep }).finally(() => closeSync(targetDescriptor));
+  // The snapshot held checkpoints back. Catching up here spares the server one long pause.
+  database.exec('COMMIT; PRAGMA wal_checkpoint(PASSIVE)');
 }
 
 /** Writes a consistent single-file copy of a database that may be in use. */

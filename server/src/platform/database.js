@@ -36,7 +36,8 @@ export function openDatabase(dataDirectory) {
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
   database.pragma('temp_store = MEMORY');
-  database.pragma('wal_autocheckpoint = 10000');
+  // A checkpoint blocks every call. This size keeps it short, and costs less throughput than the default of 1,000.
+  database.pragma('wal_autocheckpoint = 2500');
   migrateDatabase(database, dataDirectory);
   return database;
 }
