@@ -70,3 +70,11 @@ test('search pages through indexed and pending messages after a restart', async 
   const lastPage = await bob.get(`/messages?q=message&cursor=${firstPage.next}`);
   expect(new Set([...firstPage.items, ...lastPage.items].map(({ id }) => id)).size).toBe(130);
 });
+
+test('the segments of 12 batches are merged', async ({ server, firm, alice, bob }) => {
+  await fillChat(server, alice, await createDirectChat(firm, alice, bob), 1200);
+  const countSegments = server.context.database.prepare(
+    'SELECT count(DISTINCT segid) FROM message_search_idx',
+  );
+  expect(countSegments.pluck().get()).toBeLessThan(8);
+});

@@ -16,7 +16,9 @@ export function createMessageSearchService({ database, hooks, services, write })
   });
 
   function indexFullBatch(lastMessageId) {
-    if (Number(lastMessageId) % INDEX_BATCH_SIZE === 0) store.indexPending();
+    if (Number(lastMessageId) % INDEX_BATCH_SIZE !== 0) return;
+    store.indexPending();
+    store.mergeSegments(Number(lastMessageId) - INDEX_BATCH_SIZE);
   }
 
   function readHits(user, { chatId = null, enterpriseId = null, q, cursor, limit }) {

@@ -9,6 +9,8 @@ const CHAT_BIT_COUNT = 20;
 const CHAT_MASK = 2 ** CHAT_BIT_COUNT - 1;
 const ENTRY_ID = `(id << ${CHAT_BIT_COUNT}) | (chat_id & ${CHAT_MASK})`;
 const LAST_INDEXED_ID = '(SELECT message_id FROM message_search_progress)';
+// About 13 times the pages that the messages fill, because each page is merged once for each level of the index.
+const MERGED_PAGE_COUNT = '20 + sum(octet_length(body)) / 300';
 
 const INSERT_ENTRIES = `
   INSERT INTO message_search (rowid, text)
@@ -26,6 +28,9 @@ export function createMessageSearchStore(database) {
   const updateProgress = database.prepare(
     'UPDATE message_search_progress SET message_id = (SELECT max(id) FROM messages)',
   );
+  const mergePages = database.prepare(`
+    INSERT INTO message_search (message_search, rank)
+    SELECT 'merge', ${MERGED_PAGE_COUNT} FROM messages WHERE id > ?`);
   const selectHasPending = database
     .prepare(`SELECT EXISTS (SELECT 1 FROM messages WHERE id > ${LAST_INDEXED_ID})`)
     .pluck();
@@ -92,6 +97,8 @@ export function createMessageSearchStore(database) {
     hasPending: () => Boolean(selectHasPending.get()),
     listTerms,
     indexPending,
+    /** Does the share of merging that the messages after `messageId` call for. */
+    mergeSegments: (messageId) => mergePages.run(messageId),
     readWithPendingIndexed,
     reindexMessage,
     listHits: (filter) => selectHits.all(filter).map(toHit),
