@@ -8,6 +8,7 @@ import {
   punchQuerySchema,
   workDayQuerySchema,
 } from '@daybench/rules/attendance/attendanceSchemas';
+import { serializeInTimeSlices } from '../platform/timeSlices.js';
 
 export function registerAttendanceRoutes(
   api,
@@ -34,12 +35,17 @@ export function registerAttendanceRoutes(
   api.get(
     '/enterprises/:enterpriseId/attendance/board',
     { query: boardQuerySchema },
-    ({ user, params, query }) => attendanceBoard.viewBoard(user, params.enterpriseId, query.date),
+    async ({ user, params, query }) =>
+      serializeInTimeSlices(await attendanceBoard.viewBoard(user, params.enterpriseId, query.date), 'people'),
   );
   api.get(
     '/enterprises/:enterpriseId/attendance/sheet',
     { query: monthQuerySchema },
-    ({ user, params, query }) => attendanceSheets.viewSheet(user, params.enterpriseId, query.month),
+    async ({ user, params, query }) =>
+      serializeInTimeSlices(
+        await attendanceSheets.viewSheet(user, params.enterpriseId, query.month),
+        'people',
+      ),
   );
   api.get(
     '/enterprises/:enterpriseId/attendance/days',
@@ -49,6 +55,7 @@ export function registerAttendanceRoutes(
   api.get(
     '/enterprises/:enterpriseId/attendance/export',
     { query: exportQuerySchema },
-    ({ user, params, query }) => attendanceSheets.exportMonth(user, params.enterpriseId, query),
+    async ({ user, params, query }) =>
+      serializeInTimeSlices(await attendanceSheets.exportMonth(user, params.enterpriseId, query), 'items'),
   );
 }

@@ -13,3 +13,13 @@ export async function* iterateInTimeSlices(items) {
     yield item;
   }
 }
+
+/** Resolves with the JSON bytes of `answer`, whose field `listName` is an array of megabytes. */
+export async function serializeInTimeSlices(answer, listName) {
+  const { [listName]: items, ...otherFields } = answer;
+  const emptyListJson = JSON.stringify({ ...otherFields, [listName]: [] });
+  const chunks = [Buffer.from(emptyListJson.slice(0, -']}'.length))];
+  for await (const [index, item] of iterateInTimeSlices(items.entries()))
+    chunks.push(Buffer.from((index > 0 ? ',' : '') + JSON.stringify(item)));
+  return Buffer.concat([...chunks, Buffer.from(']}')]);
+}

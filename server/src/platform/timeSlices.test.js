@@ -1,5 +1,5 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { iterateInTimeSlices } from './timeSlices.js';
+import { iterateInTimeSlices, serializeInTimeSlices } from './timeSlices.js';
 
 test('other work runs once a time slice is used up', async () => {
   vi.useFakeTimers({ toFake: ['performance'] });
@@ -12,3 +12,10 @@ test('other work runs once a time slice is used up', async () => {
   }
   expect(steps).toEqual(['first', 'second', 'other work', 'third']);
 });
+
+test.each([{ items: [] }, { items: [{ name: '陈伟' }, { name: ']}' }], next: null }])(
+  '%j survives serialization in time slices',
+  async (answer) => {
+    expect(JSON.parse(await serializeInTimeSlices(answer, 'items'))).toEqual(answer);
+  },
+);
