@@ -21,22 +21,23 @@ export function createMessageSearchService({ database, hooks, services, write })
     store.mergeSegments(Number(lastMessageId) - INDEX_BATCH_SIZE);
   }
 
-  function readHits(user, { chatId = null, enterpriseId = null, q, cursor, limit }) {
-    const [beforeId] = decodeCursor(cursor, [MAX_MESSAGE_ID]);
+  function readHits(user, { chatId = null, enterpriseId = null, q, beforeId, limit }) {
     const match = buildMatchExpression({ query: q, chatId }, store.listTerms);
     if (!match) return { items: [], next: null };
     const hits = store.listHits({ userId: user.id, chatId, enterpriseId, match, beforeId, limit });
     return buildPage(hits, limit, (hit) => [Number(hit.id)]);
   }
 
-  async function listHits(user, query) {
+  async function listHits(user, { cursor, ...query }) {
+    const [beforeId] = decodeCursor(cursor, [MAX_MESSAGE_ID]);
+    const readPage = () => readHits(user, { ...query, beforeId });
     try {
       if (store.hasPending()) await write(store.indexPending);
     } catch (error) {
       if (!isDiskFullError(error)) throw error;
-      return store.readWithPendingIndexed(() => readHits(user, query));
+      return store.readWithPendingIndexed(readPage);
     }
-    return readHits(user, query);
+    return readPage();
   }
 
   async function searchChat(user, chatId, query) {
