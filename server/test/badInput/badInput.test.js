@@ -64,6 +64,8 @@ test.for(toTestCases(ROWS.filter(({ allowed }) => allowed.length > 0)))(
   async ([, row]) => {
     if (callsSinceRestart + RUN_COUNT > MAX_CALLS_BETWEEN_RESTARTS) {
       await sandbox.restartServer();
+      // A start indexes the latest messages.
+      initialContent = sandbox.server.context.database.serialize();
       callsSinceRestart = 0;
     }
     callsSinceRestart += RUN_COUNT * (1 + (row.setUpCalls?.length ?? 0));
