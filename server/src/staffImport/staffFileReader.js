@@ -5,31 +5,32 @@ import { ApiError } from '../platform/errors.js';
 import { runHeavyOperation } from '../platform/serialQueue.js';
 
 const WORKER_URL = new URL('./staffFileWorker.js', import.meta.url);
-const RESOURCE_LIMITS = { maxOldGenerationSizeMb: 128, maxYoungGenerationSizeMb: 32 };
+const RESOURCE_LIMITS = { maxOldGenerationSizeMb: 128, maxYoungGenerationSizeMb: 16 };
 const TIMEOUT_MS = 30 * SECOND_MS;
 
 // Reused, because loading its libraries takes longer than parsing most files.
-let idleWorker = null;
+let worker = null;
 
 function startWorker() {
-  const worker = new Worker(WORKER_URL, { resourceLimits: RESOURCE_LIMITS });
-  worker.on('error', () => {
-    idleWorker = null;
-  });
+  worker = new Worker(WORKER_URL, { resourceLimits: RESOURCE_LIMITS });
+  worker.on('error', stopWorker);
   worker.unref();
-  return worker;
+}
+
+function stopWorker() {
+  const termination = worker?.terminate();
+  worker = null;
+  return termination;
 }
 
 async function parseInWorker(job) {
-  const worker = idleWorker ?? startWorker();
-  idleWorker = null;
+  if (!worker) startWorker();
   try {
     worker.postMessage(job);
     const [result] = await once(worker, 'message', { signal: AbortSignal.timeout(TIMEOUT_MS) });
-    idleWorker = worker;
     return result;
   } catch (error) {
-    await worker.terminate();
+    await stopWorker();
     const isOverLimit = error.code === 'ERR_WORKER_OUT_OF_MEMORY' || error.code === 'ABORT_ERR';
     throw isOverLimit ? new ApiError(413, 'staffFileTooComplex') : error;
   }
@@ -37,7 +38,10 @@ async function parseInWorker(job) {
 
 /** Runs parseStaffFile in a worker thread, so that it blocks no other call and has a heap limit of its own. */
 export async function readStaffFile(filePath, options) {
-  const { staffFile, refusal } = await runHeavyOperation(() => parseInWorker({ filePath, options }));
+  const { staffFile, refusal } = await runHeavyOperation(
+    () => parseInWorker({ filePath, options }),
+    stopWorker,
+  );
   if (refusal) throw new ApiError(refusal.status, refusal.code, refusal);
   return staffFile;
 }
