@@ -1,3 +1,4 @@
+import { loadPhoneLibrary } from '../platform/identifiers.js';
 import { planImport } from './importPlan.js';
 import { readStaffFile } from './staffFileReader.js';
 
@@ -37,6 +38,8 @@ export function createStaffImportService({ services, write }) {
   ) {
     const { timeZone } = services.enterprises.getEnterprise(enterpriseId);
     const { rows: fileRows, ...source } = await readStaffFile(filePath, { ...query, timeZone, callerRegion });
+    // In a turn of its own, because loading it would double the time for which the first batch blocks.
+    loadPhoneLibrary();
     const { rows, summary } = await planImport(services, { user, enterpriseId, fileRows, locale });
     const items = rows.map(({ departmentPath, ...item }) => item);
     if (query.dryRun) return { items, next: null, ...source, ...summary };
