@@ -35,7 +35,7 @@ const APP_PATTERNS = [ADAPTER_IMPORTS, SERVER_IMPORTS, ROUTE_IMPORTS];
 const SERVER_PATTERNS = [APP_IMPORTS, ADAPTER_IMPORTS, OTHER_AREA_IMPORTS];
 
 export default defineConfig([
-  globalIgnores(['mobile/dist/', 'mobile/assets/', '**/.expo/', 'test-results/']),
+  globalIgnores(['**/dist/', 'mobile/assets/', '**/.expo/', 'test-results/']),
   expoConfig,
   {
     rules: {
