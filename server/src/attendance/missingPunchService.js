@@ -1,4 +1,5 @@
 import { findMissingKind } from '@daybench/rules/attendance/attendanceDay';
+import { suggestCorrection } from '@daybench/rules/attendance/correctionSuggestion';
 import { planWorkDay, summarizeWorkDay } from '@daybench/rules/attendance/workDaySummary';
 import { groupBy } from '@daybench/rules/groupBy';
 import { addDaysToDate, toIso } from '@daybench/rules/time';
@@ -9,12 +10,6 @@ const RECENT_DAY_COUNT = 7;
 /** Finds the forgotten punch that the Workbench offers to correct. Checks no access. */
 export function createMissingPunchService({ database, services }) {
   const store = createPunchStore(database);
-
-  function hasPendingCorrection(filter, kind) {
-    return services.attendanceDays
-      .listPendingCorrections(filter)
-      .some((correction) => correction.kind === kind);
-  }
 
   /** Returns `{ date, kind, at }` for the latest one before `workDay`, where `at` is when it was due, or null. */
   function findMissingPunch(enterpriseId, schedule, workDay) {
@@ -28,10 +23,15 @@ export function createMissingPunchService({ database, services }) {
       const plan = planWorkDay(schedule, date);
       const filter = { ...member, firstDate: date, lastDate: date };
       const summary = summarizeWorkDay(plan, punches, services.leave.listApprovedLeave(filter));
-      const kind = findMissingKind(plan, summary, true);
-      if (!kind || hasPendingCorrection(filter, kind)) continue;
-      const { start, end } = summary.expected ?? plan.bounds;
-      return { date, kind, at: toIso(kind === 'in' ? start : end) };
+      const missingKind = findMissingKind(plan, summary, true);
+      if (!missingKind) continue;
+      const correction = suggestCorrection({
+        missingKind,
+        expected: summary.expected,
+        shift: plan.bounds,
+        pendingCorrections: services.attendanceDays.listPendingCorrections(filter),
+      });
+      if (correction) return { date, kind: correction.kind, at: toIso(correction.at) };
     }
     return null;
   }

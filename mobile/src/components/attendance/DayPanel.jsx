@@ -1,7 +1,8 @@
+import { suggestCorrection } from '@daybench/rules/attendance/correctionSuggestion';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { openCorrectionForm } from '../../attendance/attendanceLinks';
-import { formatTimeRange, formatWorkedTime, suggestCorrection } from '../../attendance/dayDescription';
+import { formatTimeRange, formatWorkedTime } from '../../attendance/dayDescription';
 import { useFormatter } from '../../i18n/useFormatter';
 import { getNewRequestPath } from '../../requests/requestPaths';
 import { useEnterprise } from '../../session/sessionStore';
