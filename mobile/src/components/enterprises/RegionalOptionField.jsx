@@ -4,20 +4,24 @@ import { RegionalOptionList } from './RegionalOptionList';
 
 /** Chooses a time zone or a currency, as `kind` says. */
 export function RegionalOptionField({ kind, label, hint, error, value, onChange }) {
-  function renderDialog(close) {
-    function selectOption(id) {
-      close();
-      onChange(id);
-    }
-
+  function renderDialog({ selectValue, close }) {
     return (
       <SearchDialog autoFocus title={label} onClose={close}>
         {(query) => (
-          <RegionalOptionList kind={kind} query={query} selectedId={value} onSelect={selectOption} />
+          <RegionalOptionList kind={kind} query={query} selectedId={value} onSelect={selectValue} />
         )}
       </SearchDialog>
     );
   }
 
-  return <PickerField label={label} hint={hint} error={error} text={value} renderDialog={renderDialog} />;
+  return (
+    <PickerField
+      label={label}
+      hint={hint}
+      error={error}
+      text={value}
+      onChange={onChange}
+      renderDialog={renderDialog}
+    />
+  );
 }

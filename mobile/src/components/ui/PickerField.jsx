@@ -4,10 +4,17 @@ import { FieldBox } from './FieldBox';
 import { FieldFrame } from './FieldFrame';
 import { Touchable } from './Touchable';
 
-/** A field that shows `text`, and opens `renderDialog(close)` when pressed. */
-export function PickerField({ label, hint, error, text, renderDialog }) {
+/** A field that shows `text`, and opens `renderDialog({ selectValue, close })` when pressed. */
+export function PickerField({ label, hint, error, text, onChange, renderDialog }) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
+  const close = () => setIsOpen(false);
+
+  function selectValue(value) {
+    close();
+    onChange(value);
+  }
+
   return (
     <FieldFrame label={label} hint={hint} error={error}>
       <Touchable aria-label={[label, text].filter(Boolean).join(', ')} onPress={() => setIsOpen(true)}>
@@ -18,7 +25,7 @@ export function PickerField({ label, hint, error, text, renderDialog }) {
           hasError={Boolean(error)}
         />
       </Touchable>
-      {isOpen && renderDialog(() => setIsOpen(false))}
+      {isOpen && renderDialog({ selectValue, close })}
     </FieldFrame>
   );
 }

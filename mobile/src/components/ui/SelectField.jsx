@@ -6,12 +6,7 @@ import { PickerField } from './PickerField';
 export function SelectField({ label, hint, error, options, value, onChange }) {
   const selectedLabel = options.find((option) => option.value === value)?.label;
 
-  function renderDialog(close) {
-    function selectOption(option) {
-      close();
-      onChange(option.value);
-    }
-
+  function renderDialog({ selectValue, close }) {
     return (
       <AppDialog title={label} isList onClose={close}>
         {options.map((option) => (
@@ -19,7 +14,7 @@ export function SelectField({ label, hint, error, options, value, onChange }) {
             key={String(option.value)}
             title={option.label}
             isChecked={option.value === value}
-            onPress={() => selectOption(option)}
+            onPress={() => selectValue(option.value)}
           />
         ))}
       </AppDialog>
@@ -27,6 +22,13 @@ export function SelectField({ label, hint, error, options, value, onChange }) {
   }
 
   return (
-    <PickerField label={label} hint={hint} error={error} text={selectedLabel} renderDialog={renderDialog} />
+    <PickerField
+      label={label}
+      hint={hint}
+      error={error}
+      text={selectedLabel}
+      onChange={onChange}
+      renderDialog={renderDialog}
+    />
   );
 }
