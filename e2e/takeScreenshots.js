@@ -1,80 +1,101 @@
 import { mkdir } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
 import { parseArgs } from 'node:util';
 import { chromium } from '@playwright/test';
 import { startTestServer } from '../server/test/testServer.js';
+import { writeContactSheet } from './screens/contactSheet.js';
 import { findTextProblems } from './screens/findTextProblems.js';
 import { SCREEN_STATES } from './screens/screenStates.js';
 import { groupScreensByPerson, tourScreens } from './screens/screenTour.js';
 import { LAUNCH_OPTIONS } from './support/browser.js';
 
-// Writes screenshots/SCREEN.STATE.LOCALE.WIDTH.THEME.png for the sample's screens, and prints the text problems
-// of each. Every option is a comma-separated list; `screens` holds prefixes of names.
+// Writes screenshots/SCREEN.png with all views of each screen of the sample, and prints their text problems.
+// `--screens` lists prefixes of names, and `--views` lists STATE.LOCALE.WIDTH.THEME.
+
+/** Together, these show a screen in every state, language, width and theme. */
+const DEFAULT_VIEWS = [
+  'full.fr.360.light',
+  'full.zh-Hans.390.dark',
+  'full.zh-Hant.360.light',
+  'long-names.en.360.light',
+  'full.en.1280.light',
+  'large-text.fr.360.dark',
+  'offline.zh-Hant.390.dark',
+  'failing.zh-Hans.360.light',
+  'long-names.fr.1280.dark',
+  'empty.fr.390.light',
+];
 
 const { values } = parseArgs({
   options: {
     screens: { type: 'string', default: '' },
-    states: { type: 'string', default: Object.keys(SCREEN_STATES).join() },
-    locales: { type: 'string', default: 'fr,zh-Hans,zh-Hant,en' },
-    widths: { type: 'string', default: '360,390,1280' },
-    themes: { type: 'string', default: 'light,dark' },
+    views: { type: 'string', default: DEFAULT_VIEWS.join() },
     height: { type: 'string', default: '844' },
   },
 });
-const options = Object.fromEntries(Object.entries(values).map(([name, list]) => [name, list.split(',')]));
-const viewports = options.widths.map((width) => ({ width: Number(width), height: Number(values.height) }));
+const height = Number(values.height);
 
-async function captureScreen({ page, waitUntilIdle }, name) {
-  for (const viewport of viewports) {
-    await page.setViewportSize(viewport);
-    for (const colorScheme of options.themes) {
-      await page.emulateMedia({ colorScheme });
-      await waitUntilIdle();
-      await page.screenshot({ path: `screenshots/${name}.${viewport.width}.${colorScheme}.png` });
-    }
-    for (const { kind, text } of await page.evaluate(findTextProblems))
-      console.log(`${name}.${viewport.width}: ${kind}: ${text.slice(0, 80)}`);
-  }
+function parseView(name) {
+  const [stateName, locale, width, colorScheme] = name.split('.');
+  return { name, state: SCREEN_STATES[stateName], locale, width: Number(width), colorScheme };
 }
 
-/** The screens are listed by the sample, so an empty server takes them from one that has it. */
-async function listScreens(server) {
-  if (server.sample) return server.sample.screens;
-  const sampleServer = await startTestServer({ hasSample: true });
-  await sampleServer.destroy();
-  return sampleServer.sample.screens;
+const getShotPath = (screen, view) => `screenshots/views/${screen.name}.${view.name}.png`;
+
+async function listSelectedScreens() {
+  const server = await startTestServer({ hasSample: true });
+  await server.destroy();
+  const prefixes = values.screens.split(',');
+  return server.sample.screens.filter(({ name }) => prefixes.some((prefix) => name.startsWith(prefix)));
 }
 
-async function captureScreens(browser, server, stateName, locale) {
-  const { createSignIn, hasScreen, beforeLoad, afterOpen } = SCREEN_STATES[stateName];
-  const signIn = await createSignIn(server);
-  const isSelected = ({ name }) => options.screens.some((prefix) => name.startsWith(prefix));
-  const selectedScreens = (await listScreens(server)).filter(isSelected).filter(hasScreen);
-  const tourOptions = { locale, beforeLoad, viewport: viewports[0], colorScheme: options.themes[0] };
-  for (const [person, screens] of groupScreensByPerson(selectedScreens)) {
+async function captureScreen({ screen, page }, view) {
+  await page.screenshot({ path: getShotPath(screen, view) });
+  for (const { kind, text } of await page.evaluate(findTextProblems))
+    console.log(`${screen.name}.${view.name}: ${kind}: ${text.slice(0, 80)}`);
+}
+
+async function tourView(browser, server, view, selectedScreens) {
+  const { state, locale, width, colorScheme } = view;
+  const signIn = await state.createSignIn(server);
+  // Each sample has ids of its own in its paths.
+  const isSelected = (screen) => selectedScreens.some(({ name }) => name === screen.name);
+  const viewScreens = (server.sample?.screens ?? selectedScreens).filter(isSelected).filter(state.hasScreen);
+  const tourOptions = { locale, colorScheme, viewport: { width, height }, beforeLoad: state.beforeLoad };
+  for (const [person, screens] of groupScreensByPerson(viewScreens)) {
     const user = person && (await signIn(person));
     await user?.patch('/me', { locale });
     for await (const visit of tourScreens(browser, server, user, screens, tourOptions)) {
-      await afterOpen?.(visit);
-      await captureScreen(visit, `${visit.screen.name}.${stateName}.${locale}`);
+      await state.afterOpen?.(visit);
+      await captureScreen(visit, view);
       await visit.page.context().setOffline(false);
     }
   }
-  console.log(`Captured ${selectedScreens.length} screens (${stateName}, ${locale}) in screenshots/`);
+  console.log(`Captured ${viewScreens.length} screens as ${view.name}`);
 }
 
-await mkdir('screenshots', { recursive: true });
-const browser = await chromium.launch(LAUNCH_OPTIONS);
-try {
-  for (const stateName of options.states) {
-    for (const locale of options.locales) {
-      // A tour reads messages and joins a call, so each one gets its own server.
-      const server = await startTestServer({
-        hasSample: SCREEN_STATES[stateName].hasSample,
-        isClockFrozen: false,
-      });
-      await captureScreens(browser, server, stateName, locale).finally(server.destroy);
-    }
+async function captureQueuedViews(browser, queue, screens) {
+  while (queue.length > 0) {
+    const view = queue.shift();
+    // A tour reads messages and joins a call, so each one gets its own server.
+    const server = await startTestServer({ hasSample: view.state.hasSample, isClockFrozen: false });
+    await tourView(browser, server, view, screens).finally(server.destroy);
   }
-} finally {
-  await browser.close();
+}
+
+const views = values.views.split(',').map(parseView);
+const screens = await listSelectedScreens();
+await mkdir('screenshots/views', { recursive: true });
+const browser = await chromium.launch(LAUNCH_OPTIONS);
+const queue = [...views];
+const tours = Array.from({ length: availableParallelism() }, () =>
+  captureQueuedViews(browser, queue, screens),
+);
+await Promise.all(tours).finally(() => browser.close());
+
+for (const screen of screens) {
+  const shots = views
+    .filter(({ state }) => state.hasScreen(screen))
+    .map((view) => ({ filePath: getShotPath(screen, view), width: view.width }));
+  await writeContactSheet(shots, height, `screenshots/${screen.name}.png`);
 }

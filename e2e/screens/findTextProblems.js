@@ -44,10 +44,10 @@ export function findTextProblems() {
     );
   }
 
-  function isOverflowing({ element, boxes }) {
+  function isOverflowing({ element, clipper, boxes }) {
     const card = findAncestor(element, (style) => style.borderRadius !== '0px');
     const frame = card.getBoundingClientRect();
-    return card !== document.body && boxes.some(({ right }) => right - frame.right > TOLERANCE_PX);
+    return !card.contains(clipper) && boxes.some(({ right }) => right - frame.right > TOLERANCE_PX);
   }
 
   function hasSplitWord({ node }) {
