@@ -36,7 +36,7 @@ test('approving a request takes 3 taps', async ({ firm, alice, bob, openApp }) =
   expect(await countTaps()).toBe(3);
 });
 
-test("a first day's leave, next month and with an approver who is not suggested, takes 6 taps", async ({
+test("a first day's leave, a year ahead and with an approver who is not suggested, takes 6 taps", async ({
   firm,
   alice,
   bob,
@@ -45,8 +45,8 @@ test("a first day's leave, next month and with an approver who is not suggested,
   const page = await openApp(alice);
   const countTaps = await startTapCounter(page);
   await getButton(page, 'Leave').click();
-  await getButton(page, 'Next month').click();
-  await getButton(page, 'Tuesday 13 April').click();
+  await page.getByRole('tab', { name: 'Mar 2028' }).click();
+  await getButton(page, 'Tuesday 14 March').click();
   await getField(page, 'Reason').fill('Dentist');
   await getButton(page, 'Choose an approver').click();
   await page.getByRole('radio', { name: bob.name }).click();
@@ -54,6 +54,6 @@ test("a first day's leave, next month and with an approver who is not suggested,
   await expect(getText(page, 'Pending · step 1 of 1')).toBeVisible();
   expect(await countTaps()).toBe(6);
   expect((await bob.get(`${firm.path}/requests?view=pending`)).items).toMatchObject([
-    { start: '2027-04-13T07:00:00.000Z', end: '2027-04-13T16:00:00.000Z' },
+    { start: '2028-03-14T08:00:00.000Z', end: '2028-03-14T17:00:00.000Z' },
   ]);
 });

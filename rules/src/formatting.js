@@ -5,6 +5,8 @@ const DATE_TIME_STYLES = {
   time: TIME_OPTIONS,
   weekday: { weekday: 'short' },
   month: { year: 'numeric', month: 'long' },
+  shortMonth: { month: 'short' },
+  shortMonthWithYear: { year: 'numeric', month: 'short' },
   shortDate: { month: 'short', day: 'numeric' },
   date: { weekday: 'short', month: 'short', day: 'numeric' },
   dateWithYear: { year: 'numeric', month: 'short', day: 'numeric' },

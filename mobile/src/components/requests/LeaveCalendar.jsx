@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { getNow } from '../../session/serverClock';
 import { FieldFrame } from '../ui/FieldFrame';
 import { MonthGrid } from '../ui/MonthGrid';
-import { MonthSwitcher } from '../ui/MonthSwitcher';
+import { LeaveMonthTabs } from './LeaveMonthTabs';
 
 /** Picks whole days: one press chooses a date, and a second press on a later date extends the leave to it. */
 export function LeaveCalendar({ schedule, startDate, endDate, onChange }) {
   const { t } = useTranslation();
+  const today = getWorkDay(schedule, getNow());
   const [pressedDate, setPressedDate] = useState(null);
   // A browsed month holds only until the start changes.
   const [browsed, setBrowsed] = useState(null);
@@ -27,11 +28,15 @@ export function LeaveCalendar({ schedule, startDate, endDate, onChange }) {
 
   return (
     <FieldFrame hint={t('requests.calendarHint')}>
-      <MonthSwitcher month={month} onChange={(newMonth) => setBrowsed({ startDate, month: newMonth })} />
+      <LeaveMonthTabs
+        month={month}
+        today={today}
+        onChange={(newMonth) => setBrowsed({ startDate, month: newMonth })}
+      />
       <MonthGrid
         isCompact
         month={month}
-        today={getWorkDay(schedule, getNow())}
+        today={today}
         selectedDate={startDate}
         describeDay={describeDay}
         onSelect={selectDate}

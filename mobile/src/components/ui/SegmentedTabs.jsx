@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { SIZES, SPACING } from '../../theme/tokens';
@@ -19,6 +19,8 @@ export function SegmentedTabs({ options, value, onChange }) {
       scrollView.scrollTo({ x: Math.max(0, left - SIZES.touchTarget), animated: false }),
     );
   }
+
+  useEffect(revealActiveTab, [value]);
 
   return (
     <ScrollView
