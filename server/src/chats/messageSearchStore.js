@@ -5,9 +5,10 @@ import { MESSAGE_COLUMNS, toMessage } from './messageStore.js';
 
 // An index entry's rowid is its message id followed by the low bits of its chat id. A search thereby discards
 // nearly all hits in other people's chats without reading their rows. The join on chat_members decides access.
+// The rowid is negated to put the newest first: to read backwards, FTS5 must decode each page whole.
 const CHAT_BIT_COUNT = 20;
 const CHAT_MASK = 2 ** CHAT_BIT_COUNT - 1;
-const ENTRY_ID = `(id << ${CHAT_BIT_COUNT}) | (chat_id & ${CHAT_MASK})`;
+const ENTRY_ID = `-((id << ${CHAT_BIT_COUNT}) | (chat_id & ${CHAT_MASK}))`;
 const LAST_INDEXED_ID = '(SELECT message_id FROM message_search_progress)';
 // About 13 times the pages that the messages fill, because each page is merged once for each level of the index.
 const MERGED_PAGE_COUNT = '20 + sum(octet_length(body)) / 300';
@@ -24,7 +25,8 @@ function toHit([kind, title, avatarUrl, sourceType, ...messageRow]) {
 
 export function createMessageSearchStore(database) {
   database.function('fold_message_text', { deterministic: true }, toIndexedText);
-  const insertPending = database.prepare(`${INSERT_ENTRIES} AND id > ${LAST_INDEXED_ID}`);
+  // A rowid lower than the one before it would start another segment.
+  const insertPending = database.prepare(`${INSERT_ENTRIES} AND id > ${LAST_INDEXED_ID} ORDER BY id DESC`);
   const updateProgress = database.prepare(
     'UPDATE message_search_progress SET message_id = (SELECT max(id) FROM messages)',
   );
@@ -43,15 +45,15 @@ export function createMessageSearchStore(database) {
       `
     SELECT kind, coalesce(peer.name, title), peer.avatar_url, source_type, ${MESSAGE_COLUMNS}
     FROM message_search AS entry
-    CROSS JOIN messages ON messages.id = entry.rowid >> ${CHAT_BIT_COUNT}
+    CROSS JOIN messages ON messages.id = -entry.rowid >> ${CHAT_BIT_COUNT}
     CROSS JOIN chat_members AS member ON member.chat_id = messages.chat_id AND member.user_id = :userId
     CROSS JOIN chats ON chats.id = messages.chat_id
     LEFT JOIN users AS peer ON peer.id = peer_id
-    WHERE entry.message_search MATCH :match AND entry.rowid < (:beforeId << ${CHAT_BIT_COUNT})
-      AND (entry.rowid & ${CHAT_MASK}) IN (
+    WHERE entry.message_search MATCH :match AND entry.rowid > -(:beforeId << ${CHAT_BIT_COUNT})
+      AND (-entry.rowid & ${CHAT_MASK}) IN (
         SELECT chat_id & ${CHAT_MASK} FROM chat_members WHERE user_id = :userId AND chat_id = coalesce(:chatId, chat_id))
       AND chats.id = coalesce(:chatId, chats.id) AND sequence > joined_sequence AND ${IS_IN_SCOPE}
-    ORDER BY entry.rowid DESC LIMIT :limit + 1`,
+    ORDER BY entry.rowid LIMIT :limit + 1`,
     )
     .raw();
 
