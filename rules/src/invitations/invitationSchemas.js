@@ -3,6 +3,7 @@ import { codeRequestSchema, countrySchema } from '../auth/authSchemas.js';
 import { createLineSchema, idSchema } from '../commonSchemas.js';
 import { titleSchema } from '../members/memberSchemas.js';
 
+export const MAX_INVITATION_COUNT = 10_000;
 export const MAX_IMPORT_ROW_COUNT = 5000;
 export const MAX_IMPORT_FILE_MB = 5;
 export const MAX_IMPORT_FILE_BYTES = MAX_IMPORT_FILE_MB * 1024 * 1024;

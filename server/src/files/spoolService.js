@@ -8,7 +8,8 @@ import { createId } from '../platform/ids.js';
 
 const MAX_ACTIVE_UPLOADS_PER_USER = 10;
 
-async function hashFile(filePath) {
+/** Identifies an upload under its Idempotency-Key. */
+export async function hashFile(filePath) {
   const hash = createHash('sha256');
   for await (const chunk of createReadStream(filePath)) hash.update(chunk);
   return hash.digest('hex');
@@ -30,7 +31,7 @@ export function createSpoolService({ hooks, logger, services, settings }) {
 
   /**
    * `receiveFile(filePath)` writes the upload and resolves with its name. The file exists until
-   * `processUpload({ name, filePath, contentHash })` settles, and its result is returned.
+   * `processUpload({ name, filePath })` settles, and its result is returned.
    */
   function spoolUpload(user, receiveFile, processUpload) {
     return limiter.runWithReservation(user.id, 1, async () => {
@@ -38,7 +39,7 @@ export function createSpoolService({ hooks, logger, services, settings }) {
       const filePath = path.join(directory, createId());
       try {
         const name = await receiveFile(filePath);
-        return await processUpload({ name, filePath, contentHash: await hashFile(filePath) });
+        return await processUpload({ name, filePath });
       } finally {
         await rm(filePath, { force: true }).catch((error) => logger.error(error));
       }

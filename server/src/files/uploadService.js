@@ -7,6 +7,7 @@ import { syncToDisk } from '../platform/diskSync.js';
 import { createId } from '../platform/ids.js';
 import { prepareFileContent } from './fileContent.js';
 import { createFileStore } from './fileStore.js';
+import { hashFile } from './spoolService.js';
 
 const UNATTACHED_RETENTION_MS = 7 * DAY_MS;
 
@@ -38,13 +39,14 @@ export function createUploadService({ database, afterCommit, clock, jobs, logger
   }
 
   async function saveUpload(user, upload, commit) {
+    const contentHash = await hashFile(upload.filePath);
     const file = { id: createId(), ...(await prepareFileContent(upload)) };
     let storedFile;
     try {
       await moveContent(upload.filePath, file.id);
       storedFile = await commit(() => insertFile(user, file), {
         name: file.name,
-        contentHash: upload.contentHash,
+        contentHash,
       });
       return storedFile;
     } finally {

@@ -1,3 +1,4 @@
+import { MAX_INVITATION_COUNT } from '@daybench/rules/invitations/invitationSchemas';
 import { toIso } from '@daybench/rules/time';
 import { encodeSearchTerms } from '../members/nameSearch.js';
 import { ApiError, ConflictError, FieldError, NotFoundError } from '../platform/errors.js';
@@ -6,8 +7,6 @@ import { createId } from '../platform/ids.js';
 import { pageNewestFirst } from '../platform/paging.js';
 import { findTimeZoneCountry } from '../users/phoneNumbers.js';
 import { createInvitationStore } from './invitationStore.js';
-
-const MAX_INVITATION_COUNT = 10_000;
 
 /** The admin's side of invitations. A `person` is `{ name, email, phone, departmentId, title }`, each nullable. */
 export function createInvitationService({ database, clock, hooks, realtime, services }) {
@@ -31,14 +30,10 @@ export function createInvitationService({ database, clock, hooks, realtime, serv
     return statuses.includes('left') ? 'former' : 'new';
   }
 
-  function assertCapacity(enterpriseId, addedCount) {
-    if (store.countInvitations(enterpriseId) + addedCount > MAX_INVITATION_COUNT)
-      throw new ConflictError('tooManyInvitations', { limit: MAX_INVITATION_COUNT });
-  }
-
   /** Invites `people` on behalf of `sender`, mails as many as the limits allow, and returns the new ids. */
   function addInvitations(sender, enterpriseId, people) {
-    assertCapacity(enterpriseId, people.length);
+    if (store.countInvitations(enterpriseId) + people.length > MAX_INVITATION_COUNT)
+      throw new ConflictError('tooManyInvitations', { limit: MAX_INVITATION_COUNT });
     const sendMail = services.invitationMail.createMailSender(sender, enterpriseId);
     const createdAt = toIso(clock.now());
     return people.map((person) => {
@@ -114,7 +109,7 @@ export function createInvitationService({ database, clock, hooks, realtime, serv
 
   return {
     getPersonStatus,
-    assertCapacity,
+    countInvitations: store.countInvitations,
     addInvitations,
     publishInvitation,
     invitePerson,

@@ -1,4 +1,15 @@
-let lastRun = Promise.resolve();
+/** Returns `runInTurn(operation)`, which starts each operation once the earlier ones have settled. */
+export function createSerialQueue() {
+  let lastRun = Promise.resolve();
+  return function runInTurn(operation) {
+    const run = lastRun.then(operation);
+    // Resolves with nothing, so that the queue does not retain the last result.
+    lastRun = Promise.allSettled([run]).then(() => {});
+    return run;
+  };
+}
+
+const runInTurn = createSerialQueue();
 let releaseLastResources;
 
 /**
@@ -6,12 +17,9 @@ let releaseLastResources;
  * `releaseResources()` frees what `operation` keeps for its next run, and is awaited before work of another kind.
  */
 export function runHeavyOperation(operation, releaseResources) {
-  const run = lastRun.then(async () => {
+  return runInTurn(async () => {
     if (releaseResources !== releaseLastResources) await releaseLastResources?.();
     releaseLastResources = releaseResources;
     return operation();
   });
-  // Resolves with nothing, so that the queue does not retain the last result.
-  lastRun = Promise.allSettled([run]).then(() => {});
-  return run;
 }

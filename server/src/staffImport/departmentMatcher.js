@@ -1,4 +1,8 @@
-import { departmentNameSchema, MAX_DEPARTMENT_DEPTH } from '@daybench/rules/contacts/contactSchemas';
+import {
+  departmentNameSchema,
+  MAX_DEPARTMENT_COUNT,
+  MAX_DEPARTMENT_DEPTH,
+} from '@daybench/rules/contacts/contactSchemas';
 import { getDepartmentKey, listDepartmentPath } from '@daybench/rules/contacts/departmentTree';
 
 const LEVEL_SEPARATOR_PATTERN = /[>＞›]/;
@@ -42,12 +46,17 @@ export function createDepartmentMatcher(departments) {
       : { problem: { code: 'invalidDepartment', values: { limit: MAX_DEPARTMENT_DEPTH } } };
   }
 
-  /** Records the levels of `path` that do not exist yet. */
+  /** Records the levels of `path` that do not exist yet. Returns false if the enterprise has no room for them. */
   function addPath(path) {
-    if (path.length === 0 || knownPathKeys.has(getPathKey(path))) return;
-    addPath(path.slice(0, -1));
-    knownPathKeys.add(getPathKey(path));
-    addedPaths.push(path.join(' > '));
+    const newPaths = path
+      .map((_, index) => path.slice(0, index + 1))
+      .filter((level) => !knownPathKeys.has(getPathKey(level)));
+    if (departments.length + addedPaths.length + newPaths.length > MAX_DEPARTMENT_COUNT) return false;
+    for (const newPath of newPaths) {
+      knownPathKeys.add(getPathKey(newPath));
+      addedPaths.push(newPath.join(' > '));
+    }
+    return true;
   }
 
   return { matchDepartment, addPath, listAddedPaths: () => addedPaths };

@@ -1,5 +1,5 @@
 import { MAX_DEPARTMENT_COUNT } from '@daybench/rules/contacts/contactSchemas';
-import { FieldError } from '../platform/errors.js';
+import { MAX_INVITATION_COUNT } from '@daybench/rules/invitations/invitationSchemas';
 import { iterateInTimeSlices } from '../platform/timeSlices.js';
 import { getTranslator } from '../platform/translator.js';
 import { createDepartmentMatcher } from './departmentMatcher.js';
@@ -12,16 +12,28 @@ export async function planImport(services, { user, enterpriseId, fileRows, local
   const translate = getTranslator(locale);
   const describeProblem = ({ code, values }) => ({
     code,
-    message: translate(`importProblems.${code}`, values),
+    message: translate([`importProblems.${code}`, `errors.${code}`], values),
   });
-  const departments = services.departments.listDepartments(enterpriseId);
-  const matcher = createDepartmentMatcher(departments);
+  const matcher = createDepartmentMatcher(services.departments.listDepartments(enterpriseId));
+  let invitationCount = services.invitations.countInvitations(enterpriseId);
+
+  /** Counts one more person towards the enterprise's limits, or returns the problem of the one that is reached. */
+  function reserveRoom(departmentPath) {
+    if (invitationCount >= MAX_INVITATION_COUNT)
+      return { code: 'tooManyInvitations', values: { limit: MAX_INVITATION_COUNT } };
+    if (!matcher.addPath(departmentPath))
+      return { code: 'tooManyDepartments', values: { limit: MAX_DEPARTMENT_COUNT } };
+    invitationCount += 1;
+    return null;
+  }
 
   function planRow(row) {
     const { departmentPath, problem } = matcher.matchDepartment(row.department);
-    const problems = problem ? [...row.problems, problem] : row.problems;
-    const status = problems.length > 0 ? 'problem' : services.invitations.getPersonStatus(enterpriseId, row);
-    if (status === 'new') matcher.addPath(departmentPath);
+    const problems = problem ? [...row.problems, problem] : [...row.problems];
+    const personStatus = problems.length === 0 && services.invitations.getPersonStatus(enterpriseId, row);
+    const limitProblem = personStatus === 'new' && reserveRoom(departmentPath);
+    if (limitProblem) problems.push(limitProblem);
+    const status = problems.length > 0 ? 'problem' : personStatus;
     return { ...row, departmentPath, problems: problems.map(describeProblem), status };
   }
 
@@ -29,10 +41,6 @@ export async function planImport(services, { user, enterpriseId, fileRows, local
   for await (const row of iterateInTimeSlices(fileRows)) rows.push(planRow(row));
 
   const newRows = rows.filter(({ status }) => status === 'new');
-  const newDepartments = matcher.listAddedPaths();
-  if (departments.length + newDepartments.length > MAX_DEPARTMENT_COUNT)
-    throw new FieldError('file', 'tooManyDepartments', { limit: MAX_DEPARTMENT_COUNT });
-  services.invitations.assertCapacity(enterpriseId, newRows.length);
   const emailCount = newRows.filter(({ email }) => email).length;
   const mailCount = Math.min(emailCount, services.invitationMail.countRemainingMail(user, enterpriseId));
   const summary = {
@@ -40,7 +48,7 @@ export async function planImport(services, { user, enterpriseId, fileRows, local
     problemCount: rows.filter(({ status }) => status === 'problem').length,
     unmailedCount: newRows.length - mailCount,
     unreachableCount: services.codes.isSmsEnabled ? 0 : newRows.length - emailCount,
-    newDepartments,
+    newDepartments: matcher.listAddedPaths(),
   };
   return { rows, summary };
 }

@@ -1,17 +1,12 @@
-import { MAX_IMPORT_ROW_COUNT } from '@daybench/rules/invitations/invitationSchemas';
-import { ApiError, FieldError } from '../platform/errors.js';
+import { FieldError } from '../platform/errors.js';
 import { findHeader } from './staffColumns.js';
+import { assertRowCount } from './staffFileLimits.js';
 import { parseStaffRows } from './staffRows.js';
-
-const ZIP_SIGNATURE = '504b0304';
-// An .xls workbook, or an .xlsx one that has a password.
-const COMPOUND_FILE_SIGNATURE = 'd0cf11e0';
+import { isWorkbook } from './workbookArchive.js';
 
 /** Resolves with `{ encoding, sheets: [{ name, rows }] }`. Each reader loads large libraries, so only one is imported. */
 async function readSheets(content, encoding) {
-  const signature = content.toString('hex', 0, 4);
-  if (signature === COMPOUND_FILE_SIGNATURE) throw new FieldError('file', 'unreadableWorkbook');
-  if (signature === ZIP_SIGNATURE) return (await import('./workbookReader.js')).readWorkbook(content);
+  if (isWorkbook(content)) return (await import('./workbookReader.js')).readWorkbook(content);
   return (await import('./csvReader.js')).readCsv(content, encoding);
 }
 
@@ -33,8 +28,8 @@ export async function parseStaffFile(content, { encoding: chosenEncoding, sheet:
     .filter(
       ({ cells }) => header.columns.some(({ index }) => cells[index]?.trim()) && cells.join() !== headerText,
     );
-  if (records.length > MAX_IMPORT_ROW_COUNT)
-    throw new ApiError(413, 'tooManyStaffRows', { values: { limit: MAX_IMPORT_ROW_COUNT } });
+  // A stray quote can hide rows from the count that precedes parsing.
+  assertRowCount(records.length);
 
   return {
     rows: parseStaffRows(records, header.columns, country),

@@ -24,6 +24,30 @@ test('importing twice adds nothing', async ({ firm }) => {
   expect(await countRecords(firm)).toEqual({ invitations: 60, departments: 4 });
 });
 
+test('a row past the limit of departments is a problem, and later rows are still read', async ({ firm }) => {
+  const rows = Array.from({ length: 1001 }, (_, index) => [`person${index}@example.fr`, `Team ${index}`]);
+  const content = buildCsv([['Email', 'Department'], ...rows, ['jo@example.fr', 'Team 0']]);
+  expect((await importFile(firm, content, '?dryRun=true')).items.slice(-3)).toMatchObject([
+    { status: 'new' },
+    { status: 'problem', problems: [{ message: 'An enterprise can have at most 1,000 departments.' }] },
+    { status: 'new' },
+  ]);
+});
+
+test('a row past the limit of open invitations is a problem', async ({ server, firm }) => {
+  const { services, write } = server.context;
+  const person = { email: null, name: null, title: null, departmentId: null };
+  const people = Array.from({ length: 9999 }, (_, index) => ({
+    ...person,
+    phone: `+336399${10_000 + index}`,
+  }));
+  await write(() => services.invitations.addInvitations(firm.admin, firm.id, people));
+  expect((await importFile(firm, 'Email\njo@example.fr\nal@example.fr')).items).toMatchObject([
+    { status: 'new' },
+    { status: 'problem', problems: [{ code: 'tooManyInvitations' }] },
+  ]);
+});
+
 test("local phone numbers are read in the country of the enterprise's time zone", async ({ server }) => {
   const firm = await server.createFirm({ timeZone: 'Asia/Taipei' });
   expect((await importFile(firm, '手機\n0912345678', '?dryRun=true')).items).toMatchObject([

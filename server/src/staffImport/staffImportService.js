@@ -1,3 +1,4 @@
+import { hashFile } from '../files/spoolService.js';
 import { loadPhoneLibrary } from '../platform/identifiers.js';
 import { planImport } from './importPlan.js';
 import { readStaffFile } from './staffFileReader.js';
@@ -30,12 +31,7 @@ export function createStaffImportService({ services, write }) {
     await write(() => services.directory.publishDirectoryUpdate(enterpriseId));
   }
 
-  async function runImport(
-    user,
-    enterpriseId,
-    { filePath, contentHash },
-    { query, locale, commit, callerRegion },
-  ) {
+  async function runImport(user, enterpriseId, { filePath }, { query, locale, commit, callerRegion }) {
     const { timeZone } = services.enterprises.getEnterprise(enterpriseId);
     const { rows: fileRows, ...source } = await readStaffFile(filePath, { ...query, timeZone, callerRegion });
     // In a turn of its own, because loading it would double the time for which the first batch blocks.
@@ -44,7 +40,7 @@ export function createStaffImportService({ services, write }) {
     const items = rows.map(({ departmentPath, ...item }) => item);
     if (query.dryRun) return { items, next: null, ...source, ...summary };
     // Committed first, so that another file under a used Idempotency-Key is refused before it saves anything.
-    const firstSummary = await commit(() => summary, { contentHash });
+    const firstSummary = await commit(() => summary, { contentHash: await hashFile(filePath) });
     await saveRows(user, enterpriseId, rows);
     return { items, next: null, ...source, ...firstSummary };
   }
