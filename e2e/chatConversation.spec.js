@@ -3,10 +3,12 @@ import {
   createGroup,
   fillChat,
   listMessages,
+  markRead,
   sendMessage,
 } from '../server/test/chatFixtures.js';
 import { WIDE_VIEWPORT } from './support/browser.js';
 import { chooseMessageAction, getMessageRow, sendText } from './support/chatPage.js';
+import { chooseFile, downloadFile, PHOTO_PATH } from './support/files.js';
 import { expect, test } from './support/fixtures.js';
 import { getButton, getField, getText } from './support/locators.js';
 import { pickPeople } from './support/peoplePicker.js';
@@ -131,4 +133,41 @@ test('the composer respects input methods, keeps its draft and records voice', a
     { body: '好' },
     { body: 'Still there?' },
   ]);
+});
+
+test('days and new messages each get a line', async ({ server, firm, alice, bob, openApp }) => {
+  const chat = await createDirectChat(firm, alice, bob);
+  await markRead(alice, await sendMessage(bob, chat, 'Seen'));
+  await server.setTime('2027-03-02T09:00:00+01:00');
+  await sendMessage(bob, chat, 'Unseen');
+  const page = await openApp(alice, { path: `/chats/${chat.id}` });
+  await expect(page.getByTestId('message-list')).toHaveText(/Yesterday.*Seen.*Today.*New messages.*Unseen/);
+});
+
+test('Copy puts a message on the clipboard', async ({ firm, alice, bob, openApp }) => {
+  const chat = await createDirectChat(firm, alice, bob);
+  await sendMessage(bob, chat, 'Door code 4821');
+  const page = await openApp(alice, { path: `/chats/${chat.id}` });
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await chooseMessageAction(page, 'Door code 4821', 'Copy');
+  await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe('Door code 4821');
+});
+
+test('a received file downloads, and a photo opens full screen', async ({ firm, alice, bob, openApp }) => {
+  const path = `/chats/${(await createDirectChat(firm, alice, bob)).id}`;
+  const file = { name: '报价.txt', mimeType: 'text/plain', buffer: Buffer.from('120 EUR') };
+  const senderPage = await openApp(alice, { path });
+  await getButton(senderPage, 'Add photos or files').click();
+  await chooseFile(senderPage, 'Choose files', file);
+  await getButton(senderPage, 'Add photos or files').click();
+  await chooseFile(senderPage, 'Choose photos', PHOTO_PATH);
+  await expect(getButton(senderPage, 'Unread')).toHaveCount(2);
+
+  const page = await openApp(bob, { path });
+  expect(await downloadFile(page, /报价/)).toEqual({ name: file.name, buffer: file.buffer });
+  await getButton(page, /\.jpg$/).click();
+  await expect(page.getByRole('dialog').getByRole('img', { name: /\.jpg$/ })).toHaveJSProperty(
+    'naturalWidth',
+    800,
+  );
 });

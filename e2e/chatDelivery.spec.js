@@ -1,10 +1,8 @@
 import { createDirectChat, fillChat, listMessages } from '../server/test/chatFixtures.js';
 import { getClockIcon, getMessageRow, sendText } from './support/chatPage.js';
-import { chooseFile } from './support/files.js';
+import { chooseFile, PHOTO_PATH } from './support/files.js';
 import { expect, offlineTest, test } from './support/fixtures.js';
 import { getButton, getField, getText } from './support/locators.js';
-
-const PHOTO_PATH = `${import.meta.dirname}/../dev/sample/files/pendant-lamps.jpg`;
 
 for (const messageCount of [1, 500]) {
   test(`Acceptance check 6: Chat from request, in a chat of ${messageCount}`, async ({
