@@ -31,6 +31,13 @@ test('a long list under another screen keeps its place and mounts few rows', asy
   expect(await page.getByRole('checkbox').count()).toBeLessThan(50);
 });
 
+test("a record's content stays within its column", async ({ firm, alice, openApp }) => {
+  const task = await alice.post(`${firm.path}/tasks`, { title: 'Order lamps' });
+  const page = await openApp(alice, { path: `/tasks/${task.id}`, viewport: WIDE_VIEWPORT });
+  const titleBox = await getText(page, task.title).boundingBox();
+  expect(titleBox.x).toBeGreaterThan((await page.getByRole('main').boundingBox()).x);
+});
+
 for (const path of ['/market', '/requests/new?type=leave']) {
   test(`the wheel scrolls ${path} from beside its column`, async ({ alice, openApp }) => {
     const page = await openApp(alice, { path, viewport: WIDE_VIEWPORT });

@@ -30,7 +30,8 @@ export function ScrollContent({ children, footer, submitError, onRefresh }) {
         // Lets the keyboard scroll a body that has no controls.
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
-        refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
+        // On the web it cannot be pulled, and would apply the margins of `style` a second time.
+        refreshControl={onRefresh && Platform.OS !== 'web' ? <RefreshControl {...refreshProps} /> : undefined}
         style={[isFooterAttached ? styles.fitted : styles.container, marginStyles.scroller]}
       >
         <View ref={contentRef} style={[styles.content, marginStyles.content]}>
