@@ -36,8 +36,9 @@ export function formatInstant(instant, { locale, style, timeZone }) {
     `${locale}|${style}|${timeZone}`,
     () => new Intl.DateTimeFormat(toIntlLocale(locale), { ...DATE_TIME_STYLES[style], timeZone }),
   ).format(new Date(instant));
-  // French writes the first of a month as an ordinal, which Intl does not. Hours and minutes have two digits.
-  return locale === 'fr' ? text.replace(/\b1(?=\s)/, '1er') : text;
+  if (locale !== 'fr') return text;
+  // Unlike Intl, French keeps a day on the line of its month, and writes the first as an ordinal.
+  return text.replace(/\b(\d\d?)\s(?=[a-z])/, (_, day) => `${day === '1' ? '1er' : day}\u00a0`);
 }
 
 /** Formats a 'YYYY-MM-DD' date, which has the same value in every time zone. */

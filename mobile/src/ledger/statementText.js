@@ -1,9 +1,7 @@
-import { formatTicketTitle } from '@daybench/rules/tickets/ticketTitle';
-
 export function describeStatementLine({ kind, amountCents, reference, ticketNumber, device }, t) {
   const kindName = kind === 'transfer' && amountCents < 0 ? 'repayment' : kind;
   return {
     title: t(`ledger.kinds.${kindName}`),
-    reference: reference ?? formatTicketTitle({ number: ticketNumber, device }),
+    reference: reference ?? `${t('tickets.shortNumber', { number: ticketNumber })} ${device}`,
   };
 }

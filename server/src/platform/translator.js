@@ -23,6 +23,7 @@ for (const localeDirectory of LOCALE_DIRECTORIES) {
 // Formats for `{{value, format}}`, so that stored values stay independent of the reader's language.
 const { formatter } = i18n.services;
 formatter.add('translate', (key, locale) => i18n.t(key, { lng: locale }));
+formatter.add('numero', (title) => title.replace('#', 'n°\u00a0'));
 formatter.add('money', ({ cents, currency }, locale) => formatMoney(cents, currency, locale));
 formatter.add('date', (date, locale) => formatDate(date, { locale, style: 'longDate' }));
 formatter.add(

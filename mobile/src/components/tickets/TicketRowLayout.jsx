@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { SPACING } from '../../theme/tokens';
@@ -7,6 +8,7 @@ import { Touchable } from '../ui/Touchable';
 
 /** The list row of a ticket. `value` sits beside the device, and `children` are the chips at the foot. */
 export function TicketRowLayout({ ticket, caption, value, valueTone, isSelected, onPress, children }) {
+  const { t } = useTranslation();
   const { tones } = useTheme();
   return (
     <Touchable
@@ -25,7 +27,7 @@ export function TicketRowLayout({ ticket, caption, value, valueTone, isSelected,
       </View>
       <AppText numberOfLines={1}>{ticket.problem}</AppText>
       <AppText variant="bodySmall" tone="neutral" numberOfLines={1}>
-        #{ticket.number} · {caption}
+        {t('tickets.shortNumber', { number: ticket.number })} · {caption}
       </AppText>
       <Row style={styles.chips}>{children}</Row>
     </Touchable>
