@@ -60,6 +60,10 @@ export async function createSample({ settings, logger, now }) {
 
   clock.setTime(now);
   await context.jobs.runDueJobs();
+  // The inbox is ordered by id, and each part went through the same weeks again.
+  context.database.exec(
+    "UPDATE notifications SET id = printf('%08x', unixepoch(created_at) / 120) || substr(id, 9)",
+  );
   await services.mail.deliverDueMail();
   await context.close();
   return { people: sample.people, screens };

@@ -63,7 +63,10 @@ function applyState(nextState) {
   const previous = state;
   state = nextState;
   document.documentElement.lang = state.locale;
-  if (!previous) control.zoom(state.zoomTitles).addTo(map);
+  if (!previous) {
+    control.zoom(state.zoomTitles).addTo(map);
+    control.scale({ position: 'topright', imperial: false }).addTo(map);
+  }
   if (state.isDark !== previous?.isDark) applyTheme(state);
   if (state.selectedId !== previous?.selectedId) {
     map.setView(
@@ -75,7 +78,6 @@ function applyState(nextState) {
 }
 
 map.attributionControl.setPrefix(false);
-control.scale({ position: 'topright', imperial: false }).addTo(map);
 map.on('moveend', () => drawPlaceLabels(map, labelGroup, state.locale));
 window.addEventListener('message', (event) => {
   // In a WebView the page is its own parent.

@@ -15,7 +15,10 @@ const TAB_SEGMENTS = {
   me: ['me', 'admin', 'my-qr', 'orders', 'settings'],
 };
 
+const CONTACT_FORM_PATHS = ['/admin/department', '/admin/external-contact', '/admin/team'];
+
 export function getTabName(pathname) {
+  if (CONTACT_FORM_PATHS.includes(pathname)) return 'contacts';
   const segment = pathname.split('/')[1];
   return Object.keys(TAB_SEGMENTS).find((name) => TAB_SEGMENTS[name].includes(segment)) ?? 'index';
 }

@@ -5,10 +5,10 @@ import { SPACING } from '../../theme/tokens';
 import { Row } from '../ui/Row';
 import { StatusTag } from '../ui/StatusTag';
 
-export function DayChips({ day, style }) {
+export function DayChips({ day }) {
   const { t } = useTranslation();
   return (
-    <Row style={[styles.chips, style]}>
+    <Row style={styles.chips}>
       {listDayChips(day, t).map((chip) => (
         <StatusTag key={chip.label} {...chip} />
       ))}
@@ -17,5 +17,5 @@ export function DayChips({ day, style }) {
 }
 
 const styles = StyleSheet.create({
-  chips: { gap: SPACING.xs },
+  chips: { flexShrink: 1, gap: SPACING.xs },
 });

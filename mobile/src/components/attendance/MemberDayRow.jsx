@@ -1,9 +1,7 @@
-import { StyleSheet } from 'react-native';
 import { openMemberDay } from '../../attendance/attendanceLinks';
 import { formatTimeRange } from '../../attendance/dayDescription';
 import { useFormatter } from '../../i18n/useFormatter';
 import { useEnterprise } from '../../session/sessionStore';
-import { scaleWithText } from '../../theme/fontScale';
 import { ListRow } from '../ui/ListRow';
 import { NameAvatar } from '../ui/NameAvatar';
 import { DayChips } from './DayChips';
@@ -22,12 +20,8 @@ export function MemberDayRow({ day, listDate }) {
       leading={<NameAvatar name={day.name} avatarUrl={day.avatarUrl} />}
       title={day.name}
       subtitle={lines.filter(Boolean).join('\n') || day.title}
-      trailing={<DayChips day={day} style={[styles.chips, { maxWidth: scaleWithText(140) }]} />}
+      trailing={<DayChips day={day} />}
       onPress={() => openMemberDay(day)}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { justifyContent: 'flex-end' },
-});

@@ -3,7 +3,7 @@ import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { getFilePath } from '../../api/fileApi';
-import { MEDIA_COLORS, RADIUS } from '../../theme/tokens';
+import { RADIUS } from '../../theme/tokens';
 import { Icon } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
 import { ServerImage } from './ServerImage';
@@ -11,7 +11,10 @@ import { ServerImage } from './ServerImage';
 /** `file` is a local file with a `uri`, or a server file with an `id`. */
 export function FileThumbnail({ file, size = 48 }) {
   const { colors } = useTheme();
-  const style = [styles.thumbnail, { width: size, height: size, borderColor: colors.strongBorder }];
+  const style = [
+    styles.thumbnail,
+    { width: size, height: size, borderColor: colors.strongBorder, backgroundColor: colors.mutedPanel },
+  ];
   if (!INLINE_IMAGE_TYPES.includes(file.type)) return <IconTile icon="file-document-outline" size={size} />;
   if (file.uri) return <Image source={file.uri} accessibilityLabel="" style={style} />;
   return (
@@ -24,5 +27,5 @@ export function FileThumbnail({ file, size = 48 }) {
 
 const styles = StyleSheet.create({
   frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
-  thumbnail: { borderRadius: RADIUS.control, borderWidth: 1, backgroundColor: MEDIA_COLORS.foreground },
+  thumbnail: { borderRadius: RADIUS.control, borderWidth: 1 },
 });

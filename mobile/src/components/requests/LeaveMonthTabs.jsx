@@ -1,5 +1,7 @@
 import { addMonthsToMonth } from '@daybench/rules/time';
+import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../i18n/useFormatter';
+import { SPACING } from '../../theme/tokens';
 import { SegmentedTabs } from '../ui/SegmentedTabs';
 
 // Sick leave is often asked for afterwards.
@@ -19,5 +21,13 @@ export function LeaveMonthTabs({ month, today, onChange }) {
       value.startsWith(today.slice(0, 4)) ? 'shortMonth' : 'shortMonthWithYear',
     ),
   }));
-  return <SegmentedTabs options={options} value={month} onChange={onChange} />;
+  return (
+    <View style={styles.tabs}>
+      <SegmentedTabs options={options} value={month} onChange={onChange} />
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  tabs: { marginBottom: SPACING.sm },
+});

@@ -45,7 +45,7 @@ export function ChoiceChips({ options, value, onChange, isMultiple, ...frameProp
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
   target: {
     minHeight: SIZES.touchTarget,
     maxWidth: '100%',
@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,
-    paddingHorizontal: 12,
+    paddingHorizontal: 10,
     borderRadius: RADIUS.pill,
     borderWidth: 1,
   },

@@ -19,7 +19,7 @@ import { useFormatter } from '../../../../src/i18n/useFormatter';
 import { useEnterprise } from '../../../../src/session/sessionStore';
 
 const DAY_STYLES = {
-  usual: { icon: 'circle-medium', tone: 'neutral', labelKey: 'workCalendar.usualWorkingDay' },
+  usual: { icon: 'circle-medium', labelKey: 'workCalendar.usualWorkingDay' },
   off: { icon: 'beach', tone: 'success', labelKey: 'workCalendar.options.off' },
   working: { icon: 'briefcase-outline', tone: 'primary', labelKey: 'workCalendar.options.working' },
 };
@@ -43,7 +43,7 @@ export default function WorkCalendarScreen() {
 
   function describeDay(date) {
     const style = findDayStyle(date);
-    if (!style) return { label: t('attendance.statuses.rest') };
+    if (!style) return { tone: 'neutral', label: t('attendance.statuses.rest') };
     return {
       tone: style.tone,
       label: t(style.labelKey),
