@@ -25,6 +25,8 @@ const DEFAULT_VIEWS = [
   'long-names.fr.1280.dark',
   'empty.fr.390.light',
 ];
+// For a toast to slide in, or a map to draw.
+const ANIMATION_MS = 600;
 
 const { values } = parseArgs({
   options: {
@@ -50,6 +52,7 @@ async function listSelectedScreens() {
 }
 
 async function captureScreen({ screen, page }, view) {
+  await page.waitForTimeout(ANIMATION_MS);
   await page.screenshot({ path: getShotPath(screen, view) });
   for (const { kind, text } of await page.evaluate(findTextProblems))
     console.log(`${screen.name}.${view.name}: ${kind}: ${text.slice(0, 80)}`);
