@@ -10,20 +10,15 @@ const CHAT_JOINS = `
   LEFT JOIN messages AS latest
     ON latest.id = (SELECT id FROM messages WHERE chat_id = member.chat_id ORDER BY sequence DESC LIMIT 1)`;
 
-const selectName = (userId) => `(SELECT name FROM users WHERE id = ${userId})`;
 const toJsonBoolean = (condition) => `json(iif(${condition}, 'true', 'false'))`;
 
 const IS_MENTIONED = `EXISTS (
   SELECT 1 FROM message_mentions
   WHERE user_id = member.user_id AND chat_id = member.chat_id AND sequence > read_sequence)`;
 
-// A direct chat needs no further lookup.
-const SENDER_NAME = `CASE latest.sender_id
-  WHEN peer_id THEN peer.name WHEN :userId THEN ${selectName(':userId')} ELSE ${selectName('latest.sender_id')} END`;
-
 const EXCERPT_JSON = `json_object(
   'id', CAST(latest.id AS TEXT), 'sequence', latest.sequence, 'senderId', latest.sender_id,
-  'senderName', ${SENDER_NAME}, 'sentAt', latest.sent_at,
+  'senderName', (SELECT name FROM users WHERE id = latest.sender_id), 'sentAt', latest.sent_at,
   'body', substr(latest.body, 1, ${EXCERPT_LENGTH}))`;
 
 // json_patch leaves out the optional fields that are null. It is slow, so plain text does without it.
@@ -50,7 +45,8 @@ export function createChatListStore(database) {
     WHERE member.user_id = :userId AND ${IS_IN_SCOPE}
       AND (:filter IN ('all', kind) OR (:filter = 'unread' AND ${UNREAD_COUNT} > 0))
       AND (:terms = '[]' OR NOT EXISTS (
-        SELECT 1 FROM json_each(:terms) WHERE instr(fold_chat_title(coalesce(${selectName('peer_id')}, title)), value) = 0))
+        SELECT 1 FROM json_each(:terms)
+        WHERE instr(fold_chat_title(coalesce((SELECT name FROM users WHERE id = peer_id), title)), value) = 0))
       AND (is_pinned, ${ACTIVE_AT}, chats.id) < (:beforePinned, :beforeActiveAt, :beforeId)
     ORDER BY is_pinned DESC, active_at DESC, chats.id DESC LIMIT :limit + 1`);
   const selectJsonPage = database.prepare(`
