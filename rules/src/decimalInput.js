@@ -4,3 +4,8 @@ export function parseDecimalInput(text) {
   if (normalizedText === '') return undefined;
   return /^[+-]?(\d+\.?\d*|\.\d+)$/.test(normalizedText) ? Number(normalizedText) : NaN;
 }
+
+/** Writes `value`, a number or its text, as a field shows it: in full, and without digit grouping. */
+export function formatDecimalInput(value, locale) {
+  return String(value).replace('.', locale === 'fr' ? ',' : '.');
+}

@@ -1,3 +1,5 @@
+import { formatDecimalInput } from './decimalInput.js';
+
 const CURRENCY_MARK = '[A-Z]{0,3}[$€£¥]|[A-Z]{3}|eur(?:os?)?|rmb|[元圆圓块塊]';
 const CURRENCY_AFFIX_PATTERN = new RegExp(`^(?:${CURRENCY_MARK}) ?| ?(?:${CURRENCY_MARK})$`, 'g');
 // Captures the whole part, its group separator, the decimal separator and the fraction.
@@ -34,5 +36,5 @@ export function parseAmountInput(text, locale) {
 
 /** Returns the text of an amount field that holds `cents`: the inverse of parseAmountInput. */
 export function formatAmountInput(cents, locale) {
-  return (cents / 100).toFixed(2).replace('.', locale === 'fr' ? ',' : '.');
+  return formatDecimalInput((cents / 100).toFixed(2), locale);
 }

@@ -1,7 +1,9 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+import { formatDecimalInput } from '@daybench/rules/decimalInput';
 import { formatDate, formatInstant, formatMoney, formatUtcOffset } from '@daybench/rules/formatting';
 import { DEFAULT_LOCALE, LOCALES } from '@daybench/rules/locales';
+import { localizeTicketTitle } from '@daybench/rules/tickets/ticketTitle';
 import { createInstance } from 'i18next';
 
 const LOCALE_DIRECTORIES = ['../../../rules/locales', '../../locales'];
@@ -23,7 +25,8 @@ for (const localeDirectory of LOCALE_DIRECTORIES) {
 // Formats for `{{value, format}}`, so that stored values stay independent of the reader's language.
 const { formatter } = i18n.services;
 formatter.add('translate', (key, locale) => i18n.t(key, { lng: locale }));
-formatter.add('numero', (title) => title.replace('#', 'n°\u00a0'));
+formatter.add('ticketTitle', (title, locale) => localizeTicketTitle(title, getTranslator(locale)));
+formatter.add('decimal', formatDecimalInput);
 formatter.add('money', ({ cents, currency }, locale) => formatMoney(cents, currency, locale));
 formatter.add('date', (date, locale) => formatDate(date, { locale, style: 'longDate' }));
 formatter.add(

@@ -27,7 +27,7 @@ export function TicketRowLayout({ ticket, caption, value, valueTone, isSelected,
       </View>
       <AppText numberOfLines={1}>{ticket.problem}</AppText>
       <AppText variant="bodySmall" tone="neutral" numberOfLines={1}>
-        {t('tickets.shortNumber', { number: ticket.number })} · {caption}
+        {t('numberSign') + ticket.number} · {caption}
       </AppText>
       <Row style={styles.chips}>{children}</Row>
     </Touchable>

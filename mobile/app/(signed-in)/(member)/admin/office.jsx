@@ -1,3 +1,4 @@
+import { formatDecimalInput } from '@daybench/rules/decimalInput';
 import {
   DEFAULT_GEOFENCE_RADIUS_M,
   enterpriseUpdateSchema,
@@ -26,14 +27,15 @@ function mapValues(object, mapValue) {
 }
 
 export default function OfficeScreen() {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
+  const formatInput = (value) => formatDecimalInput(value, i18n.language);
   const { location } = useServices();
   const { geofence } = useEnterprise();
   const [locationStatus, setLocationStatus] = useState(null);
   const form = useEnterpriseForm({
     schema: enterpriseUpdateSchema,
     defaultValues: {
-      geofence: mapValues(geofence ?? { lat: '', lng: '', radiusM: DEFAULT_GEOFENCE_RADIUS_M }, String),
+      geofence: mapValues(geofence ?? { lat: '', lng: '', radiusM: DEFAULT_GEOFENCE_RADIUS_M }, formatInput),
     },
     toInput: (values) => ({ geofence: parseGeofenceInput(values.geofence) }),
   });
@@ -44,8 +46,8 @@ export default function OfficeScreen() {
     setLocationStatus(status);
     if (status !== 'located') return;
     form.clearErrors();
-    form.setValue('geofence.lat', lat.toFixed(6), { shouldDirty: true });
-    form.setValue('geofence.lng', lng.toFixed(6), { shouldDirty: true });
+    form.setValue('geofence.lat', formatInput(lat.toFixed(6)), { shouldDirty: true });
+    form.setValue('geofence.lng', formatInput(lng.toFixed(6)), { shouldDirty: true });
   }
 
   return (
