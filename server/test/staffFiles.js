@@ -1,4 +1,7 @@
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { utils, write } from 'xlsx';
+
+export const FIRST_SHEET_PART = 'xl/worksheets/sheet1.xml';
 
 const DEPARTMENTS = ['Études', 'Ventes', 'Atelier', 'Comptabilité'];
 
@@ -8,6 +11,19 @@ export function buildWorkbook(rowsBySheetName) {
   for (const [name, rows] of Object.entries(rowsBySheetName))
     utils.book_append_sheet(workbook, utils.aoa_to_sheet(rows), name);
   return write(workbook, { type: 'buffer', compression: true });
+}
+
+/** Returns the bytes of `workbook`, with `editXml(xml)` in place of the part `name`. */
+export function editWorkbookPart(workbook, name, editXml) {
+  const parts = unzipSync(workbook);
+  return Buffer.from(zipSync({ ...parts, [name]: strToU8(editXml(strFromU8(parts[name]))) }, { level: 1 }));
+}
+
+/** Returns a workbook of one sheet, in which `rowsXml` follows `rows`. */
+export function buildWorkbookWithXml(rows, rowsXml) {
+  return editWorkbookPart(buildWorkbook({ Staff: rows }), FIRST_SHEET_PART, (xml) =>
+    xml.replace('</sheetData>', `${rowsXml}$&`),
+  );
 }
 
 /** Returns a French header row and `personCount` rows. Person N has the address personN@`domain`. */

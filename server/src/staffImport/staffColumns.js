@@ -1,6 +1,8 @@
 import { buildSearchText } from '@daybench/rules/searchText';
 
 export const MAX_HEADER_ROW = 50;
+// The width of a spreadsheet.
+const MAX_HEADER_COLUMN = 16_384;
 const MAX_LISTED_COLUMN_COUNT = 50;
 const MAX_LABEL_LENGTH = 80;
 
@@ -37,7 +39,7 @@ const COLUMNS_BY_LABEL_KEY = new Map(
 
 /** Also recognises a label with a remark, such as 'E-mail (required)', and a bilingual one, such as '姓名 Name'. */
 function matchLabel(label) {
-  if (label.length > MAX_LABEL_LENGTH) return undefined;
+  if (!label || label.length > MAX_LABEL_LENGTH) return undefined;
   const bareLabel = label.normalize('NFKC').replace(/\(.*\)/, '');
   const chineseLabel = bareLabel.replace(/\P{Script=Han}/gu, '');
   return (
@@ -46,7 +48,9 @@ function matchLabel(label) {
 }
 
 function readHeaderRow(cells, rowIndex) {
-  const columns = cells.map((label, index) => ({ ...matchLabel(label), label: label.trim(), index }));
+  const columns = cells
+    .slice(0, MAX_HEADER_COLUMN)
+    .map((label, index) => ({ ...matchLabel(label), label: label.trim(), index }));
   return {
     rowIndex,
     columns: columns.filter(({ field }) => field).sort((first, second) => first.rank - second.rank),

@@ -1,6 +1,6 @@
 import { FieldError } from '../platform/errors.js';
+import { assertRowCount } from './rowLimit.js';
 import { findHeader } from './staffColumns.js';
-import { assertRowCount } from './staffFileLimits.js';
 import { parseStaffRows } from './staffRows.js';
 import { isWorkbook } from './workbookArchive.js';
 
@@ -28,7 +28,7 @@ export async function parseStaffFile(content, { encoding: chosenEncoding, sheet:
     .filter(
       ({ cells }) => header.columns.some(({ index }) => cells[index]?.trim()) && cells.join() !== headerText,
     );
-  // A stray quote can hide rows from the count that precedes parsing.
+  // The count that precedes parsing knows neither the separator nor the encoding, so a file can mislead it.
   assertRowCount(records.length);
 
   return {

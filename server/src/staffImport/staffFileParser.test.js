@@ -1,7 +1,7 @@
 import { strToU8, zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import { describe, expect, test } from 'vitest';
-import { buildWorkbook } from '../../test/staffFiles.js';
+import { buildWorkbook, editWorkbookPart, FIRST_SHEET_PART } from '../../test/staffFiles.js';
 import { parseStaffFile } from './staffFileParser.js';
 
 const parseFile = (content, options) => parseStaffFile(Buffer.from(content), { country: 'FR', ...options });
@@ -148,6 +148,56 @@ describe('workbooks', () => {
     expect(await parseRows(buildWorkbook({ Notes: [['Read me']], Lyon: staffSheet }))).toEqual([
       { ...HELENE, row: 4 },
     ]);
+  });
+
+  const editSheet = (editXml) =>
+    editWorkbookPart(buildWorkbook({ Lyon: staffSheet }), FIRST_SHEET_PART, editXml);
+
+  test.each([
+    ['a namespace prefix', (xml) => xml.replace(/<(\/?)(?=\w)/g, '<$1x:').replace('xmlns=', 'xmlns:x=')],
+    ['indentation', (xml) => xml.replaceAll('><', '>\n  <')],
+    ['empty rows', (xml) => xml.replace('<row r="3"', '<row r="2" ht="9"/>$&')],
+    [
+      'formatting in its last row',
+      (xml) => xml.replace('</sheetData>', '<row r="1048576"><c r="A1048576"/></row>$&'),
+    ],
+  ])('a sheet with %s is read', async (_, editXml) => {
+    expect(await parseRows(editSheet(editXml))).toEqual([{ ...HELENE, row: 4 }]);
+  });
+
+  test('text that ends like a closing tag is read', async () => {
+    expect(await parseRows(editSheet((xml) => xml.replace('Cheffe', '&lt;/row>')))).toMatchObject([
+      { title: '</row>' },
+    ]);
+  });
+
+  test('a workbook with a line end after it is read', async () => {
+    const content = Buffer.concat([buildWorkbook({ Lyon: staffSheet }), Buffer.from('\r\n')]);
+    expect(await parseRows(content)).toMatchObject([HELENE]);
+  });
+
+  test('every row of a long sheet is read whole', async () => {
+    const names = Array.from({ length: 5000 }, (_, index) => `陈伟 Éloi ${index}`);
+    const workbook = buildWorkbook({
+      Staff: [['姓名', '邮箱'], ...names.map((name) => [name, 'a@example.cn'])],
+    });
+    expect((await parseRows(workbook)).map(({ name }) => name)).toEqual(names);
+  });
+
+  test.each([
+    ['is cut off', (xml) => xml.slice(0, xml.indexOf('<row r="4"'))],
+    ['leaves its last row open', (xml) => xml.replace('</row></sheetData>', '</sheetData>')],
+  ])('a sheet that %s is refused', async (_, editXml) => {
+    await expect(parseFile(editSheet(editXml))).rejects.toMatchObject({ code: 'unreadableWorkbook' });
+  });
+
+  test('a chart sheet is skipped', async () => {
+    const workbook = editWorkbookPart(
+      buildWorkbook({ Chart: [], Lyon: staffSheet }),
+      'xl/_rels/workbook.xml.rels',
+      (xml) => xml.replace('relationships/worksheet', 'relationships/chartsheet'),
+    );
+    expect(await parseRows(workbook)).toMatchObject([HELENE]);
   });
 
   test('another sheet can be chosen', async () => {

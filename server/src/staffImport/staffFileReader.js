@@ -4,6 +4,7 @@ import { Worker } from 'node:worker_threads';
 import { SECOND_MS } from '@daybench/rules/time';
 import { ApiError } from '../platform/errors.js';
 import { createSerialQueue, runHeavyOperation } from '../platform/serialQueue.js';
+import { assertFileLimits } from './staffFileLimits.js';
 
 const WORKER_URL = new URL('./staffFileWorker.js', import.meta.url);
 const RESOURCE_LIMITS = { maxOldGenerationSizeMb: 128, maxYoungGenerationSizeMb: 16 };
@@ -42,8 +43,6 @@ async function parseInWorker(job) {
 
 /** Runs parseStaffFile in a worker thread, so that it blocks no other call and has a heap limit of its own. */
 export async function readStaffFile(filePath, options) {
-  // Loaded on first use, because it adds to the idle server's memory.
-  const { assertFileLimits } = await import('./staffFileLimits.js');
   await runCheckInTurn(async () => assertFileLimits(await readFile(filePath)));
   const { staffFile, refusal } = await runHeavyOperation(
     () => parseInWorker({ filePath, options }),

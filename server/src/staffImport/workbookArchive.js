@@ -1,67 +1,73 @@
+import path from 'node:path';
+import { text as readText } from 'node:stream/consumers';
 import { createInflateRaw } from 'node:zlib';
-import { Unzip, UnzipPassThrough } from 'fflate';
+import AdmZip from 'adm-zip';
 import { ApiError, FieldError } from '../platform/errors.js';
 
 const MAX_UNPACKED_BYTES = 20 * 1024 * 1024;
 const MAX_PART_COUNT = 1000;
-const CHUNK_BYTES = 64 * 1024;
-const DEFLATE_METHOD = 8;
+const CHUNK_BYTES = 512 * 1024;
+const STORED_METHOD = 0;
+const RELATIONSHIPS_PART = 'xl/_rels/workbook.xml.rels';
 const ZIP_SIGNATURE = '504b0304';
 // An .xls workbook, or an .xlsx one that has a password.
 const COMPOUND_FILE_SIGNATURE = 'd0cf11e0';
 
-class DeflatePassThrough extends UnzipPassThrough {
-  static compression = DEFLATE_METHOD;
-}
-
 const createSizeError = () => new ApiError(413, 'staffFileTooComplex');
+export const createUnreadableError = () => new FieldError('file', 'unreadableWorkbook');
 
 /** Throws for a workbook of a kind that cannot be read. */
 export function isWorkbook(content) {
   const signature = content.toString('hex', 0, 4);
-  if (signature === COMPOUND_FILE_SIGNATURE) throw new FieldError('file', 'unreadableWorkbook');
+  if (signature === COMPOUND_FILE_SIGNATURE) throw createUnreadableError();
   return signature === ZIP_SIGNATURE;
 }
 
-/** Lists the archive's XML parts as they are stored, compressed or not. */
-function listXmlParts(content) {
-  const parts = [];
-  let partCount = 0;
-  const unzip = new Unzip((file) => {
-    partCount += 1;
-    if (partCount > MAX_PART_COUNT) throw createSizeError();
-    if (!/\.(xml|rels)$/.test(file.name)) return;
-    const chunks = [];
-    parts.push({ name: file.name, isDeflated: file.compression === DEFLATE_METHOD, chunks });
-    file.ondata = (error, chunk) => {
-      if (error) throw error;
-      chunks.push(chunk);
-    };
-    file.start();
-  });
-  unzip.register(DeflatePassThrough);
-  unzip.push(content, true);
-  return parts;
+function listEntries(content) {
+  try {
+    const archive = new AdmZip(content, { noSort: true });
+    if (archive.getEntryCount() <= MAX_PART_COUNT) return archive.getEntries();
+  } catch {
+    throw createUnreadableError();
+  }
+  throw createSizeError();
 }
 
-/**
- * Yields `{ name, chunk }` through each XML part of the archive. It bounds the bytes that they really unpack to, because
- * an archive can understate them, and a worker's heap limit does not cover buffers.
- */
-export async function* unpackXmlChunks(content) {
+/** Stops at the declared size, because an archive can understate it and a worker's heap limit does not cover buffers. */
+async function* unpackEntry(entry) {
   let unpackedBytes = 0;
   try {
-    for (const { name, isDeflated, chunks } of listXmlParts(content)) {
-      const source = isDeflated
-        ? createInflateRaw({ chunkSize: CHUNK_BYTES }).end(Buffer.concat(chunks))
-        : [Buffer.concat(chunks)];
-      for await (const chunk of source) {
-        unpackedBytes += chunk.length;
-        if (unpackedBytes > MAX_UNPACKED_BYTES) throw createSizeError();
-        yield { name, chunk };
-      }
+    const data = entry.getCompressedData();
+    const chunks =
+      entry.header.method === STORED_METHOD ? [data] : createInflateRaw({ chunkSize: CHUNK_BYTES }).end(data);
+    for await (const chunk of chunks) {
+      unpackedBytes += chunk.length;
+      if (unpackedBytes > entry.header.size) throw createUnreadableError();
+      yield chunk;
     }
-  } catch (error) {
-    throw error instanceof ApiError ? error : new FieldError('file', 'unreadableWorkbook');
+  } catch {
+    throw createUnreadableError();
   }
+}
+
+/** A worksheet can have any path, which the workbook's relationships give. */
+async function listWorksheetNames(entries) {
+  const entry = entries.find(({ entryName }) => entryName === RELATIONSHIPS_PART);
+  if (!entry) throw createUnreadableError();
+  return (await readText(unpackEntry(entry)))
+    .split('<')
+    .filter((tag) => /\/worksheet["']/.test(tag))
+    .map((tag) => path.posix.resolve('/xl', tag.match(/Target=["']([^"']*)/)?.[1] ?? '').slice(1));
+}
+
+/** Lists the archive's XML parts as `{ name, isWorksheet, unpackChunks }`, or throws if together they are too large. */
+export async function listXmlParts(content) {
+  const entries = listEntries(content).filter(({ entryName }) => /\.(xml|rels)$/.test(entryName));
+  if (entries.reduce((sum, { header }) => sum + header.size, 0) > MAX_UNPACKED_BYTES) throw createSizeError();
+  const worksheetNames = new Set(await listWorksheetNames(entries));
+  return entries.map((entry) => ({
+    name: entry.entryName,
+    isWorksheet: worksheetNames.has(entry.entryName),
+    unpackChunks: () => unpackEntry(entry),
+  }));
 }
