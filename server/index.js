@@ -3,6 +3,7 @@ import { scheduleNightlyBackups } from './src/backup/automaticBackups.js';
 import { createSmsGateway } from './src/mail/smsGateway.js';
 import { createSmtpMailer } from './src/mail/smtpMailer.js';
 import { loadSettings } from './src/platform/settings.js';
+import { warmUpProcess } from './src/platform/warmUp.js';
 import { startServer } from './src/startServer.js';
 
 const MAX_LOG_BUFFER_BYTES = 16 * 1024 * 1024;
@@ -26,6 +27,7 @@ async function runServer() {
     mailer: createSmtpMailer(settings),
     smsSender: settings.smsUrl ? createSmsGateway(settings.smsUrl) : null,
   });
+  await warmUpProcess();
   scheduleNightlyBackups(server.context);
   logger.info(`Daybench is listening on ${settings.host}:${server.port}`);
 

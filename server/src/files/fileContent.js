@@ -3,6 +3,8 @@ import { stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { MAX_FILE_BYTES, MAX_PHOTO_SHORT_SIDE_PX } from '@daybench/rules/files/fileLimits';
+import { fileTypeFromFile } from 'file-type';
+import sharp from 'sharp';
 import { FieldError } from '../platform/errors.js';
 import { runHeavyOperation } from '../platform/serialQueue.js';
 
@@ -14,6 +16,9 @@ const CONVERSION_TIMEOUT_MS = 30_000;
 const PHOTO_PROCESS_PATH = path.join(import.meta.dirname, 'photoProcess.js');
 
 const execFileAsync = promisify(execFile);
+
+// libvips would keep each upload open after it has read its header.
+sharp.cache(false);
 
 /** Keeps the end of an overlong name, because that holds the extension. */
 function sanitizeName(name) {
@@ -37,9 +42,6 @@ function rejectPhoto() {
 }
 
 async function needsConversion(filePath, isPhoto) {
-  // Loaded on first use, because libvips adds to the idle server's memory.
-  const { default: sharp } = await import('sharp');
-  sharp.cache(false);
   const metadata = await sharp(filePath, { limitInputPixels: MAX_PHOTO_PIXELS, failOn: 'error' })
     .metadata()
     .catch(rejectPhoto);
@@ -65,7 +67,6 @@ async function convertPhoto(filePath) {
 
 /** Converts a photo in place, and returns `{ name, type, size }`. The type comes from the bytes, never the client. */
 export async function prepareFileContent({ name: uploadedName, filePath, isPhoto }) {
-  const { fileTypeFromFile } = await import('file-type');
   const name = sanitizeName(uploadedName);
   const type = (await fileTypeFromFile(filePath))?.mime ?? 'application/octet-stream';
   const isConverted = PHOTO_TYPES.includes(type) && (await needsConversion(filePath, isPhoto));

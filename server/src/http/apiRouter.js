@@ -10,7 +10,7 @@ export function getBearerToken(request) {
   return request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1] ?? '';
 }
 
-function sendJson(response, status, answer) {
+export function sendJson(response, status, answer) {
   const json = Buffer.isBuffer(answer) ? answer : Buffer.from(JSON.stringify(answer));
   const headers = { 'Content-Type': 'application/json; charset=utf-8', 'Content-Length': json.length };
   response.writeHead(status, headers).end(json);

@@ -2,6 +2,7 @@ import { API_PREFIX } from '@daybench/rules/socketProtocol';
 import express from 'express';
 import helmet from 'helmet';
 import { NotFoundError, serializeError, toApiError } from '../platform/errors.js';
+import { sendJson } from './apiRouter.js';
 import { getRequestLocale } from './requestLocale.js';
 import { createWebAppRouter } from './webAppRouter.js';
 
@@ -27,7 +28,7 @@ function createErrorHandler(logger) {
     if (response.headersSent) return next(thrownError);
     const error = toApiError(thrownError, logger);
     if (error.retryAfterSeconds) response.set('Retry-After', String(error.retryAfterSeconds));
-    response.status(error.status).json({ error: serializeError(error, getRequestLocale(request)) });
+    sendJson(response, error.status, { error: serializeError(error, getRequestLocale(request)) });
   };
 }
 

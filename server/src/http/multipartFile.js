@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { promisify } from 'node:util';
+import multer from 'multer';
 import { ApiError, FieldError } from '../platform/errors.js';
 import { limitChunkedBody } from './chunkedBody.js';
 
@@ -18,8 +19,6 @@ export async function saveMultipartFile({ request, response }, filePath, maxByte
   const maxBodyBytes = maxBytes + MULTIPART_OVERHEAD_BYTES;
   if (getMinFileBytes(request) > maxBytes) throw createSizeError();
 
-  // Loaded on first use, because it adds to the idle server's memory.
-  const { default: multer } = await import('multer');
   // multer would wait forever for a request that was aborted before it started to listen.
   if (request.socket.destroyed) throw new ApiError(400, 'unreadable');
   const storage = multer.diskStorage({
