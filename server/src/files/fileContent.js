@@ -4,8 +4,8 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import { MAX_FILE_BYTES, MAX_PHOTO_SHORT_SIDE_PX } from '@daybench/rules/files/fileLimits';
 import { fileTypeFromFile } from 'file-type';
-import sharp from 'sharp';
 import { FieldError } from '../platform/errors.js';
+import { createLibraryLoader } from '../platform/lazyLibrary.js';
 import { runHeavyOperation } from '../platform/serialQueue.js';
 
 const PHOTO_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
@@ -16,9 +16,8 @@ const CONVERSION_TIMEOUT_MS = 30_000;
 const PHOTO_PROCESS_PATH = path.join(import.meta.dirname, 'photoProcess.js');
 
 const execFileAsync = promisify(execFile);
-
-// libvips would keep each upload open after it has read its header.
-sharp.cache(false);
+// libvips would add 10 MiB to the idle server's memory.
+const loadSharp = createLibraryLoader('sharp');
 
 /** Keeps the end of an overlong name, because that holds the extension. */
 function sanitizeName(name) {
@@ -42,6 +41,8 @@ function rejectPhoto() {
 }
 
 async function needsConversion(filePath, isPhoto) {
+  const sharp = loadSharp();
+  sharp.cache(false);
   const metadata = await sharp(filePath, { limitInputPixels: MAX_PHOTO_PIXELS, failOn: 'error' })
     .metadata()
     .catch(rejectPhoto);

@@ -2,7 +2,7 @@ import { createRequire } from 'node:module';
 
 const require = createRequire(import.meta.url);
 
-/** Returns a function that loads the package `name` at its first call, for synchronous code that rarely runs. */
+/** Returns a function that loads the package `name` at its first call, synchronously. */
 export function createLibraryLoader(name) {
   let library;
   return () => (library ??= require(name));
