@@ -9,7 +9,7 @@ function loadLocaleData() {
   formatInstant(0, { locale: DEFAULT_LOCALE, style: 'longDateTime', timeZone: 'UTC' });
 }
 
-/** Loading the modules grows V8's young generation by over 20 MiB, which only a full collection gives back. */
+/** Loading the modules grows V8's young generation by about 18 MiB, which it keeps until the process has long been idle. */
 async function releaseLoadingMemory() {
   const session = new Session();
   session.connect();
