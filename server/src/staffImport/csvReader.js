@@ -4,6 +4,7 @@ import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 import { FieldError } from '../platform/errors.js';
 import { findHeader, MAX_HEADER_ROW } from './staffColumns.js';
+import { createUnreadableError } from './workbookArchive.js';
 
 const DETECTION_OPTIONS = {
   // The first accent may come after the 200 kB that are examined by default.
@@ -28,7 +29,7 @@ function parseFilledRows(text, delimiter, firstRowIndex) {
 
 export function readCsv(content, chosenEncoding) {
   const encoding = chosenEncoding ?? chardet.detect(content, DETECTION_OPTIONS).encoding?.toLowerCase();
-  if (!encoding) throw new FieldError('file', 'unreadableWorkbook');
+  if (!encoding) throw createUnreadableError();
   const text = iconv.decode(content, encoding).replace(/\r\n?/g, '\n');
   const firstLines = text.split('\n', MAX_HEADER_ROW);
 
